@@ -1,0 +1,49 @@
+import { z } from 'zod/v3';
+import { isCalendarDay } from '../utils/days.js';
+
+const isFilled = (text) => text.trim() !== '';
+
+/** Registers send marks, ids and even class names as numbers. */
+export const text = z.preprocess(
+  (value) => (typeof value === 'number' ? String(value) : value),
+  z.string(),
+);
+export const identifier = text.refine(isFilled);
+export const trimmedText = identifier.transform((value) => value.trim());
+export const optionalText = text
+  .nullish()
+  .transform((value) => (value && isFilled(value) ? value : null));
+
+/** A field that may be null or missing. A form leaves such a field as an empty string. */
+export const optional = (schema) =>
+  z.preprocess((value) => (value === '' ? null : (value ?? null)), schema.nullable());
+
+/** The day as written: a time or an offset after it never moves it. */
+export const day = z
+  .string()
+  .trim()
+  .regex(/^\d{4}-\d\d-\d\d(?:[T ].*)?$/)
+  .transform((value) => value.slice(0, 10))
+  .refine(isCalendarDay);
+
+export const wholeNumber = (min, max) =>
+  z.preprocess(
+    (value) => (typeof value === 'string' && isFilled(value) ? Number(value) : value),
+    z.number().int().min(min).max(max),
+  );
+
+const looseSpelling = (value) => value.toLowerCase().replace(/[\s_-]/g, '');
+
+/** One of `names`, whatever its case or spacing. */
+export const oneOf = (names) => {
+  const bySpelling = new Map(names.map((name) => [looseSpelling(name), name]));
+  return z.preprocess(
+    (value) => (typeof value === 'string' ? bySpelling.get(looseSpelling(value)) : value),
+    z.enum(names),
+  );
+};
+
+export const yesOrNo = z.union([
+  z.boolean(),
+  text.pipe(oneOf(['true', 'false', '1', '0'])).transform((word) => ['true', '1'].includes(word)),
+]);

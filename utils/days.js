@@ -1,0 +1,22 @@
+// A day is a `YYYY-MM-DD` string, so that no time zone can move it.
+import { addDays } from 'date-fns/addDays';
+import { isExists } from 'date-fns/isExists';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+
+/** The day on which a moment falls on this device. */
+export const dayOf = (moment) => lightFormat(moment, 'yyyy-MM-dd');
+
+export const shiftDay = (day, count) => dayOf(addDays(parseISO(day), count));
+
+export const mondayOf = (day) => dayOf(startOfISOWeek(parseISO(day)));
+
+export const sundayOf = (day) => shiftDay(mondayOf(day), 6);
+
+export const isWeekendDay = (day) => parseISO(day).getDay() % 6 === 0;
+
+export function isCalendarDay(day) {
+  const match = /^(\d{4})-(\d\d)-(\d\d)$/.exec(day);
+  return match !== null && isExists(Number(match[1]), match[2] - 1, Number(match[3]));
+}
