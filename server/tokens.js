@@ -1,0 +1,33 @@
+import { createHash, randomUUID, webcrypto } from 'node:crypto';
+import { EncryptJWT, jwtDecrypt } from 'jose';
+import { Refusal } from './refusals.js';
+
+/** Public, so it may only ever protect invented data. */
+export const DEMO_TOKEN_KEY = 'school-grade-diary demo key, not a secret';
+
+/** Tokens carry the whole session, encrypted, so any copy that has the key can read them. */
+export async function createTokens(secret, lifetimeSeconds) {
+  const digest = createHash('sha256').update(secret).digest();
+  const key = await webcrypto.subtle.importKey('raw', digest, 'AES-GCM', false, [
+    'encrypt',
+    'decrypt',
+  ]);
+  const accepted = { keyManagementAlgorithms: ['dir'], contentEncryptionAlgorithms: ['A256GCM'] };
+
+  return {
+    issue: (claims) =>
+      new EncryptJWT(claims)
+        .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
+        .setJti(randomUUID())
+        .setExpirationTime(`${lifetimeSeconds}s`)
+        .encrypt(key),
+
+    async read(token) {
+      try {
+        return (await jwtDecrypt(token, key, accepted)).payload;
+      } catch {
+        throw new Refusal('session_expired');
+      }
+    },
+  };
+}
