@@ -58,7 +58,7 @@ export async function buildApp({
     maxAge: 7200,
   });
   await app.register(compress, { globalDecompression: false });
-  await app.register(rateLimit, { global: false, cache: 100_000 });
+  await app.register(rateLimit, { global: false });
   extend?.(app);
 
   const tokens = await createTokens(tokenKey, limits.tokenSeconds);

@@ -14,6 +14,8 @@ export async function signInRoute(app, { connector, tokens, limits, limitEpoch }
   const countAttempt = app.createRateLimit({
     max: limits.failedSignIns,
     timeWindow: limits.failedSignInWindowMs,
+    // The accounts remembered: too few, and other sign-ins would push a locked one out.
+    cache: 100_000,
     keyGenerator: ({ body: { schoolCode, role, userCode } }) =>
       [limitEpoch(), schoolCode, role, userCode.toLowerCase()].join('/'),
   });
