@@ -3,9 +3,10 @@ import { isCalendarDay } from '../utils/days.js';
 
 const isFilled = (text) => text.trim() !== '';
 
-/** Registers send marks, ids and even class names as numbers. */
+/** Registers send marks and ids as numbers too. SQLite would end a text at a NUL. */
 export const text = z.preprocess(
-  (value) => (typeof value === 'number' ? String(value) : value),
+  (value) =>
+    ['string', 'number'].includes(typeof value) ? `${value}`.replaceAll('\0', '') : value,
   z.string(),
 );
 export const identifier = text.refine(isFilled);

@@ -12,7 +12,8 @@ export const shiftDay = (day, count) => dayOf(addDays(parseISO(day), count));
 
 export const mondayOf = (day) => dayOf(startOfISOWeek(parseISO(day)));
 
-export const sundayOf = (day) => shiftDay(mondayOf(day), 6);
+export const daysOfWeek = (monday) =>
+  [0, 1, 2, 3, 4, 5, 6].map((offset) => shiftDay(monday, offset));
 
 export const isWeekendDay = (day) => parseISO(day).getDay() % 6 === 0;
 

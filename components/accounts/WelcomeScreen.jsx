@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+import { ACCOUNTS } from '../../constants/labels/accounts';
+import { COMMON } from '../../constants/labels/common';
+import { PATHS } from '../../constants/routes';
+import { themedStyles } from '../../context/appearance';
+import { openPage } from '../../hooks/navigation';
+import { RADIUS } from '../../theme/metrics';
+import { Centred } from '../shell/Centred';
+import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { Column } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
+import { Heading, Text } from '../ui/Text';
+
+const useSheet = themedStyles((palette) => ({
+  emblem: {
+    width: 88,
+    height: 88,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.sheet,
+    backgroundColor: palette.primary,
+  },
+}));
+
+export function WelcomeScreen() {
+  return (
+    <Centred>
+      <Column centred gap="gutter">
+        <View style={useSheet().emblem}>
+          <Icon name="auto-stories" size="hero" tone="onPrimary" />
+        </View>
+        <Heading level={1} variant="title" centred>
+          {COMMON.appName}
+        </Heading>
+        <Text variant="large" tone="secondary" centred>
+          {ACCOUNTS.tagline}
+        </Text>
+      </Column>
+      <Notice accent="violet">{ACCOUNTS.platformNote}</Notice>
+      <Button variant="filled" title={ACCOUNTS.add} onPress={() => openPage(PATHS.addAccount)} />
+    </Centred>
+  );
+}

@@ -1,0 +1,55 @@
+import { AGENDA } from '../../constants/labels/agenda';
+import { useProfile } from '../../context/profile';
+import { homeworkWeek } from '../../data/reads/homework';
+import { useWeekRead } from '../../hooks/useAgendaWeek';
+import { mondayOf, shiftDay } from '../../utils/days';
+import { LinkRow } from '../ui/LinkRow';
+import { Spaced } from '../ui/List';
+import { Meta } from '../ui/Text';
+import { HomeworkCard } from './HomeworkCard';
+import { DayHeading, rowsByDay, WeekList } from './WeekList';
+
+const renderRow = (row) =>
+  row.type === 'day' ? <DayHeading day={row.day} /> : <HomeworkCard homework={row} />;
+
+export function HomeworkWeek({ week }) {
+  const { monday, today } = week;
+  const loaded = useWeekRead(homeworkWeek, monday);
+  const items = loaded?.items ?? [];
+  const isParent = useProfile().account.role === 'parent';
+
+  const nextWeek = loaded?.monday === mondayOf(today) && loaded.dueNextWeek > 0 && (
+    <Spaced>
+      <LinkRow
+        icon="update"
+        title={AGENDA.dueNextWeek(loaded.dueNextWeek)}
+        onPress={() => week.step(1)}
+      />
+    </Spaced>
+  );
+  // From Friday on, or with nothing left to do, next week is what matters.
+  const leadsWithNextWeek =
+    today >= shiftDay(monday, 4) || items.every((item) => item.dueOn < today);
+
+  return (
+    <WeekList
+      section="homework"
+      week={week}
+      marks={Object.fromEntries(items.map((item) => [item.dueOn, 'homework']))}
+      rows={loaded && rowsByDay(items, (item) => item.dueOn)}
+      isCurrent={loaded?.monday === monday}
+      renderRow={renderRow}
+      header={leadsWithNextWeek && nextWeek}
+      ListFooterComponent={
+        <>
+          {!leadsWithNextWeek && nextWeek}
+          {isParent && items.length > 0 && (
+            <Spaced>
+              <Meta centred>{AGENDA.parentTicks}</Meta>
+            </Spaced>
+          )}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { COMMON, spoken } from '../../constants/labels/common';
+import { FAILURES } from '../../constants/labels/failures';
+import { DOCUMENTS } from '../../constants/labels/messages';
+import { STATUS } from '../../constants/labels/status';
+import { useDocument } from '../../hooks/useDocument';
+import { ThinBar } from '../ui/Accented';
+import { Button } from '../ui/Button';
+import { Row } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
+import { Meta } from '../ui/Text';
+
+function stateText({ progress, isStored, isOversized }) {
+  if (progress) return DOCUMENTS.progress(progress);
+  if (isOversized) return DOCUMENTS.oversized;
+  return isStored ? DOCUMENTS.stored : DOCUMENTS.notStored;
+}
+
+/** Opens or shares a report card's document or an attachment, and shows how its download goes. */
+export function DocumentControls({ document, openTitle }) {
+  const file = useDocument(document);
+  const { progress, errorCode } = file;
+  const named = (title) => ({ title, label: spoken(title, document.name) });
+  return (
+    <>
+      <Row wraps gap="sm">
+        <Button
+          variant="filled"
+          icon="description"
+          {...named(openTitle)}
+          isBusy={Boolean(progress)}
+          onPress={file.open}
+        />
+        <Button icon="share" {...named(COMMON.share)} onPress={file.share} />
+      </Row>
+      {progress?.size > 0 && <ThinBar fraction={Math.min(1, progress.received / progress.size)} />}
+      <Meta>{stateText(file)}</Meta>
+      {errorCode && (
+        <Notice
+          accent="bad"
+          icon="error-outline"
+          action={{ ...named(STATUS.retry), onPress: file.retry }}
+        >
+          {FAILURES[errorCode]}
+        </Notice>
+      )}
+    </>
+  );
+}

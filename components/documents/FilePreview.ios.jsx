@@ -1,0 +1,36 @@
+import { Modal } from 'react-native';
+import { WebView } from 'react-native-webview';
+import { COMMON } from '../../constants/labels/common';
+import { usePalette } from '../../context/appearance';
+import { announceFailure } from '../../context/toasts';
+import { shareFile } from '../../data/device/sharing';
+import { previewedFile } from '../../data/device/viewer';
+import { useStore } from '../../hooks/useStore';
+import { Page } from '../shell/Page';
+import { GlyphButton } from '../ui/Button';
+
+const close = () => previewedFile.set(null);
+
+export function FilePreview() {
+  const file = useStore(previewedFile);
+  const { page } = usePalette();
+  if (!file) return null;
+  const share = () => shareFile(file).catch(announceFailure);
+  return (
+    <Modal backdropColor={page} onRequestClose={close}>
+      <Page
+        title={file.name}
+        onBack={close}
+        actions={<GlyphButton icon="share" label={COMMON.share} onPress={share} />}
+      >
+        <WebView
+          source={{ uri: file.uri }}
+          originWhitelist={['file://*']}
+          allowingReadAccessToURL={file.uri}
+          javaScriptEnabled={false}
+          incognito
+        />
+      </Page>
+    </Modal>
+  );
+}

@@ -1,0 +1,61 @@
+import { SECTION_TITLES } from '../../constants/labels/common';
+import { GRADES } from '../../constants/labels/grades';
+import { REPORT_CARDS } from '../../constants/labels/messages';
+import { allReportCards } from '../../data/reads/documents';
+import { useRead } from '../../hooks/useRead';
+import { StudentPage } from '../shell/Page';
+import { SectionEmpty } from '../status/SectionEmpty';
+import { SectionNotices } from '../status/SectionNotices';
+import { Card } from '../ui/Card';
+import { Column, Row } from '../ui/Layout';
+import { List } from '../ui/List';
+import { Heading, Meta, Text } from '../ui/Text';
+import { DocumentControls } from './DocumentControls';
+
+const MARK_COLUMN = { maxWidth: '50%' };
+
+function PeriodCard({ card }) {
+  return (
+    <Card>
+      <Column>
+        <Heading>{card.period}</Heading>
+        <Meta>{REPORT_CARDS.published(card.publishedOn)}</Meta>
+      </Column>
+      <Column gap="sm">
+        {card.marks.map(({ subject, mark }, index) => (
+          <Row key={index} top>
+            <Text fills>{subject}</Text>
+            <Text variant="strong" style={MARK_COLUMN}>
+              {mark ?? GRADES.blankMark}
+            </Text>
+          </Row>
+        ))}
+      </Column>
+      {card.document && (
+        <DocumentControls key={card.key} document={card.document} openTitle={REPORT_CARDS.open} />
+      )}
+    </Card>
+  );
+}
+
+const renderRow = (card) => <PeriodCard card={card} />;
+
+export function ReportCardsPage() {
+  return (
+    <StudentPage title={SECTION_TITLES.reportCards} section="reportCards">
+      <List
+        rows={useRead(allReportCards)}
+        renderRow={renderRow}
+        header={<SectionNotices section="reportCards" />}
+        empty={
+          <SectionEmpty
+            section="reportCards"
+            icon="description"
+            title={REPORT_CARDS.empty}
+            hint={REPORT_CARDS.emptyHint}
+          />
+        }
+      />
+    </StudentPage>
+  );
+}

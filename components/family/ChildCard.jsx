@@ -1,0 +1,73 @@
+import { dotted } from '../../constants/labels/common';
+import { FAMILY } from '../../constants/labels/profiles';
+import { STATUS } from '../../constants/labels/status';
+import { PATHS } from '../../constants/routes';
+import { useProfile } from '../../context/profile';
+import { useSectionHealth } from '../../hooks/useSyncStatus';
+import { displayName } from '../../utils/profiles';
+import { Avatar } from '../profiles/Avatar';
+import { DataAge, StandingNotice } from '../status/Banners';
+import { useRetryAction } from '../status/SectionNotices';
+import { Card } from '../ui/Card';
+import { Column } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
+import { ChildLine } from './ChildLine';
+import { attentionLines } from './digestLines';
+
+/** "Nothing needs attention" is said only of a child whose every section is here. */
+function Completeness({ isQuiet }) {
+  const { account } = useProfile();
+  const sections = Object.values(useSectionHealth() ?? {});
+  const retry = useRetryAction();
+  if (!sections.length) return null;
+  if (sections.some((section) => section.errorCode) && !account.lastAuthError) {
+    return (
+      <Notice accent="bad" icon="error-outline" action={retry}>
+        {FAMILY.partlyStale}
+      </Notice>
+    );
+  }
+  const downloaded = sections.filter((section) => section.isDownloaded).length;
+  if (downloaded < sections.length) {
+    return (
+      <Notice icon="cloud-download">
+        {downloaded ? FAMILY.partlyDownloaded : STATUS.notDownloaded}
+      </Notice>
+    );
+  }
+  return (
+    isQuiet && (
+      <Notice accent="good" icon="check-circle">
+        {FAMILY.allClear}
+      </Notice>
+    )
+  );
+}
+
+/** The child in scope, and what needs a parent's attention. */
+export function ChildCard({ digest }) {
+  const child = useProfile();
+  const lines = digest ? attentionLines(digest) : [];
+  const meta = dotted(child.className, child.schoolName);
+  return (
+    <Card role="group" aria-label={displayName(child)}>
+      <ChildLine
+        isBare
+        child={child}
+        line={{ title: displayName(child), meta, page: PATHS.profile }}
+        label={dotted(displayName(child), meta)}
+        titleVariant="title"
+        leading={<Avatar profile={child} />}
+      >
+        <DataAge />
+      </ChildLine>
+      <StandingNotice />
+      <Completeness isQuiet={Boolean(digest) && !lines.length} />
+      <Column>
+        {lines.map((line, index) => (
+          <ChildLine key={index} isBare child={child} line={line} />
+        ))}
+      </Column>
+    </Card>
+  );
+}

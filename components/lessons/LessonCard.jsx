@@ -1,0 +1,106 @@
+import { StyleSheet, View } from 'react-native';
+import { dotted, spoken } from '../../constants/labels/common';
+import { shortDay } from '../../constants/labels/dates';
+import { LESSONS } from '../../constants/labels/lessons';
+import { PATHS } from '../../constants/routes';
+import { openPage } from '../../hooks/navigation';
+import { SPACE } from '../../theme/metrics';
+import { subjectLook } from '../../theme/subjects';
+import { Pill, useInkFills } from '../ui/Accented';
+import { Card } from '../ui/Card';
+import { Column, Row } from '../ui/Layout';
+import { Highlighted } from '../ui/RichText';
+import { Text } from '../ui/Text';
+
+const TOPIC_LINES = 4;
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexShrink: 1, alignItems: 'stretch', paddingVertical: SPACE.md },
+  hours: { minWidth: 36, alignSelf: 'center' },
+  bar: { width: 4, borderRadius: 2 },
+  tags: { paddingTop: SPACE.xs },
+});
+
+/** The words for what is special about a lesson, each with its accent. */
+export function tagsOf(lesson, { showsNote, hasTick } = {}) {
+  return [
+    lesson.away && [LESSONS.away(lesson), lesson.away === 'missed' ? 'bad' : 'gold'],
+    lesson.away && lesson.isCaughtUp && !hasTick && [LESSONS.caughtUp, 'good'],
+    lesson.hasHomework && [LESSONS.homeworkSet, 'blue'],
+    lesson.note && !showsNote && [LESSONS.hasNote, 'violet'],
+    lesson.isBookmarked && [LESSONS.bookmarked, 'violet'],
+  ].filter(Boolean);
+}
+
+export function LessonTags({ tags }) {
+  if (!tags.length) return null;
+  return (
+    <Row wraps gap="xs" style={styles.tags}>
+      {tags.map(([text, accent]) => (
+        <Pill key={text} accent={accent}>
+          {text}
+        </Pill>
+      ))}
+    </Row>
+  );
+}
+
+export const topicText = (lesson) =>
+  lesson.topic ?? (lesson.isOrphan ? LESSONS.orphan : LESSONS.noTopic);
+
+/**
+ * A lesson in a list. Within one subject it `leadsWithDate`, and across days it `showsDate`.
+ * A search passes the `words` to mark, and gets the whole topic so that no match is cut off.
+ */
+export function LessonCard({ lesson, leadsWithDate, showsDate, showsNote, hasTick, words }) {
+  const { date, hours, subject, subjectKey, note } = lesson;
+  const title = leadsWithDate ? shortDay(date) : subject;
+  const meta = dotted(showsDate && shortDay(date), lesson.teachers.join(', '));
+  const tags = tagsOf(lesson, { showsNote, hasTick });
+  const ownNote = showsNote && note && `${LESSONS.myNote}: ${note}`;
+  const fill = useInkFills()[subjectLook(subjectKey).accent];
+  return (
+    <Card
+      row
+      label={spoken(
+        title,
+        LESSONS.hours(hours),
+        topicText(lesson),
+        meta,
+        ownNote,
+        ...tags.map(([text]) => text),
+      )}
+      onPress={() => openPage(PATHS.lesson({ date, subjectKey, hour: hours[0] }))}
+      style={styles.card}
+    >
+      <Text variant="compact" tone="secondary" centred style={styles.hours}>
+        {`${LESSONS.hourWord(hours)}\n`}
+        <Text variant="dayNumber">{LESSONS.hourSpan(hours)}</Text>
+      </Text>
+      <View style={[styles.bar, fill]} />
+      <Column fills>
+        <Highlighted variant="heading" words={words}>
+          {title}
+        </Highlighted>
+        <Highlighted
+          tone={lesson.topic ? 'text' : 'secondary'}
+          numberOfLines={words ? undefined : TOPIC_LINES}
+          words={lesson.topic && words}
+        >
+          {topicText(lesson)}
+        </Highlighted>
+        {meta ? (
+          <Highlighted variant="meta" tone="secondary" words={words}>
+            {meta}
+          </Highlighted>
+        ) : null}
+        {ownNote ? (
+          <Highlighted tone="primary" words={words}>
+            {ownNote}
+          </Highlighted>
+        ) : null}
+        <LessonTags tags={tags} />
+      </Column>
+    </Card>
+  );
+}

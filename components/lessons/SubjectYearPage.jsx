@@ -1,0 +1,92 @@
+import { SECTION_TITLES } from '../../constants/labels/common';
+import { monthName } from '../../constants/labels/dates';
+import { LESSONS, REVISION } from '../../constants/labels/lessons';
+import { subjectYearText } from '../../constants/labels/sharedText';
+import { PATHS } from '../../constants/routes';
+import { NO_LIMIT } from '../../data/reads/lessonDays';
+import { subjectYear } from '../../data/reads/subjectLessons';
+import { openPage } from '../../hooks/navigation';
+import { useSubjectName } from '../../hooks/useGrades';
+import { usePagedRead, useReadOnce } from '../../hooks/useRead';
+import { subjectLook } from '../../theme/subjects';
+import { groupBy, sumOf } from '../../utils/lists';
+import { StudentPage } from '../shell/Page';
+import { SectionNotices } from '../status/SectionNotices';
+import { IconSquare } from '../ui/Accented';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { GroupHeading } from '../ui/GroupHeading';
+import { Column, Row } from '../ui/Layout';
+import { List, Spaced } from '../ui/List';
+import { Meta, Text } from '../ui/Text';
+import { LessonCard } from './LessonCard';
+import { NoLessons } from './NoLessons';
+import { ShareButton } from './ShareButton';
+
+const DAYS_PER_PAGE = 20;
+
+const rowsByMonth = ({ lessons, hoursByMonth }) =>
+  [...groupBy(lessons, (lesson) => lesson.date.slice(0, 7))].flatMap(([month, own]) => [
+    { type: 'month', key: month, hours: hoursByMonth[month] },
+    ...own,
+  ]);
+
+const renderRow = (row) =>
+  row.type === 'month' ? (
+    <GroupHeading title={monthName(row.key)} meta={LESSONS.hourCount(row.hours)} />
+  ) : (
+    <LessonCard lesson={row} leadsWithDate />
+  );
+
+function YearSummary({ subjectKey, year }) {
+  return (
+    <Spaced>
+      <Card>
+        <Row>
+          <IconSquare {...subjectLook(subjectKey)} />
+          <Column fills>
+            <Text variant="title">
+              {LESSONS.hoursTaught(sumOf(Object.values(year.hoursByMonth), Number))}
+            </Text>
+            <Meta>{year.teachers.join(', ')}</Meta>
+          </Column>
+        </Row>
+        <Button
+          variant="filled"
+          icon="school"
+          title={REVISION.title}
+          onPress={() => openPage(PATHS.revise(subjectKey))}
+        />
+      </Card>
+    </Spaced>
+  );
+}
+
+export function SubjectYearPage({ subjectKey = '' }) {
+  const subject = useSubjectName(subjectKey);
+  const [year, loadMore] = usePagedRead(subjectYear, { subjectKey }, DAYS_PER_PAGE);
+  const readWhole = useReadOnce(subjectYear);
+  const compose = async () =>
+    subjectYearText(subject, await readWhole({ subjectKey, limit: NO_LIMIT }));
+  const hasLessons = year?.lessons.length > 0;
+  return (
+    <StudentPage
+      title={subject ?? SECTION_TITLES.topics}
+      section="topics"
+      actions={hasLessons && <ShareButton compose={compose} />}
+    >
+      <List
+        rows={year && rowsByMonth(year)}
+        renderRow={renderRow}
+        onEndReached={loadMore}
+        header={
+          <>
+            <SectionNotices section="topics" />
+            {hasLessons && <YearSummary subjectKey={subjectKey} year={year} />}
+          </>
+        }
+        empty={<NoLessons />}
+      />
+    </StudentPage>
+  );
+}

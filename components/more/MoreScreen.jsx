@@ -1,0 +1,65 @@
+import { ACCOUNTS } from '../../constants/labels/accounts';
+import { COMMON, SECTION_TITLES, spoken } from '../../constants/labels/common';
+import { MORE, SETTINGS } from '../../constants/labels/more';
+import { FAMILY, PROFILES } from '../../constants/labels/profiles';
+import { PATHS } from '../../constants/routes';
+import { openPage } from '../../hooks/navigation';
+import { useShownSection } from '../../hooks/useShownSection';
+import { useHousehold } from '../../hooks/useStore';
+import { useUnreadCounts } from '../../hooks/useSyncStatus';
+import { hasFamily } from '../../utils/profiles';
+import { IconSquare, Pill } from '../ui/Accented';
+import { Column, Row } from '../ui/Layout';
+import { Scroll } from '../ui/List';
+import { Meta, Text } from '../ui/Text';
+import { Tile, TileGrid } from '../ui/Tiles';
+
+const DESTINATIONS = [
+  { name: 'profile', title: PROFILES.title, icon: 'person', accent: 'violet' },
+  { name: 'family', title: FAMILY.title, icon: 'family-restroom', accent: 'pink' },
+  { name: 'reportCards', title: SECTION_TITLES.reportCards, icon: 'description', accent: 'teal' },
+  {
+    name: 'communications',
+    title: SECTION_TITLES.communications,
+    icon: 'campaign',
+    accent: 'blue',
+  },
+  { name: 'accounts', title: ACCOUNTS.manage, icon: 'manage-accounts', accent: 'orange' },
+  { name: 'settings', title: SETTINGS.title, icon: 'settings', accent: 'slate' },
+];
+
+function MenuTile({ destination: { name, title, icon, accent }, unreadCount }) {
+  const unread = unreadCount > 0 && COMMON.unreadCount(unreadCount);
+  const hint = MORE.hints[name];
+  return (
+    <Tile label={spoken(title, unread, hint)} onPress={() => openPage(PATHS[name])}>
+      <Row wraps gap="xs">
+        <IconSquare icon={icon} accent={accent} />
+        {unread && <Pill accent="bad">{unread}</Pill>}
+      </Row>
+      <Column>
+        <Text variant="heading">{title}</Text>
+        <Meta>{hint}</Meta>
+      </Column>
+    </Tile>
+  );
+}
+
+export function MoreScreen() {
+  useShownSection(null);
+  const unread = useUnreadCounts();
+  const showsFamily = hasFamily(useHousehold().profiles);
+  return (
+    <Scroll refreshes>
+      <TileGrid>
+        {DESTINATIONS.filter(({ name }) => showsFamily || name !== 'family').map((destination) => (
+          <MenuTile
+            key={destination.name}
+            destination={destination}
+            unreadCount={unread[destination.name]}
+          />
+        ))}
+      </TileGrid>
+    </Scroll>
+  );
+}

@@ -1,0 +1,61 @@
+import { dotted } from '../../constants/labels/common';
+import { shortDay } from '../../constants/labels/dates';
+import { NOTES } from '../../constants/labels/messages';
+import { notesPage } from '../../data/reads/messages';
+import { usePagedRead } from '../../hooks/useRead';
+import { useReadOnLeaving } from '../../hooks/useReadMarks';
+import { useShownSection } from '../../hooks/useShownSection';
+import { SectionEmpty } from '../status/SectionEmpty';
+import { SectionNotices } from '../status/SectionNotices';
+import { UnreadNotice } from '../status/UnreadNotice';
+import { Pill, UnreadDot } from '../ui/Accented';
+import { Card } from '../ui/Card';
+import { Row } from '../ui/Layout';
+import { List } from '../ui/List';
+import { LinkedText } from '../ui/RichText';
+import { Meta } from '../ui/Text';
+
+const NOTES_PER_PAGE = 30;
+const VIEWABILITY = { viewAreaCoveragePercentThreshold: 10, minimumViewTime: 0 };
+
+function NoteCard({ note }) {
+  return (
+    <Card>
+      <Row gap="sm">
+        <Row fills>
+          <Pill accent={note.kind === 'individual' ? 'orange' : 'neutral'}>
+            {NOTES.kind(note.kind)}
+          </Pill>
+        </Row>
+        {note.isUnread && <UnreadDot />}
+      </Row>
+      <LinkedText variant={note.isUnread ? 'strong' : 'body'}>{note.text}</LinkedText>
+      <Meta>{dotted(shortDay(note.date), note.teacher)}</Meta>
+    </Card>
+  );
+}
+
+const renderRow = (note) => <NoteCard note={note} />;
+
+export function NotesScreen() {
+  useShownSection('notes');
+  const [page, loadMore] = usePagedRead(notesPage, {}, NOTES_PER_PAGE);
+  return (
+    <List
+      rows={page?.items}
+      renderRow={renderRow}
+      onEndReached={loadMore}
+      viewabilityConfig={VIEWABILITY}
+      onViewableItemsChanged={useReadOnLeaving('notes')}
+      header={
+        <>
+          <SectionNotices section="notes" />
+          <UnreadNotice section="notes" describe={NOTES.unreadCount} />
+        </>
+      }
+      empty={
+        <SectionEmpty section="notes" icon="feedback" title={NOTES.empty} hint={NOTES.emptyHint} />
+      }
+    />
+  );
+}

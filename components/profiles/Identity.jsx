@@ -1,0 +1,41 @@
+import { StyleSheet } from 'react-native';
+import { ACCOUNTS, ROLE_NAMES } from '../../constants/labels/accounts';
+import { PROFILES } from '../../constants/labels/profiles';
+import { useProfile } from '../../context/profile';
+import { SPACE } from '../../theme/metrics';
+import { Pill } from '../ui/Accented';
+import { Card } from '../ui/Card';
+import { Column, Row } from '../ui/Layout';
+import { Heading, Meta, Text } from '../ui/Text';
+import { Avatar } from './Avatar';
+
+const styles = StyleSheet.create({
+  portrait: { paddingVertical: SPACE.md },
+  detail: { flexGrow: 1, flexBasis: '40%' },
+});
+
+export function Identity() {
+  const profile = useProfile();
+  const values = { ...profile, account: ACCOUNTS.describe(profile.account) };
+  return (
+    <>
+      <Column centred gap="sm" style={styles.portrait}>
+        <Avatar profile={profile} size="large" />
+        <Heading variant="title" centred>
+          {profile.studentName}
+        </Heading>
+        <Pill accent={profile.colour}>{PROFILES.view(ROLE_NAMES[profile.account.role])}</Pill>
+      </Column>
+      <Card>
+        <Row wraps top>
+          {Object.entries(PROFILES.details).map(([field, label]) => (
+            <Column key={field} style={styles.detail}>
+              <Meta>{label}</Meta>
+              <Text variant="strong">{values[field] ?? PROFILES.unknown}</Text>
+            </Column>
+          ))}
+        </Row>
+      </Card>
+    </>
+  );
+}

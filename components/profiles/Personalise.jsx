@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { MAX_NICKNAME_LENGTH } from '../../config/limits';
+import { STUDENT_COLOURS } from '../../constants/colours';
+import { PROFILES } from '../../constants/labels/profiles';
+import { useDiary } from '../../context/diary';
+import { useProfile } from '../../context/profile';
+import { announceFailure } from '../../context/toasts';
+import { RADIUS } from '../../theme/metrics';
+import { useInkFills } from '../ui/Accented';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Field, Labelled } from '../ui/Field';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Layout';
+import { Tap } from '../ui/Tap';
+import { Meta } from '../ui/Text';
+
+const styles = StyleSheet.create({
+  swatch: { borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
+});
+
+function ColourChoice({ value, onChange }) {
+  const fills = useInkFills();
+  return (
+    <Labelled label={PROFILES.colour}>
+      <Row wraps gap="sm" role="radiogroup" aria-label={PROFILES.colour}>
+        {STUDENT_COLOURS.map((colour) => (
+          <Tap
+            key={colour}
+            role="radio"
+            label={PROFILES.colours[colour]}
+            aria-checked={colour === value}
+            onPress={() => onChange(colour)}
+            style={[styles.swatch, fills[colour]]}
+          >
+            {colour === value && <Icon name="check" tone="page" />}
+          </Tap>
+        ))}
+      </Row>
+    </Labelled>
+  );
+}
+
+export function Personalise() {
+  const { students } = useDiary();
+  const { studentId, studentName, nickname, colour, photoPath } = useProfile();
+  const [typed, setTyped] = useState(nickname ?? '');
+  const rename = (text) => {
+    setTyped(text);
+    students.setNickname(studentId, text).catch(announceFailure);
+  };
+  return (
+    <Card>
+      <Meta>{PROFILES.personaliseHint}</Meta>
+      <Field
+        label={PROFILES.nickname}
+        placeholder={studentName}
+        value={typed}
+        onChangeText={rename}
+        maxLength={MAX_NICKNAME_LENGTH}
+      />
+      <ColourChoice
+        value={colour}
+        onChange={(next) => students.setColour(studentId, next).catch(announceFailure)}
+      />
+      <Row wraps gap="sm">
+        <Button
+          icon="photo-camera"
+          title={PROFILES.choosePhoto}
+          onPress={() => students.choosePhoto(studentId).catch(announceFailure)}
+        />
+        {photoPath && (
+          <Button
+            variant="plain"
+            title={PROFILES.removePhoto}
+            onPress={() => students.removePhoto(studentId).catch(announceFailure)}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,74 @@
+import { GRADES } from '../../constants/labels/grades';
+import { PROFILES } from '../../constants/labels/profiles';
+import { studentOverview } from '../../data/reads/overview';
+import { useSubjectSummaries } from '../../hooks/useGrades';
+import { useRead } from '../../hooks/useRead';
+import { useSectionHealth } from '../../hooks/useSyncStatus';
+import { useToday } from '../../hooks/useToday';
+import { ascending } from '../../utils/lists';
+import { WHOLE_YEAR } from '../../utils/subjects';
+import { SubjectAverageCard } from '../grades/SubjectAverageCard';
+import { StudentPage } from '../shell/Page';
+import { SectionEmpty } from '../status/SectionEmpty';
+import { GroupHeading } from '../ui/GroupHeading';
+import { Scroll } from '../ui/List';
+import { Meta } from '../ui/Text';
+import { Identity } from './Identity';
+import { OverviewTiles } from './OverviewTiles';
+import { Personalise } from './Personalise';
+import { SectionAges } from './SectionAges';
+
+const NO_MARKS = { average: null, markCount: 0, newCount: 0, latestMarks: [] };
+
+/** The page to take to a parents' evening. */
+function SubjectRows({ subjects, summaries, knowsAbsences }) {
+  if (!subjects.length) {
+    return (
+      <SectionEmpty section="grades" icon="grade" title={GRADES.empty} hint={GRADES.emptyHint} />
+    );
+  }
+  const summaryOf = ({ subjectKey }) => summaries.find((each) => each.subjectKey === subjectKey);
+  return (
+    <>
+      {[...subjects].sort(ascending((each) => each.subjectKey)).map((each) => (
+        <SubjectAverageCard
+          key={each.subjectKey}
+          summary={summaryOf(each) ?? { ...each, ...NO_MARKS }}
+          details={[
+            each.teachers.join(', '),
+            knowsAbsences && PROFILES.hoursMissed(each.hoursMissed),
+          ]}
+        />
+      ))}
+      <Meta>{PROFILES.hoursMissedNote}</Meta>
+    </>
+  );
+}
+
+export function StudentProfilePage() {
+  const grades = useSubjectSummaries(WHOLE_YEAR);
+  const health = useSectionHealth();
+  const overview = useRead(studentOverview, { today: useToday() });
+  return (
+    <StudentPage title={PROFILES.title}>
+      <Scroll refreshes>
+        <Identity />
+        {overview && grades && health && (
+          <>
+            <OverviewTiles overview={overview} mean={grades.mean} health={health} />
+            <GroupHeading title={PROFILES.subjects} />
+            <SubjectRows
+              subjects={overview.subjects}
+              summaries={grades.subjects}
+              knowsAbsences={health.attendance.isDownloaded && health.topics.isDownloaded}
+            />
+            <GroupHeading title={PROFILES.dataAge} />
+            <SectionAges health={health} />
+            <GroupHeading title={PROFILES.personalise} />
+            <Personalise />
+          </>
+        )}
+      </Scroll>
+    </StudentPage>
+  );
+}

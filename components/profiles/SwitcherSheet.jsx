@@ -1,0 +1,114 @@
+import { router } from 'expo-router';
+import { ACCOUNTS } from '../../constants/labels/accounts';
+import { COMMON, dotted, SHELL, spoken } from '../../constants/labels/common';
+import { MORE } from '../../constants/labels/more';
+import { FAMILY, PROFILES } from '../../constants/labels/profiles';
+import { PATHS } from '../../constants/routes';
+import { useDiary } from '../../context/diary';
+import { ProfileScope, useProfile } from '../../context/profile';
+import { allMarks } from '../../data/reads/grades';
+import { sectionStates } from '../../data/reads/status';
+import { goBack } from '../../hooks/navigation';
+import { useReadAhead } from '../../hooks/useRead';
+import { useHousehold } from '../../hooks/useStore';
+import { useUnreadCounts } from '../../hooks/useSyncStatus';
+import { sumOf } from '../../utils/lists';
+import { hasFamily, profilesOfAccount } from '../../utils/profiles';
+import { Pill } from '../ui/Accented';
+import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { Column, Row } from '../ui/Layout';
+import { LinkRow } from '../ui/LinkRow';
+import { Sheet } from '../ui/Sheet';
+import { Meta } from '../ui/Text';
+import { Avatar } from './Avatar';
+
+const NO_PARAMS = [null];
+
+function StudentChoice({ isActive }) {
+  const { household } = useDiary();
+  const profile = useProfile();
+  useReadAhead(allMarks, NO_PARAMS, true);
+  useReadAhead(sectionStates, NO_PARAMS, true);
+  const newCount = sumOf(Object.values(useUnreadCounts()), Number);
+  const news = newCount > 0 && COMMON.newCount(newCount);
+  const { studentName, nickname, className, schoolName, isListed } = profile;
+  const meta = dotted(
+    nickname && `“${nickname}”`,
+    className,
+    schoolName,
+    !isListed && ACCOUNTS.unlisted,
+  );
+  const choose = () => {
+    household.activate(profile.id);
+    goBack();
+  };
+  return (
+    <LinkRow
+      isBare
+      titleVariant="heading"
+      leading={<Avatar profile={profile} />}
+      title={studentName}
+      meta={meta}
+      label={spoken(
+        studentName,
+        meta,
+        ACCOUNTS.describe(profile.account),
+        news,
+        isActive && PROFILES.active,
+      )}
+      trailing={
+        <Column centred>
+          {isActive && <Icon name="check-circle" tone="primary" />}
+          {news && <Pill accent={profile.colour}>{news}</Pill>}
+        </Column>
+      }
+      onPress={choose}
+    />
+  );
+}
+
+export function SwitcherSheet() {
+  const { accounts, profiles, activeId } = useHousehold();
+  return (
+    <Sheet title={SHELL.switchProfile} onClose={goBack}>
+      {hasFamily(profiles) && (
+        <LinkRow
+          variant="primary"
+          icon="family-restroom"
+          title={FAMILY.title}
+          meta={MORE.hints.family}
+          onPress={() => router.replace(PATHS.family)}
+        />
+      )}
+      {accounts.map((account) => (
+        <Column key={account.id} gap="xs">
+          <Meta variant="label">
+            {dotted(
+              ACCOUNTS.describe(account),
+              account.schoolCode,
+              account.lastAuthError && ACCOUNTS.signedOut,
+            )}
+          </Meta>
+          {profilesOfAccount(profiles, account).map((profile) => (
+            <ProfileScope key={profile.id} value={profile}>
+              <StudentChoice isActive={profile.id === activeId} />
+            </ProfileScope>
+          ))}
+        </Column>
+      ))}
+      <Row wraps gap="sm">
+        <Button
+          icon="person-add"
+          title={ACCOUNTS.add}
+          onPress={() => router.replace(PATHS.addAccount)}
+        />
+        <Button
+          variant="plain"
+          title={ACCOUNTS.manage}
+          onPress={() => router.replace(PATHS.accounts)}
+        />
+      </Row>
+    </Sheet>
+  );
+}

@@ -1,0 +1,67 @@
+import { SplashScreen } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { Platform, View } from 'react-native';
+import { AppearanceProvider, themedStyles } from '../../context/appearance';
+import { DiaryProvider } from '../../context/diary';
+import { useOpenedDiary } from '../../hooks/useOpenedDiary';
+import { loadFonts } from '../../theme/fonts';
+import { COLUMN_WIDTH } from '../../theme/metrics';
+import { FilePreview } from '../documents/FilePreview';
+import { Navigator } from './Navigator';
+import { OpeningProblem } from './OpeningProblem';
+import { Toasts } from './Toasts';
+
+SplashScreen.preventAutoHideAsync();
+
+const useSheet = themedStyles((palette) => ({
+  page: { flex: 1, alignItems: 'center', backgroundColor: palette.page },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH },
+}));
+
+/** A phone measures text with the font that it has at the time. A browser measures again. */
+function useFontsReady() {
+  const [isReady, setReady] = useState(Platform.OS === 'web');
+  useEffect(() => {
+    const done = () => setReady(true);
+    loadFonts().then(done, done);
+  }, []);
+  return isReady;
+}
+
+function Frame() {
+  const styles = useSheet();
+  const opened = useOpenedDiary();
+  const { diary, queries, errorCode, isInOtherTab } = opened;
+  const isReady = useFontsReady() && Boolean(diary || errorCode || isInOtherTab);
+  useEffect(() => {
+    if (isReady) SplashScreen.hideAsync();
+  }, [isReady]);
+
+  return (
+    <View role="main" style={styles.page}>
+      <StatusBar style="auto" />
+      {isReady && (
+        <View style={styles.column}>
+          {diary ? (
+            <DiaryProvider diary={diary} queries={queries}>
+              <Navigator />
+              <FilePreview />
+            </DiaryProvider>
+          ) : (
+            <OpeningProblem {...opened} />
+          )}
+          <Toasts />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function AppRoot() {
+  return (
+    <AppearanceProvider>
+      <Frame />
+    </AppearanceProvider>
+  );
+}

@@ -1,0 +1,46 @@
+import { QueryErrorResetBoundary } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { Component } from 'react';
+import { COMMON, SHELL } from '../../constants/labels/common';
+import { goBack } from '../../hooks/navigation';
+import { Button } from '../ui/Button';
+import { Placeholder } from '../ui/Placeholder';
+import { Centred } from './Centred';
+
+class Catcher extends Component {
+  state = { hasCrashed: false };
+
+  static getDerivedStateFromError() {
+    return { hasCrashed: true };
+  }
+
+  tryAgain = () => {
+    this.props.onReset();
+    this.setState({ hasCrashed: false });
+  };
+
+  render() {
+    if (!this.state.hasCrashed) return this.props.children;
+    return (
+      <Centred>
+        <Placeholder
+          icon="error-outline"
+          title={SHELL.crashTitle}
+          hint={SHELL.crashHint}
+          action={{ title: SHELL.tryAgain, onPress: this.tryAgain }}
+        >
+          {router.canGoBack() && <Button variant="plain" title={COMMON.back} onPress={goBack} />}
+        </Placeholder>
+      </Centred>
+    );
+  }
+}
+
+/** Keeps a crash or a failed read inside its own screen, with a way back. */
+export function CrashGuard({ children }) {
+  return (
+    <QueryErrorResetBoundary>
+      {({ reset }) => <Catcher onReset={reset}>{children}</Catcher>}
+    </QueryErrorResetBoundary>
+  );
+}

@@ -1,0 +1,95 @@
+import { StyleSheet } from 'react-native';
+import { SHELL, spoken } from '../../constants/labels/common';
+import { PROFILES } from '../../constants/labels/profiles';
+import { PATHS } from '../../constants/routes';
+import { useProfile } from '../../context/profile';
+import { shownSection } from '../../context/shownSection';
+import { openPage } from '../../hooks/navigation';
+import { useStore } from '../../hooks/useStore';
+import { useIsSyncing, useRefresh } from '../../hooks/useSyncStatus';
+import { RADIUS, SPACE } from '../../theme/metrics';
+import { displayName } from '../../utils/profiles';
+import { Avatar } from '../profiles/Avatar';
+import { Banners, useAgeText } from '../status/Banners';
+import { useTintFills } from '../ui/Accented';
+import { GlyphButton } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { Column, Row } from '../ui/Layout';
+import { Tap } from '../ui/Tap';
+import { Meta, Text } from '../ui/Text';
+import { HeaderBar } from './HeaderBar';
+
+const styles = StyleSheet.create({
+  student: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingLeft: SPACE.md,
+  },
+  name: { flexShrink: 1 },
+  year: { justifyContent: 'center', maxWidth: 96 },
+  yearPill: { borderRadius: RADIUS.chip, paddingHorizontal: SPACE.sm, paddingVertical: SPACE.xs },
+});
+
+export function RefreshButton() {
+  const refresh = useRefresh();
+  return (
+    <GlyphButton icon="refresh" label={SHELL.refresh} isBusy={useIsSyncing()} onPress={refresh} />
+  );
+}
+
+function StudentButton({ section }) {
+  const profile = useProfile();
+  const name = displayName(profile);
+  const age = useAgeText(section);
+  return (
+    <Tap
+      label={spoken(SHELL.switchProfile, name, age)}
+      onPress={() => openPage(PATHS.switcher)}
+      style={styles.student}
+    >
+      <Avatar profile={profile} />
+      <Column fills>
+        <Row gap="hair">
+          <Text variant="dayNumber" numberOfLines={1} style={styles.name}>
+            {name}
+          </Text>
+          <Icon name="expand-more" size="medium" />
+        </Row>
+        <Meta variant="compact">{age || ' '}</Meta>
+      </Column>
+    </Tap>
+  );
+}
+
+function YearButton() {
+  const { schoolYear, isPast, colour } = useProfile();
+  const accent = isPast ? 'gold' : colour;
+  const fill = useTintFills()[accent];
+  return (
+    <Tap
+      label={spoken(SHELL.schoolYear, schoolYear, isPast && PROFILES.past)}
+      onPress={() => openPage(PATHS.years)}
+      style={styles.year}
+    >
+      <Text variant="compactBold" tone={accent} numberOfLines={1} style={[styles.yearPill, fill]}>
+        {schoolYear ?? PROFILES.noYear}
+      </Text>
+    </Tap>
+  );
+}
+
+export function HomeHeader() {
+  const section = useStore(shownSection);
+  return (
+    <>
+      <HeaderBar colour={useProfile().colour}>
+        <StudentButton section={section} />
+        <YearButton />
+        <RefreshButton />
+      </HeaderBar>
+      <Banners section={section} />
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import { useEffect, useState } from 'react';
+import { Animated, Platform, View } from 'react-native';
+import { COMMON, SHELL, spoken } from '../../constants/labels/common';
+import { themedStyles } from '../../context/appearance';
+import { tapFeedback } from '../../data/device/haptics';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useUnreadCounts } from '../../hooks/useSyncStatus';
+import { RADIUS, SPACE } from '../../theme/metrics';
+import { CountBadge } from '../ui/Accented';
+import { Icon } from '../ui/Icon';
+import { Tap } from '../ui/Tap';
+import { Text } from '../ui/Text';
+
+const TABS = {
+  index: { icon: 'grade', counts: 'grades', describe: COMMON.newCount },
+  agenda: { icon: 'event-note' },
+  attendance: { icon: 'event-available' },
+  notes: { icon: 'feedback', counts: 'notes', describe: COMMON.unreadCount },
+  more: { icon: 'grid-view', counts: 'communications', describe: COMMON.unreadCount },
+};
+
+const useSheet = themedStyles((palette) => ({
+  bar: { flexDirection: 'row', backgroundColor: palette.card },
+  tab: {
+    flexGrow: 1,
+    flexBasis: 'auto',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingVertical: SPACE.sm,
+  },
+  icon: { width: 56, height: 32, alignItems: 'center', justifyContent: 'center' },
+  pill: {
+    position: 'absolute',
+    width: 64,
+    height: 32,
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.chosen,
+  },
+  badge: { position: 'absolute', top: -2, left: 30, maxWidth: 40 },
+}));
+
+function GrowingPill() {
+  const isStill = useReducedMotion();
+  const [scaleX] = useState(() => new Animated.Value(isStill ? 1 : 0.5));
+  useEffect(() => {
+    const useNativeDriver = Platform.OS !== 'web';
+    const growth = Animated.timing(scaleX, { toValue: 1, duration: 150, useNativeDriver });
+    growth.start();
+    return growth.stop;
+  }, [scaleX]);
+  return <Animated.View style={[useSheet().pill, { transform: [{ scaleX }] }]} />;
+}
+
+function TabButton({ name, isChosen, count, navigation }) {
+  const styles = useSheet();
+  const { icon, describe } = TABS[name];
+  const choose = () => {
+    tapFeedback();
+    navigation.navigate(name);
+  };
+  return (
+    <Tap
+      role="tab"
+      label={spoken(SHELL.tabs[name], count > 0 && describe(count))}
+      aria-selected={isChosen}
+      onPress={choose}
+      style={styles.tab}
+    >
+      <View style={styles.icon}>
+        {isChosen && <GrowingPill />}
+        <View>
+          <Icon name={icon} tone={isChosen ? 'onChosen' : 'secondary'} />
+        </View>
+        <CountBadge count={count} style={styles.badge} />
+      </View>
+      <Text variant="compactBold" tone={isChosen ? 'text' : 'secondary'}>
+        {SHELL.tabs[name]}
+      </Text>
+    </Tap>
+  );
+}
+
+export function HomeTabBar({ state, navigation, insets }) {
+  const unread = useUnreadCounts();
+  return (
+    <View role="tablist" style={[useSheet().bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map(({ name }, index) => (
+        <TabButton
+          key={name}
+          name={name}
+          isChosen={index === state.index}
+          count={unread[TABS[name].counts]}
+          navigation={navigation}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,53 @@
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COMMON, dotted } from '../../constants/labels/common';
+import { useProfile } from '../../context/profile';
+import { goBack } from '../../hooks/navigation';
+import { displayName } from '../../utils/profiles';
+import { Banners, useAgeText } from '../status/Banners';
+import { GlyphButton } from '../ui/Button';
+import { Column } from '../ui/Layout';
+import { Heading, Meta } from '../ui/Text';
+import { HeaderBar } from './HeaderBar';
+import { RefreshButton } from './HomeHeader';
+
+const styles = StyleSheet.create({ fills: { flex: 1 } });
+
+/** A screen above the tabs, with a way back. Its content stays clear of the keyboard. */
+export function Page({ title, subtitle, colour, actions, onBack = goBack, children }) {
+  const paddingBottom = useSafeAreaInsets().bottom;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fills}>
+      <HeaderBar colour={colour}>
+        <GlyphButton icon="arrow-back" label={COMMON.back} onPress={onBack} />
+        <Column fills>
+          <Heading level={1} variant="title" numberOfLines={2}>
+            {title}
+          </Heading>
+          {subtitle}
+        </Column>
+        {actions}
+      </HeaderBar>
+      <View style={[styles.fills, { paddingBottom }]}>{children}</View>
+    </KeyboardAvoidingView>
+  );
+}
+
+function WhoseData({ section }) {
+  return <Meta variant="compact">{dotted(displayName(useProfile()), useAgeText(section))}</Meta>;
+}
+
+/** A page of one student's data, which says whose it is and how old. */
+export function StudentPage({ section, actions, children, ...props }) {
+  return (
+    <Page
+      subtitle={<WhoseData section={section} />}
+      colour={useProfile().colour}
+      actions={actions ?? <RefreshButton />}
+      {...props}
+    >
+      <Banners section={section} />
+      {children}
+    </Page>
+  );
+}

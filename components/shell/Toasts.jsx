@@ -1,0 +1,40 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themedStyles } from '../../context/appearance';
+import { currentToast } from '../../context/toasts';
+import { useStore } from '../../hooks/useStore';
+import { RADIUS, SPACE } from '../../theme/metrics';
+import { Text } from '../ui/Text';
+
+const SHOWN_FOR_MS = 4500;
+const ABOVE_TAB_BAR = 88;
+
+const useSheet = themedStyles((palette) => ({
+  place: { position: 'absolute', left: SPACE.gutter, right: SPACE.gutter, pointerEvents: 'none' },
+  toast: { padding: SPACE.gutter, borderRadius: RADIUS.chip, backgroundColor: palette.text },
+}));
+
+export function Toasts() {
+  const styles = useSheet();
+  const toast = useStore(currentToast);
+  const bottom = useSafeAreaInsets().bottom + ABOVE_TAB_BAR;
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => currentToast.set(null), SHOWN_FOR_MS);
+    return () => {
+      clearTimeout(timer);
+      if (currentToast.get() === toast) currentToast.set(null);
+    };
+  }, [toast]);
+  return (
+    <View role="status" style={[styles.place, { bottom }]}>
+      {toast && (
+        <Text tone="page" style={styles.toast}>
+          {toast.message}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+import { STATUS } from '../../constants/labels/status';
+import { PATHS } from '../../constants/routes';
+import { useDiary } from '../../context/diary';
+import { useProfile } from '../../context/profile';
+import { openPage } from '../../hooks/navigation';
+import { useIsOffline } from '../../hooks/useStore';
+import { useLastSynced } from '../../hooks/useSyncStatus';
+import { useToday } from '../../hooks/useToday';
+import { SPACE } from '../../theme/metrics';
+import { yearsOf } from '../../utils/profiles';
+import { Notice } from '../ui/Notice';
+import { Meta } from '../ui/Text';
+
+const styles = StyleSheet.create({
+  banners: { gap: SPACE.xs, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.sm },
+});
+
+export const signInAction = (accountId) => ({
+  title: STATUS.signInAgain,
+  onPress: () => openPage(PATHS.signInAgain(accountId)),
+});
+
+/** The age of a section, or of the oldest one when none is named. */
+export function useAgeText(section, describe = STATUS.lastUpdated) {
+  const syncedAt = useLastSynced(section);
+  const today = useToday();
+  return syncedAt === undefined ? '' : describe(syncedAt, today);
+}
+
+export function DataAge({ section }) {
+  return <Meta>{useAgeText(section)}</Meta>;
+}
+
+function OfflineNotice({ section }) {
+  return <Notice icon="cloud-off">{useAgeText(section, STATUS.offlineBanner)}</Notice>;
+}
+
+export const hasStanding = (profile) =>
+  Boolean(profile.isPast || !profile.isListed || profile.account.lastAuthError || profile.isClosed);
+
+/** Why the profile in scope is not being updated, if it is not. */
+export function StandingNotice() {
+  const { household } = useDiary();
+  const profile = useProfile();
+  if (profile.isPast) {
+    const onPress = () =>
+      household.activate(yearsOf(household.state.get().profiles, profile)[0].id);
+    return (
+      <Notice icon="history" accent="gold" action={{ title: STATUS.currentYear, onPress }}>
+        {STATUS.pastYear(profile.schoolYear)}
+      </Notice>
+    );
+  }
+  if (!profile.isListed) return <Notice accent="gold">{STATUS.unlisted}</Notice>;
+  if (profile.account.lastAuthError) {
+    return (
+      <Notice icon="lock" accent="bad" action={signInAction(profile.accountId)}>
+        {STATUS.signInNeeded}
+      </Notice>
+    );
+  }
+  return profile.isClosed && <Notice icon="history">{STATUS.closed}</Notice>;
+}
+
+export function Banners({ section }) {
+  const profile = useProfile();
+  const isOffline = useIsOffline();
+  if (!isOffline && !hasStanding(profile)) return null;
+  return (
+    <View role="status" style={styles.banners}>
+      {isOffline && <OfflineNotice section={section} />}
+      <StandingNotice />
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import { SECTION_TITLES, spoken } from '../../constants/labels/common';
+import { FAILURES } from '../../constants/labels/failures';
+import { STATUS } from '../../constants/labels/status';
+import { useProfile } from '../../context/profile';
+import { useIsSyncing, useRefresh, useSectionHealth } from '../../hooks/useSyncStatus';
+import { Spaced } from '../ui/List';
+import { Notice } from '../ui/Notice';
+
+export function useRetryAction(section) {
+  const label = section ? spoken(STATUS.retry, SECTION_TITLES[section]) : STATUS.retry;
+  return { title: STATUS.retry, label, isBusy: useIsSyncing(section), onPress: useRefresh() };
+}
+
+function StaleNotice({ section, errorCode }) {
+  return (
+    <Notice accent="bad" icon="error-outline" action={useRetryAction(section)}>
+      {STATUS.stale(section, FAILURES[errorCode])}
+    </Notice>
+  );
+}
+
+/**
+ * What is wrong with the `section` on screen: a failed sync, or records left out. A section that the
+ * screen `alsoNeeds` is also named while it is not downloaded, since no empty list shows that.
+ */
+export function SectionNotices({ section, alsoNeeds = [], isInline }) {
+  const health = useSectionHealth();
+  const needsPassword = useProfile().account.lastAuthError;
+  if (!health) return null;
+  const notices = [section, ...alsoNeeds].flatMap((name) => {
+    const { errorCode, skippedCount, isDownloaded } = health[name];
+    const isMissing = !isDownloaded && !errorCode && health[section].isDownloaded;
+    return [
+      errorCode && !needsPassword && (
+        <StaleNotice key={name} section={name} errorCode={errorCode} />
+      ),
+      isMissing && <Notice key={`${name} missing`}>{STATUS.sectionMissing(name)}</Notice>,
+      skippedCount > 0 && (
+        <Notice key={`${name} skipped`} accent="gold">
+          {STATUS.skipped(name, skippedCount)}
+        </Notice>
+      ),
+    ].filter(Boolean);
+  });
+  return isInline || !notices.length ? notices : <Spaced>{notices}</Spaced>;
+}

@@ -1,0 +1,20 @@
+import { COMMON } from '../../constants/labels/common';
+import { markAllRead } from '../../data/db/flags';
+import { useUnreadCounts } from '../../hooks/useSyncStatus';
+import { useWrite } from '../../hooks/useWrite';
+import { Spaced } from '../ui/List';
+import { Notice } from '../ui/Notice';
+
+export function UnreadNotice({ section, describe }) {
+  const count = useUnreadCounts()[section];
+  const markAll = useWrite(markAllRead);
+  if (!count) return null;
+  const action = { title: COMMON.markAllRead, onPress: () => markAll({ section }) };
+  return (
+    <Spaced>
+      <Notice icon="done-all" accent="violet" action={action}>
+        {describe(count)}
+      </Notice>
+    </Spaced>
+  );
+}

@@ -1,0 +1,81 @@
+import { View } from 'react-native';
+import { themedStyles } from '../../context/appearance';
+import { RADIUS, SPACE } from '../../theme/metrics';
+import { Icon } from './Icon';
+import { Tap } from './Tap';
+import { Text } from './Text';
+
+const useSheet = themedStyles((palette) => ({
+  segments: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: RADIUS.sheet,
+    padding: SPACE.hair,
+    backgroundColor: palette.cardHigh,
+  },
+  segment: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    borderRadius: RADIUS.sheet,
+    paddingHorizontal: SPACE.sm,
+  },
+  chosenSegment: { backgroundColor: palette.primary },
+  chip: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    borderRadius: RADIUS.chip,
+    paddingHorizontal: SPACE.md - SPACE.hair,
+    backgroundColor: palette.card,
+  },
+  chosenChip: { backgroundColor: palette.primary },
+}));
+
+/** One of a few `options`, which maps each value to its label. As tabs, or as radios in a form. */
+export function Segments({ label, options, value, onChange, role = 'tab' }) {
+  const styles = useSheet();
+  const state = role === 'tab' ? 'aria-selected' : 'aria-checked';
+  return (
+    <View
+      role={role === 'tab' ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      style={styles.segments}
+    >
+      {Object.entries(options).map(([option, text]) => (
+        <Tap
+          key={option}
+          role={role}
+          label={text}
+          {...{ [state]: option === value }}
+          onPress={() => onChange(option)}
+          style={[styles.segment, option === value && styles.chosenSegment]}
+        >
+          <Text variant="strong" tone={option === value ? 'onPrimary' : 'secondary'} centred>
+            {text}
+          </Text>
+        </Tap>
+      ))}
+    </View>
+  );
+}
+
+/** A small button or, with `isChosen`, one of a group of radios. */
+export function Chip({ title, icon, isChosen, ...props }) {
+  const styles = useSheet();
+  return (
+    <Tap
+      label={title}
+      {...(isChosen !== undefined && { role: 'radio', 'aria-checked': isChosen })}
+      style={[styles.chip, isChosen && styles.chosenChip]}
+      {...props}
+    >
+      {icon && <Icon name={icon} size="small" tone="primary" />}
+      <Text variant="strong" tone={isChosen ? 'onPrimary' : 'text'}>
+        {title}
+      </Text>
+    </Tap>
+  );
+}

@@ -1,0 +1,52 @@
+import { Modal, ScrollView, View } from 'react-native';
+import { COMMON } from '../../constants/labels/common';
+import { themedStyles } from '../../context/appearance';
+import { announceFailure } from '../../context/toasts';
+import { RADIUS, SPACE } from '../../theme/metrics';
+import { Button } from './Button';
+import { Row } from './Layout';
+import { Heading, Text } from './Text';
+
+const useSheet = themedStyles((palette) => ({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.section,
+    paddingVertical: SPACE.section * 2,
+    backgroundColor: palette.scrim,
+  },
+  dialog: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: 420,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: palette.cardHigh,
+  },
+  content: { padding: SPACE.section, gap: SPACE.gutter },
+  actions: { justifyContent: 'flex-end' },
+}));
+
+/** Asks before something that cannot be undone. `Alert` does nothing in a browser. */
+export function Confirmation({ title, message, confirmTitle, onConfirm, onClose, children }) {
+  const styles = useSheet();
+  const confirm = () => {
+    onClose();
+    Promise.resolve(onConfirm()).catch(announceFailure);
+  };
+  return (
+    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <View style={styles.scrim}>
+        <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
+          <Heading variant="title">{title}</Heading>
+          <Text tone="secondary">{message}</Text>
+          {children}
+          <Row wraps gap="sm" style={styles.actions}>
+            <Button variant="plain" title={COMMON.cancel} onPress={onClose} />
+            <Button variant="danger" title={confirmTitle} onPress={confirm} />
+          </Row>
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}

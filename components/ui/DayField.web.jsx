@@ -1,0 +1,23 @@
+import { unstable_createElement as createDomElement } from 'react-native';
+import { isCalendarDay } from '../../utils/days';
+import { Labelled, useInputStyles } from './Field';
+
+function DateInput(props) {
+  return createDomElement('input', { type: 'date', ...props });
+}
+
+export function DayField({ label, value, onChange }) {
+  // A date passes through year 0002 and the like while it is typed.
+  const choose = ({ target }) =>
+    isCalendarDay(target.value) && target.value >= '1000' && onChange(target.value);
+  return (
+    <Labelled label={label}>
+      <DateInput
+        aria-label={label}
+        defaultValue={value}
+        onChange={choose}
+        style={useInputStyles().input}
+      />
+    </Labelled>
+  );
+}

@@ -1,0 +1,25 @@
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../theme/metrics';
+import { Row } from './Layout';
+import { Heading, Meta } from './Text';
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: SPACE.sm },
+  title: { flexShrink: 1 },
+});
+
+/** The heading over a run of cards, with a tag after it and a figure or a control at its end. */
+export function GroupHeading({ title, tag, meta, children, ...props }) {
+  return (
+    <Row gap="xs" style={!children && styles.heading}>
+      <Row fills wraps gap="sm">
+        <Heading style={styles.title} {...props}>
+          {title}
+        </Heading>
+        {tag}
+      </Row>
+      <Meta>{meta}</Meta>
+      {children}
+    </Row>
+  );
+}

@@ -1,0 +1,32 @@
+import { StyleSheet } from 'react-native';
+import { RADIUS, SPACE } from '../../theme/metrics';
+import { useTintFills } from './Accented';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+const styles = StyleSheet.create({
+  notice: {
+    borderRadius: RADIUS.chip,
+    paddingLeft: SPACE.md,
+    justifyContent: 'flex-end',
+    rowGap: 0,
+  },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 150, padding: SPACE.sm, paddingLeft: 0 },
+});
+
+/** A line that the user should not miss, with at most one thing to do about it. */
+export function Notice({ icon = 'info-outline', accent = 'neutral', action, children }) {
+  return (
+    <Row wraps gap="xs" style={[styles.notice, useTintFills()[accent]]}>
+      <Row gap="sm" style={styles.message}>
+        <Icon name={icon} size="medium" tone={accent} />
+        <Text fills role={accent === 'bad' ? 'alert' : undefined}>
+          {children}
+        </Text>
+      </Row>
+      {action && <Button variant="plain" {...action} />}
+    </Row>
+  );
+}

@@ -1,0 +1,47 @@
+import { Linking, Platform, Text as NativeText } from 'react-native';
+import { themedStyles } from '../../context/appearance';
+import { splitByLinks } from '../../utils/links';
+import { splitByMatches } from '../../utils/search';
+import { Text } from './Text';
+
+const useSheet = themedStyles(({ primary, text, accents }) => ({
+  link: { color: primary, textDecorationLine: 'underline' },
+  match: { color: text, backgroundColor: accents.gold.tint, textDecorationLine: 'underline' },
+}));
+
+const linkProps = (href) =>
+  Platform.OS === 'web'
+    ? { href, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } }
+    : { role: 'link', onPress: () => Linking.openURL(href).catch(() => {}) };
+
+/** A teacher's text, exactly as written: selectable, with its https links tappable. */
+export function LinkedText({ children, ...props }) {
+  const styles = useSheet();
+  return (
+    <Text selectable {...props}>
+      {splitByLinks(children).map(({ text, isLink }, index) =>
+        isLink ? (
+          <NativeText key={index} style={styles.link} {...linkProps(text)}>
+            {text}
+          </NativeText>
+        ) : (
+          text
+        ),
+      )}
+    </Text>
+  );
+}
+
+/** Text with the search's `words` marked, if there are any. */
+export function Highlighted({ words, children, ...props }) {
+  const styles = useSheet();
+  const mark = ({ text, isMatch }, index) =>
+    isMatch ? (
+      <NativeText key={index} testID="match" style={styles.match}>
+        {text}
+      </NativeText>
+    ) : (
+      text
+    );
+  return <Text {...props}>{words ? splitByMatches(children, words).map(mark) : children}</Text>;
+}

@@ -1,0 +1,33 @@
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { themedStyles } from '../../context/appearance';
+import { COLUMN_WIDTH, RADIUS, SPACE } from '../../theme/metrics';
+import { SheetBody } from './SheetBody';
+
+const useSheet = themedStyles((palette) => ({
+  scrim: { ...StyleSheet.absoluteFillObject, backgroundColor: palette.scrim },
+  sheet: {
+    flexGrow: 0,
+    alignSelf: 'center',
+    marginTop: 'auto',
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    maxHeight: '88%',
+    paddingTop: SPACE.sm,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: palette.cardLow,
+  },
+}));
+
+// A modal keeps the focus and closes on Escape, and spares the browser the gesture libraries.
+export function Sheet(props) {
+  const styles = useSheet();
+  return (
+    <Modal transparent aria-label={props.title} onRequestClose={props.onClose}>
+      <View onClick={props.onClose} style={styles.scrim} />
+      <ScrollView style={styles.sheet}>
+        <SheetBody {...props} />
+      </ScrollView>
+    </Modal>
+  );
+}

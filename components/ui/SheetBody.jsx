@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import { COMMON } from '../../constants/labels/common';
+import { SPACE } from '../../theme/metrics';
+import { GlyphButton } from './Button';
+import { Column, Row } from './Layout';
+import { Heading } from './Text';
+
+const styles = StyleSheet.create({ body: { padding: SPACE.gutter, paddingTop: 0 } });
+
+export function SheetBody({ title, onClose, children }) {
+  return (
+    <Column gap="md" style={styles.body}>
+      <Row>
+        <Heading variant="title" fills>
+          {title}
+        </Heading>
+        <GlyphButton icon="close" label={COMMON.close} onPress={onClose} />
+      </Row>
+      {children}
+    </Column>
+  );
+}

@@ -1,0 +1,60 @@
+export const counted = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
+
+/** Parts of one line of small print. Missing parts leave no gap. */
+export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
+
+/** Parts of a control's name, for screen readers. */
+export const spoken = (...parts) => parts.filter(Boolean).join(', ');
+
+export const COMMON = {
+  appName: 'School Grade Diary',
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  share: 'Share',
+  copied: 'Copied to the clipboard',
+  today: 'Today',
+  unread: 'Unread',
+  unreadCount: (count) => `${count} unread`,
+  newCount: (count) => `${count} new`,
+  markAllRead: 'Mark all as read',
+  badge: (count) => (count > 99 ? '99+' : `${count}`),
+};
+
+export const SECTION_TITLES = {
+  grades: 'Grades',
+  homework: 'Homework',
+  topics: 'Lesson topics',
+  attendance: 'Attendance',
+  notes: 'Notes',
+  reportCards: 'Report cards',
+  communications: 'Communications',
+};
+
+export const SHELL = {
+  tabs: {
+    index: 'Grades',
+    agenda: 'Agenda',
+    attendance: 'Attendance',
+    notes: 'Notes',
+    more: 'More',
+  },
+  switchProfile: 'Switch profile',
+  schoolYear: 'School year',
+  refresh: 'Refresh',
+  tryAgain: 'Try again',
+  crashTitle: 'This screen ran into a problem',
+  crashHint: 'Your data is safe on this device.',
+  goHome: 'Go to Grades',
+  notFoundTitle: 'There is no such page',
+  otherTabTitle: 'The diary is open in another tab',
+  otherTabHint: 'Close that tab and it opens here.',
+  openFailedTitle: 'Your diary could not be opened',
+  openFailedHint: 'Nothing has been deleted. Check that the device has free space.',
+  newerHint: 'It was saved by a newer version of the app. Update the app to open it.',
+  startOver: 'Start over',
+  startOverTitle: 'Erase everything on this device?',
+  startOverMessage:
+    'Accounts, past years, ticks and your own notes are erased for good. The register itself is not touched.',
+  startOverConfirm: 'Erase everything',
+};

@@ -1,0 +1,30 @@
+import { MAX_PHOTO_BYTES } from '../../config/limits';
+import { MAX_REPLY_BYTES, MAX_REPLY_RECORDS } from '../../contract/limits';
+
+const megabytes = (bytes) => `${bytes / 1024 / 1024} MB`;
+
+export const FAILURES = {
+  offline: 'Connect to the internet to add an account',
+  rejected: 'User code or password not accepted',
+  unknownSchool: 'School not found on the register platform',
+  noStudents: 'This account has no students on the register. Ask the school to link one.',
+  badRequest: 'The register could not read the sign-in. Check each field.',
+  tooManyAttempts: 'Too many attempts. Wait a few minutes, then try again.',
+  unreachable: 'The register is not answering.',
+  timeout: 'The register is not answering in time.',
+  unreadable: 'The register’s reply could not be read. A Wi-Fi sign-in page can cause this.',
+  tooLarge: `The reply is over ${megabytes(MAX_REPLY_BYTES)} or ${MAX_REPLY_RECORDS.toLocaleString('en')} records, so it was refused.`,
+  unconfirmedEmpty: 'The register sent an empty list while it was failing, so nothing was deleted.',
+  expired: 'The register did not accept a fresh sign-in.',
+  forbidden: 'The register does not let this account see this.',
+  missing: 'The register does not have this any more.',
+  cancelled: 'This was stopped before it finished.',
+  noBackend: 'This build of the app has no secure register address.',
+  storage: 'This could not be saved. Check that the device has free space.',
+  notADocument: 'What arrived was not the document. A Wi-Fi sign-in page can cause this.',
+  offlineDocument: 'This is not downloaded yet. Connect to the internet to open it.',
+  noViewer: 'No app on this device opens this kind of file. Use Share instead.',
+  photoTooLarge: `Choose a photo under ${megabytes(MAX_PHOTO_BYTES)}.`,
+  notAPhoto: 'That file is not a picture that can be shown.',
+  clipboard: 'The browser did not allow copying to the clipboard.',
+};

@@ -1,0 +1,39 @@
+// The router decodes a parameter more than once, so text travels without a percent sign.
+const encodeText = (text) =>
+  `${text}`.replace(/[^a-z\d-]/gi, (unit) => `_${unit.charCodeAt(0).toString(16).padStart(4, 0)}`);
+
+export const decodeText = (parameter) =>
+  `${parameter}`.replace(/_([\da-f]{4})/g, (_, code) => String.fromCharCode(parseInt(code, 16)));
+
+function withParams(pathname, values) {
+  const given = Object.entries(values).filter(([, value]) => value !== undefined);
+  return {
+    pathname,
+    params: Object.fromEntries(given.map(([name, value]) => [name, encodeText(value)])),
+  };
+}
+
+export const PATHS = {
+  grades: '/',
+  attendance: '/attendance',
+  notes: '/notes',
+  addAccount: '/add-account',
+  switcher: '/switcher',
+  years: '/years',
+  profile: '/profile',
+  family: '/family',
+  accounts: '/accounts',
+  reportCards: '/report-cards',
+  communications: '/communications',
+  settings: '/settings',
+  taughtSubjects: '/lessons/subjects',
+  saved: '/lessons/saved',
+  agenda: (view, day) => withParams('/agenda', { view, day }),
+  subject: (subjectKey, period) => withParams('/subject', { subjectKey, period }),
+  lesson: ({ date, subjectKey, hour }) => withParams('/lessons/lesson', { date, subjectKey, hour }),
+  subjectYear: (subjectKey) => withParams('/lessons/subject', { subjectKey }),
+  revise: (subjectKey) => withParams('/lessons/revise', { subjectKey }),
+  missed: (date) => withParams('/lessons/missed', { date }),
+  communication: (recordKey) => withParams('/communication', { recordKey }),
+  signInAgain: (accountId) => withParams('/sign-in', { accountId }),
+};

@@ -1,0 +1,11 @@
+import { FAILURES } from '../constants/labels/failures';
+import { failureCode } from '../data/Failure';
+import { createStore } from '../utils/store';
+
+export const currentToast = createStore(null);
+
+export const announce = (message) => currentToast.set({ message });
+
+export const failureMessage = (error) => FAILURES[failureCode(error)];
+
+export const announceFailure = (error) => announce(failureMessage(error));

@@ -1,0 +1,113 @@
+import { isServed } from '../../utils/profiles';
+import { createQueue } from '../../utils/queue';
+import { enrolStudents } from '../db/enrolment';
+import { setAuthError, storeAccount } from '../db/household';
+import { Failure } from '../Failure';
+import { readSecret, saveSecrets } from './secrets';
+
+/**
+ * Each account's token, renewed silently. A session is one token's life, so requests that are
+ * refused together share one sign-in.
+ */
+export function createSessions({ api, household, onNewProfiles }) {
+  const sessions = new Map();
+  const aborts = new Map();
+  let isClosed = false;
+  /** Whatever changes accounts or their secrets takes its turn here. */
+  const inTurn = createQueue();
+
+  function signalOf(accountId) {
+    if (!aborts.has(accountId)) aborts.set(accountId, new AbortController());
+    if (isClosed) aborts.get(accountId).abort();
+    return aborts.get(accountId).signal;
+  }
+
+  /** Stores a sign-in, in turn. Profiles go before the token: a new year's must not read into the old. */
+  async function adopt(account, { token, students }, chooseActive) {
+    const successor = (enrolled) =>
+      enrolled.find(({ replaces }) => replaces && replaces === household.active()?.id)?.id;
+    const enrolled = await household.change(
+      async (sql) => {
+        await storeAccount(sql, account);
+        return enrolStudents(sql, account, students);
+      },
+      (profiles) => chooseActive?.(profiles) ?? successor(profiles),
+    );
+    sessions.set(account.id, { token });
+    // Unsaved, the token costs one more sign-in after the next launch.
+    await saveSecrets(account, { token }).catch(() => {});
+    return enrolled;
+  }
+
+  function usableAccount(accountId) {
+    const account = household.findAccount(accountId);
+    if (!account || isClosed) throw new Failure('cancelled');
+    // Repeating a rejected password gets users locked out.
+    if (account.lastAuthError) throw new Failure('rejected');
+    return account;
+  }
+
+  async function signInSilently(accountId, expired) {
+    const account = usableAccount(accountId);
+    const password = await readSecret(account, 'password');
+    const outcome =
+      password !== null &&
+      (await api.signIn({ ...account, password }, signalOf(accountId)).catch((error) => {
+        if (error.code !== 'rejected') throw error;
+      }));
+    await inTurn(async () => {
+      // The user signed in or removed the account meanwhile.
+      if (sessions.get(accountId) !== expired) return;
+      if (outcome) {
+        const enrolled = await adopt(account, outcome);
+        onNewProfiles(enrolled.filter(({ isNew }) => isNew).map(({ id }) => id));
+      } else {
+        await household.change((sql) => setAuthError(sql, accountId, 'rejected'));
+      }
+    });
+  }
+
+  function renew(accountId, expired) {
+    if (sessions.get(accountId) !== expired) return undefined;
+    expired.renewal ??= signInSilently(accountId, expired).finally(() => (expired.renewal = null));
+    return expired.renewal;
+  }
+
+  async function sessionOf({ id, accountId }) {
+    const session = await inTurn(async () => {
+      const account = usableAccount(accountId);
+      if (!sessions.has(accountId)) {
+        sessions.set(accountId, { token: await readSecret(account, 'token') });
+      }
+      return sessions.get(accountId);
+    });
+    const profile = household.find(id);
+    if (!profile || !isServed(profile)) throw new Failure('cancelled');
+    return session;
+  }
+
+  /** Calls `send` with the profile's token, and once more after a silent sign-in if it expired. */
+  async function withToken(profile, send) {
+    const session = await sessionOf(profile);
+    try {
+      if (session.token !== null) return await send(session.token);
+    } catch (error) {
+      if (error.code !== 'expired') throw error;
+    }
+    await renew(profile.accountId, session);
+    return send((await sessionOf(profile)).token);
+  }
+
+  function end(accountId) {
+    aborts.get(accountId)?.abort();
+    aborts.delete(accountId);
+    sessions.delete(accountId);
+  }
+
+  function close() {
+    isClosed = true;
+    [...aborts.keys()].forEach(end);
+  }
+
+  return { inTurn, adopt, withToken, signalOf, end, close };
+}

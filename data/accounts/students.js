@@ -1,0 +1,32 @@
+import { MAX_PHOTO_BYTES } from '../../config/limits';
+import { orderStudents, personaliseStudent } from '../db/household';
+import { pickPhoto } from '../device/photos';
+import { Failure } from '../Failure';
+
+/** What the user sets for a student. It stays on the device, and carries over the years. */
+export function createStudents({ household, shelf }) {
+  const personalise = (studentId, change) =>
+    household.change((sql) => personaliseStudent(sql, studentId, change));
+
+  async function choosePhoto(studentId) {
+    const photo = await pickPhoto();
+    if (!photo) return;
+    if (photo.bytes.length > MAX_PHOTO_BYTES) throw new Failure('photoTooLarge');
+    await shelf.add(
+      { owner: studentId, name: 'photo', type: photo.type },
+      (append) => append(photo.bytes),
+      (photoPath) => personalise(studentId, { photoPath }),
+    );
+  }
+
+  return {
+    setNickname: (studentId, text) => personalise(studentId, { nickname: text.trim() || null }),
+    setColour: (studentId, colour) => personalise(studentId, { colour }),
+    choosePhoto,
+    async removePhoto(studentId) {
+      await personalise(studentId, { photoPath: null });
+      await shelf.sweep();
+    },
+    reorder: (studentIds) => household.change((sql) => orderStudents(sql, studentIds)),
+  };
+}

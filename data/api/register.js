@@ -1,0 +1,78 @@
+import { backendAddress } from '../../config/backend';
+import { MAX_REPLY_BYTES } from '../../contract/limits';
+import { sessionSchema } from '../../contract/signIn';
+import { Failure } from '../Failure';
+import { readText, request } from './request';
+import { expectSuccess, READ_CODES, SIGN_IN_CODES } from './statuses';
+
+function backend() {
+  const address = backendAddress();
+  if (!address) throw new Failure('noBackend');
+  return address;
+}
+
+export function parseReply(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    // A Wi-Fi portal's page, or a body cut off: the next try may do better.
+    throw new Failure('unreadable', { isTemporary: true });
+  }
+}
+
+function documentAddress(url) {
+  const base = backend();
+  try {
+    const address = new URL(url, base);
+    const isOurs = address.origin === new URL(base).origin;
+    if (/^https?:$/.test(address.protocol)) return { href: address.href, isOurs };
+  } catch {
+    // Refused below, like any other address that is not a web one.
+  }
+  throw new Failure('missing');
+}
+
+const bearer = (token) => ({ Authorization: `Bearer ${token}` });
+
+/** The backend's API. See docs/api.md. */
+export function createRegisterApi({ requestTimeoutMs: timeoutMs }) {
+  return {
+    async signIn({ schoolCode, userCode, password, role }, signal) {
+      const body = JSON.stringify({ schoolCode, userCode, password, role });
+      const headers = { 'Content-Type': 'application/json' };
+      const options = { method: 'POST', headers, body, timeoutMs, signal };
+      return request(`${backend()}auth/login`, options, async (response) => {
+        expectSuccess(response, SIGN_IN_CODES);
+        const reply = parseReply(await readText(response, MAX_REPLY_BYTES));
+        const session = sessionSchema.safeParse(reply);
+        if (!session.success) throw new Failure('unreadable');
+        return session.data;
+      });
+    },
+
+    /** The section's text, or null text when the ETag still holds. */
+    async readSection({ remoteStudentId, section, etag, token, signal }) {
+      const url = `${backend()}students/${encodeURIComponent(remoteStudentId)}/${section}`;
+      const headers = { ...bearer(token), ...(etag && { 'If-None-Match': etag }) };
+      return request(url, { headers, timeoutMs, signal }, async (response) => {
+        if (response.status === 304 && etag) return { text: null, etag };
+        expectSuccess(response, READ_CODES);
+        const text = await readText(response, MAX_REPLY_BYTES);
+        return { text, etag: response.headers.get('etag') };
+      });
+    },
+
+    /** `withToken` is called only for the backend's own origin: no other sees the token. */
+    async readDocument({ url, method, withToken, signal }, read) {
+      const { href, isOurs } = documentAddress(url);
+      const send = (options, codes) =>
+        request(href, { method, timeoutMs, signal, ...options }, (response, keepAlive) => {
+          expectSuccess(response, codes);
+          return read(response, keepAlive);
+        });
+      return isOurs
+        ? withToken((token) => send({ headers: bearer(token) }, READ_CODES))
+        : send({ redirect: 'follow' }, { ...READ_CODES, 401: 'forbidden' });
+    },
+  };
+}

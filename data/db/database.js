@@ -1,0 +1,99 @@
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { createQueue } from '../../utils/queue';
+import { createStore } from '../../utils/store';
+import { Failure } from '../Failure';
+import { MIGRATIONS } from './migrations';
+
+const FILE_NAME = 'diary.db';
+// Deleted text is overwritten, and no copy of it goes to a temporary file.
+const PRAGMAS = `PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY;
+  PRAGMA cache_size = -16000;`;
+const BOOLEAN_COLUMN = /^(is|has)[A-Z]|^justified$/;
+
+// A parameter without its `$` would silently be null. A list goes in as JSON, for `json_each`.
+const bindings = (parameters = {}) =>
+  Object.fromEntries(
+    Object.entries(parameters).map(([name, value]) => [
+      `$${name}`,
+      Array.isArray(value) ? JSON.stringify(value) : value,
+    ]),
+  );
+
+function withBooleans(rows) {
+  const columns = Object.keys(rows[0] ?? {}).filter((column) => BOOLEAN_COLUMN.test(column));
+  for (const row of rows) for (const column of columns) row[column] = Boolean(row[column]);
+  return rows;
+}
+
+function statementsOn(connection) {
+  const all = async (source, parameters) =>
+    withBooleans(await connection.getAllAsync(source, bindings(parameters)));
+  return {
+    all,
+    first: async (source, parameters) => (await all(source, parameters))[0] ?? null,
+    column: async (source, parameters) =>
+      (await all(source, parameters)).map((row) => Object.values(row)[0]),
+    /** Gives the number of rows changed. */
+    run: async (source, parameters) =>
+      (await connection.runAsync(source, bindings(parameters))).changes,
+  };
+}
+
+async function inTransaction(connection, work) {
+  await connection.execAsync('BEGIN IMMEDIATE');
+  try {
+    const result = await work();
+    await connection.execAsync('COMMIT');
+    return result;
+  } catch (error) {
+    // SQLite rolls back by itself after some errors, a full disk among them.
+    if (await connection.isInTransactionAsync()) await connection.execAsync('ROLLBACK');
+    throw error;
+  }
+}
+
+async function migrate(connection) {
+  const { user_version: version } = await connection.getFirstAsync('PRAGMA user_version');
+  if (version > MIGRATIONS.length) throw new Failure('newerDatabase');
+  if (version === MIGRATIONS.length) return;
+  const steps = MIGRATIONS.slice(version).join('\n');
+  await inTransaction(connection, () =>
+    connection.execAsync(`${steps} PRAGMA user_version = ${MIGRATIONS.length};`),
+  );
+}
+
+/** One connection behind one queue: expo-sqlite's own transaction helpers do not wait their turn. */
+export async function openDatabase() {
+  const connection = await openDatabaseAsync(FILE_NAME);
+  try {
+    await connection.execAsync(PRAGMAS);
+    await migrate(connection);
+  } catch (error) {
+    await connection.closeAsync();
+    throw error;
+  }
+  const enqueue = createQueue();
+  const sql = statementsOn(connection);
+  const changes = createStore(null);
+
+  /** A transaction. Its work calls `sql.changed(profileId, ...tables)` to have screens read anew. */
+  const write = (work, options) =>
+    enqueue(async () => {
+      const touched = [];
+      const changed = (profileId, ...tables) => touched.push({ profileId, tables });
+      const result = await inTransaction(connection, () => work({ ...sql, changed }));
+      touched.forEach(changes.set);
+      return result;
+    }, options);
+
+  return {
+    read: (work, options) => enqueue(() => work(sql), options),
+    write,
+    onChange: changes.subscribe,
+    /** Gives the free pages back. They hold no text already, so a lack of room for this is no harm. */
+    compact: () => enqueue(() => connection.execAsync('VACUUM')).catch(() => {}),
+    close: () => enqueue(() => connection.closeAsync(), { isBackground: true }),
+  };
+}
+
+export const eraseDatabase = () => deleteDatabaseAsync(FILE_NAME);

@@ -1,0 +1,72 @@
+const STUDENT_FIELDS = ['nickname', 'colour', 'photoPath'];
+
+/** Every account and every profile, in the user's order. */
+export async function readHousehold(sql) {
+  const accounts = await sql.all('SELECT * FROM accounts ORDER BY rowid');
+  const profiles = await sql.all(
+    `SELECT profiles.*, remoteStudentId, ${STUDENT_FIELDS}
+     FROM profiles JOIN students ON students.id = studentId ORDER BY position, profiles.rowid`,
+  );
+  const accountOf = (profile) => accounts.find((account) => account.id === profile.accountId);
+  return { accounts, profiles: profiles.map((each) => ({ ...each, account: accountOf(each) })) };
+}
+
+export const storeAccount = (sql, account) =>
+  sql.run(
+    `INSERT INTO accounts VALUES ($id, $schoolCode, $userCode, $role, $credentialRef, $createdAt, NULL)
+     ON CONFLICT (id) DO UPDATE SET userCode = excluded.userCode, lastAuthError = NULL`,
+    account,
+  );
+
+export const setAuthError = (sql, accountId, code) =>
+  sql.run('UPDATE accounts SET lastAuthError = $code WHERE id = $accountId', { accountId, code });
+
+export function personaliseStudent(sql, studentId, change) {
+  const columns = STUDENT_FIELDS.filter((column) => column in change);
+  return sql.run(
+    `UPDATE students SET ${columns.map((column) => `${column} = $${column}`)} WHERE id = $studentId`,
+    { studentId, ...change },
+  );
+}
+
+export const orderStudents = (sql, studentIds) =>
+  sql.run(
+    `UPDATE students SET position = place.key
+     FROM json_each($studentIds) AS place WHERE place.value = students.id`,
+    { studentIds },
+  );
+
+const dropUnusedStudents = (sql) =>
+  sql.run('DELETE FROM students WHERE id NOT IN (SELECT studentId FROM profiles)');
+
+export async function deleteAccount(sql, accountId) {
+  await sql.run('DELETE FROM accounts WHERE id = $accountId', { accountId });
+  await dropUnusedStudents(sql);
+}
+
+/** A past year goes alone. A student who left goes with every year seen through that account. */
+export async function deleteUnservedProfile(sql, profileId) {
+  await sql.run(
+    `DELETE FROM profiles WHERE (id = $profileId AND isPast) OR (accountId, studentId) IN (
+       SELECT accountId, studentId FROM profiles WHERE id = $profileId AND NOT isPast AND NOT isListed)`,
+    { profileId },
+  );
+  // An account goes with its last student: no screen would be left to remove it from.
+  await sql.run('DELETE FROM accounts WHERE id NOT IN (SELECT accountId FROM profiles)');
+  await dropUnusedStudents(sql);
+}
+
+/** The profile's row, if replies may still be stored under it. */
+export const findServedProfile = (sql, profileId) =>
+  sql.first('SELECT * FROM profiles WHERE id = $profileId AND isListed AND NOT isPast', {
+    profileId,
+  });
+
+export const setYearClosed = (sql, profileId, isClosed) =>
+  sql.run(
+    'UPDATE profiles SET isClosed = $isClosed WHERE id = $profileId AND isClosed != $isClosed',
+    {
+      profileId,
+      isClosed,
+    },
+  );

@@ -1,0 +1,94 @@
+import { spellingRank } from '../../utils/folding';
+import { ascending, groupBy } from '../../utils/lists';
+import { inList } from './fragments';
+
+const contentOf = ({ columns }, row) =>
+  JSON.stringify(columns.filter((column) => column !== 'search').map((column) => row[column]));
+
+/**
+ * Gives each row its key: the id and a counter. Where records share an id, one that is stored
+ * already keeps its key, so a tick never moves to its twin.
+ */
+export async function assignKeys(sql, profileId, section, rows) {
+  const byId = groupBy(rows, (row) => row.id);
+  const sharedIds = [...byId.keys()].filter((id) => byId.get(id).length > 1);
+  const stored = await sql.all(
+    `SELECT * FROM ${section.name} WHERE profileId = $profileId AND (${inList('id', 'sharedIds')}
+       OR id IN (SELECT id FROM ${section.name} WHERE profileId = $profileId AND key NOT LIKE '%#0'))`,
+    { profileId, sharedIds },
+  );
+  const storedKeys = new Map(stored.map((row) => [row.id + contentOf(section, row), row.key]));
+  const storedIds = new Set(stored.map((row) => row.id));
+  for (const [id, twins] of byId) {
+    const kept = new Set();
+    for (const row of storedIds.has(id) ? twins : []) {
+      const key = storedKeys.get(id + contentOf(section, row));
+      if (key && !kept.has(key)) kept.add((row.key = key));
+    }
+    const unkeyed = twins.filter((row) => !row.key);
+    let counter = 0;
+    for (const row of unkeyed.sort(ascending((each) => contentOf(section, each)))) {
+      while (kept.has(`${id}#${counter}`)) counter++;
+      row.key = `${id}#${counter++}`;
+    }
+  }
+}
+
+const absentFrom = (section) =>
+  `FROM ${section.name} WHERE profileId = $profileId AND NOT ${inList('key', 'keys')}`;
+
+const keysOf = (rows) => rows.map((row) => row.key);
+
+export async function wouldRemoveRows(sql, profileId, section, rows) {
+  const parameters = { profileId, keys: keysOf(rows) };
+  return Boolean(await sql.first(`SELECT 1 ${absentFrom(section)} LIMIT 1`, parameters));
+}
+
+/** Deletes the rows that the register no longer sends, and forgets their files. */
+export async function removeAbsentRows(sql, profileId, section, rows) {
+  const keys = keysOf(rows);
+  if (await sql.run(`DELETE ${absentFrom(section)}`, { profileId, keys })) {
+    sql.changed(profileId, section.name);
+  }
+  if (!section.documentsOf) return;
+  const slots = rows.flatMap(section.documentsOf).map(({ recordKey, slot }) => [recordKey, slot]);
+  const forgotten = await sql.run(
+    `DELETE FROM documents WHERE profileId = $profileId AND section = $section
+     AND (recordKey, slot) NOT IN (SELECT value ->> 0, value ->> 1 FROM json_each($slots))`,
+    { profileId, section: section.name, slots },
+  );
+  if (forgotten) sql.changed(profileId, 'documents');
+}
+
+/** Keeps the best spelling of each subject, whichever section and order it comes in. */
+async function storeSubjects(sql, profileId, rows) {
+  const spellings = new Map(rows.map((row) => [row.subject, row.subjectKey]));
+  const subjects = [...spellings]
+    .filter(([subject]) => subject)
+    .map(([subject, subjectKey]) => [subjectKey, subject, spellingRank(subject)]);
+  if (!subjects.length) return;
+  const changes = await sql.run(
+    `INSERT INTO subjects
+     SELECT $profileId, value ->> 0, value ->> 1, value ->> 2 FROM json_each($subjects) WHERE true
+     ON CONFLICT DO UPDATE SET subject = excluded.subject, rank = excluded.rank
+     WHERE (excluded.rank, excluded.subject) > (rank, subject)`,
+    { profileId, subjects },
+  );
+  if (changes) sql.changed(profileId, 'subjects');
+}
+
+/** Adds new rows and updates changed ones, in one statement. An equal row is not rewritten. */
+export async function storeRows(sql, profileId, section, rows) {
+  const columns = ['key', 'id', ...section.columns];
+  const incoming = section.columns.map((column) => `excluded.${column}`);
+  const changes = await sql.run(
+    `INSERT INTO ${section.name} (profileId, ${columns})
+     SELECT $profileId, ${columns.map((_, index) => `value ->> ${index}`)}
+     FROM json_each($rows) WHERE true
+     ON CONFLICT DO UPDATE SET (${section.columns}) = (${incoming})
+     WHERE (${section.columns}) IS NOT (${incoming})`,
+    { profileId, rows: rows.map((row) => columns.map((column) => row[column])) },
+  );
+  if (changes) sql.changed(profileId, section.name);
+  await storeSubjects(sql, profileId, rows);
+}

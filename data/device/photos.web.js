@@ -1,0 +1,16 @@
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Failure } from '../Failure';
+
+function refuse() {
+  throw new Failure('notAPhoto');
+}
+
+export async function pickPhoto() {
+  const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images' }).catch(refuse);
+  if (!assets) return null;
+  const [{ file, uri, width }] = assets;
+  URL.revokeObjectURL(uri);
+  // The picker gives a file that the browser cannot draw no size.
+  if (!width) refuse();
+  return { bytes: new Uint8Array(await file.arrayBuffer()), type: file.type };
+}

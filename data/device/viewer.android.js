@@ -1,0 +1,16 @@
+import { startActivityAsync } from 'expo-intent-launcher';
+import { viewableType } from '../../utils/fileNames';
+import { Failure } from '../Failure';
+import { fileAt } from './files';
+
+const GRANT_READ_URI_PERMISSION = 1;
+
+export async function viewFile({ path, type }) {
+  await startActivityAsync('android.intent.action.VIEW', {
+    data: fileAt(path).contentUri,
+    type: viewableType(path) ?? type ?? undefined,
+    flags: GRANT_READ_URI_PERMISSION,
+  }).catch(() => {
+    throw new Failure('noViewer');
+  });
+}

@@ -1,0 +1,10 @@
+import { viewableType } from '../../utils/fileNames';
+import { briefAddressOf, shareFile } from './sharing';
+
+/** Any other type is saved instead: a web page opened from here would run as this app. */
+export async function viewFile(file) {
+  const type = viewableType(file.path);
+  // After a long download the tap is too old to open a tab.
+  const tab = type && window.open(await briefAddressOf(file.path, type));
+  if (!tab) await shareFile(file);
+}

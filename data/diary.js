@@ -1,0 +1,67 @@
+import { TIMING } from '../config/timing';
+import { createAccounts } from './accounts/accounts';
+import { loadHousehold } from './accounts/household';
+import { createSessions } from './accounts/sessions';
+import { createStudents } from './accounts/students';
+import { createRegisterApi } from './api/register';
+import { clearDownloads } from './db/cache';
+import { openDatabase } from './db/database';
+import { watchConnection } from './device/connection';
+import { createNotificationChannel } from './device/NotificationChannel';
+import { loadPreferences } from './device/preferences';
+import { createDocuments } from './documents/documents';
+import { createShelf } from './documents/shelf';
+import { startAutoSync } from './sync/autoSync';
+import { createSync } from './sync/sync';
+
+/** Opens everything that the device holds. Nothing touches the network before `start`. */
+export async function openDiary({ timing = TIMING } = {}) {
+  const [db, preferences] = await Promise.all([openDatabase(), loadPreferences()]);
+  const parts = { db, preferences, timing, api: createRegisterApi(timing) };
+  parts.household = await loadHousehold(parts).catch(async (error) => {
+    await db.close();
+    throw error;
+  });
+  parts.connection = await watchConnection();
+  parts.shelf = createShelf(parts);
+  parts.sessions = createSessions({
+    ...parts,
+    onNewProfiles: (profileIds) => profileIds.forEach(parts.sync.syncProfile),
+  });
+  parts.documents = createDocuments(parts);
+  parts.sync = createSync(parts);
+  const { household, connection, shelf, sessions, documents, sync } = parts;
+  const accounts = createAccounts(parts);
+  let stopAutoSync;
+
+  return {
+    db,
+    preferences,
+    household,
+    connection,
+    accounts,
+    documents,
+    sync,
+    students: createStudents(parts),
+    notifications: createNotificationChannel(),
+
+    async start() {
+      stopAutoSync ??= startAutoSync(parts);
+      // A locked keychain or a full disk only puts this off until the next launch.
+      await Promise.allSettled([accounts.tidyUp(), shelf.sweep()]);
+    },
+
+    async clearCache() {
+      await db.write(clearDownloads);
+      await Promise.all([shelf.sweep(), db.compact()]);
+    },
+
+    async close() {
+      stopAutoSync?.();
+      connection.stop();
+      sessions.close();
+      await Promise.all(Object.values(sync.jobs.get()).map((job) => job?.done));
+      await db.close();
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import { parseISO } from 'date-fns/parseISO';
+import { FEED_DAYS, RECENT_DAYS } from '../../config/limits';
+import { dayOf, shiftDay } from '../../utils/days';
+import { isFlagged, withSubjectName } from '../db/fragments';
+import { selectHomework } from './homework';
+import { unreadCounts } from './status';
+
+/** What a parent should look at for one child, and the child's last days. It marks nothing. */
+export const childDigest = {
+  tables: [...unreadCounts.tables, 'subjects', 'attendance', 'homework'],
+  async load(sql, profileId, { today }) {
+    const since = shiftDay(today, 1 - RECENT_DAYS);
+    const feedStart = shiftDay(today, 1 - FEED_DAYS);
+    const recent = (table, columns, { from = table, start = since } = {}) =>
+      sql.all(
+        `SELECT '${table}' AS section, key, date, ${columns}, NOT ${isFlagged(table)} AS isUnread
+         FROM ${from} WHERE profileId = $profileId AND date >= $start ORDER BY date DESC, key DESC`,
+        { profileId, start },
+      );
+    const [marks, notes, notices, events, homework] = await Promise.all([
+      recent('grades', 'subjectKey, subject, valueText', { from: withSubjectName('grades') }),
+      recent('notes', 'text, kind'),
+      recent('communications', 'title', { start: parseISO(since).toISOString() }),
+      sql.all(
+        `SELECT 'attendance' AS section, key, date, type, hours, justified FROM attendance
+         WHERE profileId = $profileId AND (date >= $feedStart OR NOT justified) ORDER BY date DESC`,
+        { profileId, feedStart },
+      ),
+      selectHomework(
+        sql,
+        'dueOn = (SELECT min(dueOn) FROM homework WHERE profileId = $profileId AND dueOn > $today)',
+        { profileId, today },
+      ),
+    ]);
+    const communications = notices.map((each) => ({ ...each, date: dayOf(parseISO(each.date)) }));
+    const unread = (items) => items.filter((item) => item.isUnread);
+    return {
+      toJustify: events.filter((event) => !event.justified),
+      newMarks: unread(marks),
+      unreadNotes: unread(notes),
+      unreadCommunications: unread(communications),
+      nextHomework: homework.map(({ dueOn, subject }) => ({ dueOn, subject })),
+      feed: [...events, ...notes, ...marks, ...communications].filter(
+        (item) => item.date >= feedStart && item.date <= today,
+      ),
+    };
+  },
+};

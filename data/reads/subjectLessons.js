@@ -1,0 +1,72 @@
+import { distinctSpellings } from '../../utils/folding';
+import { revisionDays } from '../../utils/revision';
+import { subjectMarks } from './grades';
+import { LESSON_TABLES, loadLessonDays } from './lessonDays';
+
+const HOURS_TAUGHT = 'count(DISTINCT date || hour) AS hours';
+const TEACHERS = 'json_group_array(DISTINCT teacher) AS teachers';
+const OF_SUBJECT = 'profileId = $profileId AND subjectKey = $subjectKey';
+
+export const teacherList = (names) => distinctSpellings(names.map((name) => name?.trim())).sort();
+
+/** Every subject with lessons, with its teachers and hours taught. */
+export const taughtSubjects = {
+  tables: ['topics', 'subjects'],
+  async load(sql, profileId) {
+    const subjects = await sql.all(
+      `SELECT subjectKey, subject, hours, teachers FROM (
+         SELECT profileId, subjectKey, ${HOURS_TAUGHT}, ${TEACHERS} FROM topics
+         WHERE profileId = $profileId GROUP BY subjectKey)
+       JOIN subjects USING (profileId, subjectKey) ORDER BY subjectKey`,
+      { profileId },
+    );
+    return subjects.map((each) => ({ ...each, teachers: teacherList(JSON.parse(each.teachers)) }));
+  },
+};
+
+/** A subject's lessons, newest first. `limit` counts days. */
+export const subjectYear = {
+  tables: LESSON_TABLES,
+  async load(sql, profileId, { subjectKey, limit }) {
+    const scope = { profileId, subjectKey, limit };
+    const [months, days] = await Promise.all([
+      sql.all(
+        `SELECT substr(date, 1, 7) AS month, ${HOURS_TAUGHT}, ${TEACHERS} FROM topics
+         WHERE ${OF_SUBJECT} GROUP BY month`,
+        scope,
+      ),
+      sql.column(
+        `SELECT DISTINCT date FROM topics WHERE ${OF_SUBJECT} ORDER BY date DESC LIMIT $limit`,
+        scope,
+      ),
+    ]);
+    const { lessons } = await loadLessonDays(sql, profileId, days, subjectKey);
+    return {
+      hoursByMonth: Object.fromEntries(months.map(({ month, hours }) => [month, hours])),
+      teachers: teacherList(months.flatMap((month) => JSON.parse(month.teachers))),
+      lessons: lessons.reverse(),
+      hasMore: days.length === limit,
+    };
+  },
+};
+
+/** A subject's lessons in the range last chosen for it, oldest first. `limit` counts days. */
+export const revisionList = {
+  tables: [...LESSON_TABLES, 'grades', 'revisionRanges'],
+  async load(sql, profileId, { subjectKey, limit }) {
+    const scope = { profileId, subjectKey, limit };
+    const [marks, [stored]] = await Promise.all([
+      subjectMarks.load(sql, profileId, { subjectKey }),
+      sql.column(`SELECT range FROM revisionRanges WHERE ${OF_SUBJECT}`, scope),
+    ]);
+    const range = stored ? JSON.parse(stored) : { kind: 'lastMark' };
+    const { from, to } = revisionDays(range, marks);
+    const days = await sql.column(
+      `SELECT DISTINCT date FROM topics WHERE ${OF_SUBJECT}
+       AND date BETWEEN coalesce($from, '') AND coalesce($to, '~') ORDER BY date LIMIT $limit`,
+      { ...scope, from, to },
+    );
+    const { lessons } = await loadLessonDays(sql, profileId, days, subjectKey);
+    return { range, from, to, marks, lessons, hasMore: days.length === limit };
+  },
+};

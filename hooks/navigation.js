@@ -1,0 +1,21 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { decodeText, PATHS } from '../constants/routes';
+
+/** The parameters that `PATHS` put in the address, as text. */
+export function useRouteText() {
+  const params = useLocalSearchParams();
+  return Object.fromEntries(
+    Object.entries(params)
+      .filter(([, value]) => value !== undefined)
+      .map(([name, value]) => [name, decodeText(value)]),
+  );
+}
+
+/** A page opened by a link or a reload has nothing behind it. */
+export const goBack = () => (router.canGoBack() ? router.back() : router.replace(PATHS.grades));
+
+export const openPage = (path) => router.push(path);
+
+/** Closes the pages above the tabs, and shows one of them. */
+export const openTab = (path) =>
+  router.canDismiss() ? router.dismissTo(path) : router.navigate(path);

@@ -1,0 +1,44 @@
+import { notifyManager, QueryClient } from '@tanstack/react-query';
+
+// The default is a timer, which holds back every answer from the database by a task.
+notifyManager.setScheduler(queueMicrotask);
+
+/** A cache of database reads that stays true: each write refreshes the reads of its tables. */
+export function createQueryCache({ db, household }) {
+  const queries = new QueryClient({
+    defaultOptions: {
+      // By default React Query would pause these local reads while offline.
+      queries: { networkMode: 'always', staleTime: Infinity, retry: false },
+    },
+  });
+
+  db.onChange(async ({ profileId, tables }) => {
+    const affected = {
+      queryKey: [profileId],
+      predicate: ({ meta }) => meta.tables.some((table) => tables.includes(table)),
+    };
+    queries.removeQueries({ ...affected, type: 'inactive' });
+    // An invalidation during a read's first load would be lost.
+    await queries.cancelQueries(affected);
+    await queries.invalidateQueries(affected);
+  });
+
+  household.state.subscribe(() =>
+    queries.removeQueries({ predicate: ({ queryKey }) => !household.find(queryKey[0]) }),
+  );
+
+  return queries;
+}
+
+const readIds = new Map();
+
+/** React Query's options for one of `data/reads`. The key starts with the profile. */
+export function queryOf(db, read, profileId, params) {
+  if (!readIds.has(read)) readIds.set(read, readIds.size);
+  return {
+    queryKey: [profileId, readIds.get(read), params ?? null],
+    queryFn: () => db.read((sql) => read.load(sql, profileId, params)),
+    meta: { tables: read.tables },
+    throwOnError: true,
+  };
+}

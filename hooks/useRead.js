@@ -1,0 +1,58 @@
+import { useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useDiary } from '../context/diary';
+import { useProfile } from '../context/profile';
+import { queryOf } from './queryCache';
+
+/**
+ * What one of `data/reads` gives for the profile in scope, or undefined until it has.
+ * `keepsPrevious` bridges a change of `params`, and never a change of profile.
+ */
+export function useRead(read, params, { keepsPrevious = false, ...options } = {}) {
+  const { db } = useDiary();
+  const { id } = useProfile();
+  const placeholderData = (previous, query) => (query?.queryKey[0] === id ? previous : undefined);
+  return useQuery({
+    ...queryOf(db, read, id, params),
+    ...options,
+    ...(keepsPrevious && { placeholderData }),
+  }).data;
+}
+
+const dataOfEach = (results) => results.map((result) => result.data);
+
+export function useReadOfEach(read, profiles, params) {
+  const { db } = useDiary();
+  const queries = profiles.map(({ id }) => queryOf(db, read, id, params));
+  return useQueries({ queries, combine: dataOfEach });
+}
+
+/** A read with a `limit` and a `hasMore`, so that a long list costs only what is scrolled to. */
+export function usePagedRead(read, params, pageSize) {
+  const scope = JSON.stringify([useProfile().id, params]);
+  const [grown, setGrown] = useState(null);
+  const limit = grown?.scope === scope ? grown.limit : pageSize;
+  const page = useRead(read, { ...params, limit }, { keepsPrevious: true });
+  const loadMore = () => {
+    if (page?.hasMore && grown?.page !== page) setGrown({ scope, limit: limit * 3, page });
+  };
+  return [page, loadMore];
+}
+
+/** Reads ahead what the next tap is likely to show, once the screen has what it needs. */
+export function useReadAhead(read, paramsList, isReady) {
+  const { db } = useDiary();
+  const { id } = useProfile();
+  const queries = useQueryClient();
+  const wanted = isReady ? JSON.stringify(paramsList) : '[]';
+  useEffect(() => {
+    for (const params of JSON.parse(wanted)) queries.prefetchQuery(queryOf(db, read, id, params));
+  }, [db, id, queries, read, wanted]);
+}
+
+/** A function that reads outside the cache, for a tap that needs more than the screen holds. */
+export function useReadOnce(read) {
+  const { db } = useDiary();
+  const { id } = useProfile();
+  return (params) => db.read((sql) => read.load(sql, id, params));
+}

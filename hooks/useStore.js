@@ -1,0 +1,13 @@
+import { useSyncExternalStore } from 'react';
+import { useDiary } from '../context/diary';
+
+/** A store's value. `select` must give a primitive or a part of the value, never a new object. */
+export function useStore(store, select = (value) => value) {
+  return useSyncExternalStore(store.subscribe, () => select(store.get()));
+}
+
+export const useHousehold = () => useStore(useDiary().household.state);
+
+export const useSetting = (name) => useStore(useDiary().preferences.settings, (all) => all[name]);
+
+export const useIsOffline = () => useStore(useDiary().connection.isOffline);

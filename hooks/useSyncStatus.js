@@ -1,0 +1,71 @@
+import { STATUS } from '../constants/labels/status';
+import { useDiary } from '../context/diary';
+import { useProfile } from '../context/profile';
+import { announce } from '../context/toasts';
+import { SECTION_NAMES } from '../contract/records';
+import { sectionStates, unreadCounts } from '../data/reads/status';
+import { jobKey } from '../data/sync/sync';
+import { isServed } from '../utils/profiles';
+import { useRead } from './useRead';
+import { useStore } from './useStore';
+
+const namesOf = (section) => (section ? [section] : SECTION_NAMES);
+
+/** Whether the section is syncing, or any section when none is named. */
+export function useIsSyncing(section) {
+  const { id } = useProfile();
+  return useStore(useDiary().sync.jobs, (jobs) =>
+    namesOf(section).some((name) => jobs[jobKey(id, name)]),
+  );
+}
+
+/** When a section last synced, or the oldest of all when none is named. Null for never. */
+export function useLastSynced(section) {
+  const select = (states) =>
+    states
+      .filter((state) => state.lastSyncedAt && namesOf(section).includes(state.section))
+      .map((state) => state.lastSyncedAt)
+      .sort()[0] ?? null;
+  return useRead(sectionStates, undefined, { select });
+}
+
+/** What a screen must say about each section. It does not change when a sync finds nothing new. */
+export function useSectionHealth() {
+  const profile = useProfile();
+  const unrecorded = useStore(useDiary().sync.unrecordedFailures);
+  const select = (states) =>
+    Object.fromEntries(
+      SECTION_NAMES.map((name) => {
+        const state = states.find(({ section }) => section === name);
+        const errorCode = unrecorded[jobKey(profile.id, name)] ?? state?.errorCode ?? null;
+        return [
+          name,
+          {
+            isDownloaded: Boolean(state?.lastSyncedAt),
+            errorCode: isServed(profile) ? errorCode : null,
+            skippedCount: state?.skippedCount ?? 0,
+          },
+        ];
+      }),
+    );
+  return useRead(sectionStates, undefined, { select });
+}
+
+const NOTHING_UNREAD = { grades: 0, notes: 0, communications: 0 };
+
+export function useUnreadCounts() {
+  return useRead(unreadCounts) ?? NOTHING_UNREAD;
+}
+
+/** Syncs the profile in scope, or with `everyone` all of them, or says why it cannot. */
+export function useRefresh({ everyone = false } = {}) {
+  const { sync, connection } = useDiary();
+  const profile = useProfile();
+  return async () => {
+    if (connection.isOffline.get()) return announce(STATUS.offlineToast);
+    if (everyone) return sync.syncEveryone();
+    if (!isServed(profile)) return announce(STATUS.notSynced);
+    if (profile.account.lastAuthError) return announce(STATUS.signInNeeded);
+    return sync.syncProfile(profile.id);
+  };
+}

@@ -1,0 +1,30 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { dayOf } from '../utils/days';
+
+// Checking often also catches a changed clock or time zone, which a timer set for midnight misses.
+const CHECK_EVERY_MS = 20_000;
+
+const listeners = new Set();
+const notify = () => listeners.forEach((listener) => listener());
+let stopChecking;
+
+function subscribe(listener) {
+  if (!listeners.size) {
+    const timer = setInterval(notify, CHECK_EVERY_MS);
+    const foreground = AppState.addEventListener('change', notify);
+    stopChecking = () => {
+      clearInterval(timer);
+      foreground.remove();
+    };
+  }
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+    if (!listeners.size) stopChecking();
+  };
+}
+
+const currentDay = () => dayOf(new Date());
+
+export const useToday = () => useSyncExternalStore(subscribe, currentDay);

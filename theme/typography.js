@@ -1,0 +1,50 @@
+import { PixelRatio, Platform } from 'react-native';
+
+const IS_WEB = Platform.OS === 'web';
+const ROOT_FONT_SIZE = 16;
+
+const family = (name) => (IS_WEB ? `${name}, system-ui, sans-serif` : name);
+export const TYPEFACE = { regular: family('DMSansRegular'), bold: family('DMSansBold') };
+
+// Read once: asking a browser for a style while it draws makes it stop and work them all out.
+const WEB_TEXT_SCALE =
+  IS_WEB &&
+  parseFloat(globalThis.getComputedStyle(globalThis.document.documentElement).fontSize) /
+    ROOT_FONT_SIZE;
+
+/** How far the user has enlarged text. */
+export const textScale = () => WEB_TEXT_SCALE || PixelRatio.getFontScale();
+
+/** From here on, what stands side by side is stacked. */
+export const hasLargeText = () => textScale() > 1.4;
+
+// A browser's text size setting moves rem, and leaves px alone.
+const scalable = (size, maxScale) => {
+  if (!IS_WEB) return size;
+  const rem = `${size / ROOT_FONT_SIZE}rem`;
+  return maxScale ? `min(${rem}, ${size * maxScale}px)` : rem;
+};
+
+const variant = (size, lineHeight, weight, maxScale) => ({
+  maxScale,
+  style: {
+    fontFamily: TYPEFACE[weight],
+    fontSize: scalable(size, maxScale),
+    lineHeight: scalable(lineHeight, maxScale),
+  },
+});
+
+export const TYPE_SCALE = {
+  hero: variant(52, 60, 'bold', 1.4),
+  title: variant(22, 28, 'bold', 1.6),
+  heading: variant(16, 22, 'bold'),
+  large: variant(16, 24, 'regular'),
+  body: variant(14, 20, 'regular'),
+  strong: variant(14, 20, 'bold'),
+  meta: variant(12, 16, 'regular'),
+  label: variant(12, 16, 'bold'),
+  // In a fifth or a seventh of the screen's width, these cannot grow far.
+  compact: variant(12, 16, 'regular', 1.05),
+  compactBold: variant(12, 16, 'bold', 1.05),
+  dayNumber: variant(16, 22, 'bold', 1.4),
+};

@@ -1,0 +1,27 @@
+const HTTPS_LINK = /https:\/\/[^\s<>"“”«»]+/gi;
+
+const count = (text, character) => text.split(character).length - 1;
+
+/** Punctuation after a link belongs to the sentence, as does a bracket it did not open. */
+function trimLink(link) {
+  let end = link.length;
+  let strayBrackets = count(link, ')') - count(link, '(');
+  while (/[.,;:!?'’\]]/.test(link[end - 1]) || (link[end - 1] === ')' && strayBrackets-- > 0))
+    end--;
+  return link.slice(0, end);
+}
+
+/** The text as written, cut into parts that are and are not https links. */
+export function splitByLinks(text) {
+  const parts = [];
+  let done = 0;
+  for (const match of text.matchAll(HTTPS_LINK)) {
+    const link = trimLink(match[0]);
+    parts.push(
+      { text: text.slice(done, match.index), isLink: false },
+      { text: link, isLink: true },
+    );
+    done = match.index + link.length;
+  }
+  return [...parts, { text: text.slice(done), isLink: false }].filter((part) => part.text);
+}

@@ -1,0 +1,47 @@
+export const HIGHEST_MARK = 10;
+const PASS_MARK = 6;
+const HIGHEST_WEIGHT = 1_000_000;
+const SUFFIXES = { '+': 0.25, '-': -0.25, '¼': 0.25, '½': 0.5, '¾': 0.75 };
+
+export const isFailing = (value) => value !== null && value < PASS_MARK;
+
+const plainSigns = (text) => text.trim().replace(/[\u2010-\u2015\u2212\ufe58\ufe63\uff0d]/g, '-');
+
+const readDecimal = (text) =>
+  /^-?(\d+([.,]\d+)?|[.,]\d+)$/.test(text) ? Number(text.replace(',', '.')) : null;
+
+function readPair(first, separator, second) {
+  const areNeighbours = Number.isInteger(first) && Math.abs(first - second) === 1;
+  const isOutOfTen = separator === '/' && second === HIGHEST_MARK;
+  // "9/10" is 9 or 9.5, and "15/20" is on another scale: neither is guessed.
+  if (areNeighbours === isOutOfTen) return null;
+  return isOutOfTen ? first : (first + second) / 2;
+}
+
+function readMarkText(valueText) {
+  const text = plainSigns(valueText).replace(/\s1\s*\/\s*2$/, '½');
+  const suffixed = /^(\d+)\s*([-+¼½¾])$/.exec(text);
+  if (suffixed) return Number(suffixed[1]) + SUFFIXES[suffixed[2]];
+  const pair = /^(\d+(?:[.,]\d+)?)\s*([-/])\s*(\d+)$/.exec(text);
+  return pair ? readPair(readDecimal(pair[1]), pair[2], Number(pair[3])) : readDecimal(text);
+}
+
+/**
+ * The number a mark counts with, or null. The register's own number stands in only for a text
+ * with a digit that cannot be read: registers send 0 or -1 for a judgement.
+ */
+export function markValue(valueText, valueNumeric) {
+  const written = readMarkText(valueText);
+  if (written !== null) return written >= 0 && written <= HIGHEST_MARK ? Math.abs(written) : null;
+  const sent = /\d/.test(valueText) ? readDecimal(plainSigns(`${valueNumeric}`)) : null;
+  return sent > 0 && sent <= HIGHEST_MARK ? sent : null;
+}
+
+/** 1 when missing, and null when unreadable. A negative weight is kept, to say why it is left out. */
+export function markWeight(weight) {
+  const text = plainSigns(`${weight ?? ''}`);
+  if (text === '') return 1;
+  const number = readDecimal(text.replace(/%$/, '').trimEnd());
+  if (number === null || Math.abs(number) > HIGHEST_WEIGHT) return null;
+  return text.endsWith('%') ? Number((number / 100).toFixed(9)) : number;
+}
