@@ -56,7 +56,7 @@ export function SearchResults({ words }) {
         ref={list}
         rows={found?.lessons}
         renderRow={(lesson) => (
-          <LessonCard lesson={lesson} showsDate showsNote words={found.words} />
+          <LessonCard lesson={lesson} showsDate showsNote words={found?.words} />
         )}
         onEndReached={loadMore}
         header={<SectionNotices section="topics" />}
