@@ -1,10 +1,10 @@
-// Cuts the Material icon font down to the icons in use, into the ignored folder .generated/.
+// Cuts the Material icon font down to the icons in use, into the ignored folder generated/.
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import subsetFont from 'subset-font';
 import { ICON_NAMES } from '../theme/iconNames.js';
 
 const VENDOR = '@expo/vector-icons/build/vendor/react-native-vector-icons';
-const OUTPUT = new URL('../.generated/', import.meta.url);
+const OUTPUT = new URL('../generated/', import.meta.url);
 
 const readVendored = (path) => readFile(new URL(import.meta.resolve(`${VENDOR}/${path}`)));
 

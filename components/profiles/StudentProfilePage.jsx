@@ -15,7 +15,7 @@ import { Scroll } from '../ui/List';
 import { Meta } from '../ui/Text';
 import { Identity } from './Identity';
 import { OverviewTiles } from './OverviewTiles';
-import { Personalise } from './Personalise';
+
 import { SectionAges } from './SectionAges';
 
 const NO_MARKS = { average: null, markCount: 0, newCount: 0, latestMarks: [] };
@@ -64,8 +64,6 @@ export function StudentProfilePage() {
             />
             <GroupHeading title={PROFILES.dataAge} />
             <SectionAges health={health} />
-            <GroupHeading title={PROFILES.personalise} />
-            <Personalise />
           </>
         )}
       </Scroll>

@@ -74,7 +74,6 @@ export function SwitcherSheet() {
     <Sheet title={SHELL.switchProfile} onClose={goBack}>
       {hasFamily(profiles) && (
         <LinkRow
-          variant="primary"
           icon="family-restroom"
           title={FAMILY.title}
           meta={MORE.hints.family}

@@ -20,7 +20,12 @@ const TABS = {
 };
 
 const useSheet = themedStyles((palette) => ({
-  bar: { flexDirection: 'row', backgroundColor: palette.card },
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderColor: palette.cardHigh,
+    backgroundColor: palette.cardLow,
+  },
   tab: {
     flexGrow: 1,
     flexBasis: 'auto',

@@ -31,7 +31,7 @@ const useSheet = themedStyles((palette) => ({
   },
   dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: palette.primary },
   badge: { minWidth: 18, borderRadius: 9, paddingHorizontal: SPACE.xs, paddingVertical: 1 },
-  track: { height: 6, borderRadius: 3, backgroundColor: palette.accents.neutral.tint },
+  track: { height: 6, borderRadius: 3, backgroundColor: `${palette.outline}40` },
   bar: { height: 6, borderRadius: 3 },
 }));
 

@@ -15,6 +15,8 @@ export const useInputStyles = themedStyles((palette) => ({
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.chip,
     borderWidth: 1,
+    borderStyle: 'solid',
+    boxSizing: 'border-box',
     borderColor: palette.outline,
     backgroundColor: palette.page,
     color: palette.text,

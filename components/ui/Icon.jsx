@@ -1,5 +1,5 @@
 import { StyleSheet, Text } from 'react-native';
-import glyphs from '../../.generated/icons.json';
+import glyphs from '../../generated/icons.json';
 import { ICON_SIZE } from '../../theme/metrics';
 import { useToneStyles } from './Text';
 

@@ -9,7 +9,8 @@ export const GRADES = {
   emptyHint: 'Marks appear here as teachers enter them.',
   emptyPeriod: 'No marks in this period',
   markCount: (count) => (count ? counted(count, 'mark') : 'No marks'),
-  latest: (marks) => marks.length > 0 && `latest ${marks.join(', ')}`,
+  // A mark may hold a comma or a slash itself.
+  latest: (marks) => marks.length > 0 && `latest ${marks.join('; ')}`,
   newMarks: (count) => counted(count, 'new mark'),
   isNew: 'New',
   average: (text) => `average ${text}`,

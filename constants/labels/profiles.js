@@ -31,7 +31,7 @@ export const PROFILES = {
   hoursMissedNote: 'Hours missed leave out events whose hours the register does not give.',
   dataAge: 'How fresh this is',
 
-  personalise: 'Make it yours',
+  personalise: 'Personalise',
   personaliseHint: 'Kept on this device, and sent nowhere.',
   nickname: 'Nickname',
   colour: 'Colour',
