@@ -1,5 +1,5 @@
 // Cuts the Material icon font down to the icons in use, into the ignored folder generated/.
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import subsetFont from 'subset-font';
 import { ICON_NAMES } from '../theme/iconNames.js';
 
@@ -18,6 +18,13 @@ const font = await subsetFont(await readVendored('Fonts/MaterialIcons.ttf'), cha
   noLayoutClosure: true,
 });
 
+/** Whole or not at all, since another build may be reading the file. */
+async function save(name, content) {
+  const draft = new URL(`${name}.${process.pid}`, OUTPUT);
+  await writeFile(draft, content);
+  await rename(draft, new URL(name, OUTPUT));
+}
+
 await mkdir(OUTPUT, { recursive: true });
-await writeFile(new URL('icons.ttf', OUTPUT), font);
-await writeFile(new URL('icons.json', OUTPUT), JSON.stringify(glyphs));
+await save('icons.ttf', font);
+await save('icons.json', JSON.stringify(glyphs));

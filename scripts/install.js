@@ -1,0 +1,4 @@
+import { runScript } from './lib/commands.js';
+import { installPackages } from './lib/install.js';
+
+await runScript(installPackages);

@@ -1,0 +1,54 @@
+// node scripts/test.js [suite …]
+import { findChromium } from './chromium.js';
+import { ROOT, runNode, runScript } from './lib/commands.js';
+import { buildIcons } from './lib/expo.js';
+import { installNodeSqlite, installPackages } from './lib/install.js';
+import { filesUnder } from './lib/sources.js';
+import { buildWeb } from './lib/webBuild.js';
+
+function runNodeTests(suite, env) {
+  const files = filesUnder(ROOT, `tests/${suite}`).filter((file) => file.endsWith('.test.js'));
+  if (!files.length) throw new Error(`tests/${suite} holds no tests.`);
+  return runNode(['--test', '--test-reporter=spec', '--test-concurrency=2', ...files], { env });
+}
+
+const SUITES = {
+  unit: () => runNodeTests('unit'),
+  server: () => runNodeTests('server'),
+  async project() {
+    const env = { CHROME_PATH: findChromium() };
+    await buildWeb({ ifStale: true });
+    await runNodeTests('project', env);
+  },
+  async browser() {
+    const env = { CHROME_PATH: findChromium() };
+    if (!process.env.WEB_ROOT) await buildWeb({ ifStale: true });
+    await runNodeTests('browser', env);
+  },
+  async phone() {
+    await installNodeSqlite();
+    await buildIcons();
+    await runNode(['node_modules/jest/bin/jest.js', '--config=jest.config.cjs', '--maxWorkers=2']);
+  },
+};
+
+await runScript(async () => {
+  const known = Object.keys(SUITES);
+  const chosen = process.argv.length > 2 ? process.argv.slice(2) : known;
+  const unknown = chosen.find((suite) => !known.includes(suite));
+  if (unknown) throw new Error(`There is no suite "${unknown}". Choose from ${known.join(', ')}.`);
+
+  await installPackages();
+  const failed = [];
+  for (const suite of chosen) {
+    console.log(`\n# ${suite}`);
+    try {
+      await SUITES[suite]();
+    } catch (error) {
+      console.error(error.message);
+      failed.push(suite);
+    }
+  }
+  if (failed.length) throw new Error(`\nFailed: ${failed.join(', ')}`);
+  console.log(`\nPassed: ${chosen.join(', ')}`);
+});
