@@ -6,6 +6,7 @@ import { useDiary } from '../../context/diary';
 import { ProfileScope } from '../../context/profile';
 import { SETTINGS } from '../../constants/labels/more';
 import { announce } from '../../context/toasts';
+import { keepAppOffline } from '../../data/device/offlineShell';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useStore } from '../../hooks/useStore';
 import { CrashGuard } from './CrashGuard';
@@ -49,6 +50,7 @@ function useDiaryServices() {
   const diary = useDiary();
   useEffect(() => {
     diary.start();
+    keepAppOffline();
     diary.notifications.register();
     return diary.notifications.onMessage(() => announce(SETTINGS.testMessage));
   }, [diary]);
