@@ -116,7 +116,7 @@ export default [
   },
   {
     // These hand functions to a page.
-    files: [...filesIn(['bench', 'tests/browser']), 'scripts/screenshots.js'],
+    files: [...filesIn(['bench', 'tests/browser', 'tests/project']), 'scripts/screenshots.js'],
     languageOptions: { globals: globals.browser },
   },
   { files: ['tests/phone/**'], languageOptions: { globals: globals.jest } },
