@@ -19,14 +19,14 @@ export function useDocument(document) {
   const transfer = useStore(documents.transfers, (all) => all[transferKey(id, document)]);
   const [failed, setFailed] = useState(null);
 
-  async function handTo(use) {
+  async function handTo(recipient) {
     setFailed(null);
     try {
       const file = await documents.obtain(id, document);
       if (file.isOutdated) announce(DOCUMENTS.olderCopy);
-      await use(file);
+      await recipient(file);
     } catch (error) {
-      setFailed({ errorCode: failureCode(error), use });
+      setFailed({ errorCode: failureCode(error), recipient });
     }
   }
 
@@ -37,6 +37,6 @@ export function useDocument(document) {
     errorCode: failed?.errorCode ?? transfer?.errorCode,
     open: () => handTo(viewFile),
     share: () => handTo(shareFile),
-    retry: () => handTo(failed?.use ?? viewFile),
+    retry: () => handTo(failed?.recipient ?? viewFile),
   };
 }

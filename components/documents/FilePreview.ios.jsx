@@ -7,6 +7,7 @@ import { shareFile } from '../../data/device/sharing';
 import { previewedFile } from '../../data/device/viewer';
 import { useStore } from '../../hooks/useStore';
 import { Page } from '../shell/Page';
+import { Toasts } from '../shell/Toasts';
 import { GlyphButton } from '../ui/Button';
 
 const close = () => previewedFile.set(null);
@@ -31,6 +32,8 @@ export function FilePreview() {
           incognito
         />
       </Page>
+      {/* The app's own toasts lie under a modal. */}
+      <Toasts />
     </Modal>
   );
 }

@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../context/appearance';
 import { currentToast } from '../../context/toasts';
+import { useSpoken } from '../../hooks/useSpoken';
 import { useStore } from '../../hooks/useStore';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { Text } from '../ui/Text';
@@ -19,9 +20,10 @@ export function Toasts() {
   const styles = useSheet();
   const toast = useStore(currentToast);
   const bottom = useSafeAreaInsets().bottom + ABOVE_TAB_BAR;
+  useSpoken(toast?.message);
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+
     const timer = setTimeout(() => currentToast.set(null), SHOWN_FOR_MS);
     return () => {
       clearTimeout(timer);

@@ -33,7 +33,11 @@ export function DataAge({ section }) {
 }
 
 function OfflineNotice({ section }) {
-  return <Notice icon="cloud-off">{useAgeText(section, STATUS.offlineBanner)}</Notice>;
+  return (
+    <Notice isNews icon="cloud-off">
+      {useAgeText(section, STATUS.offlineBanner)}
+    </Notice>
+  );
 }
 
 export const hasStanding = (profile) =>

@@ -54,7 +54,7 @@ export function IconSquare({ icon, accent = 'violet' }) {
 }
 
 export function UnreadDot() {
-  return <View role="img" aria-label={COMMON.unread} style={useSheet().dot} />;
+  return <View accessible role="img" aria-label={COMMON.unread} style={useSheet().dot} />;
 }
 
 /** A count on an icon. The control that it sits on says it to screen readers. */

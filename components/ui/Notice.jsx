@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useSpoken } from '../../hooks/useSpoken';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { useTintFills } from './Accented';
 import { Button } from './Button';
@@ -17,7 +18,14 @@ const styles = StyleSheet.create({
 });
 
 /** A line that the user should not miss, with at most one thing to do about it. */
-export function Notice({ icon = 'info-outline', accent = 'neutral', action, children }) {
+export function Notice({
+  icon = 'info-outline',
+  accent = 'neutral',
+  action,
+  isNews = accent === 'bad',
+  children,
+}) {
+  useSpoken(isNews && children);
   return (
     <Row wraps gap="xs" style={[styles.notice, useTintFills()[accent]]}>
       <Row gap="sm" style={styles.message}>

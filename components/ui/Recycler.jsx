@@ -6,6 +6,11 @@ const NO_ANCHORING = { disabled: true };
 
 export function Recycler(props) {
   return (
-    <FlashList getItemType={typeOf} maintainVisibleContentPosition={NO_ANCHORING} {...props} />
+    <FlashList
+      keyboardDismissMode="on-drag"
+      getItemType={typeOf}
+      maintainVisibleContentPosition={NO_ANCHORING}
+      {...props}
+    />
   );
 }
