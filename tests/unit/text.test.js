@@ -1,0 +1,81 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { safeFileName, viewableType } from '../../utils/fileNames.js';
+import { splitByLinks } from '../../utils/links.js';
+import { holdsEveryWord, searchWords, splitByMatches } from '../../utils/search.js';
+import { anyText, forAll, textOf } from './helpers.js';
+
+const textsOf = (parts) => parts.map((part) => part.text);
+const finds = (text, query) => holdsEveryWord([text], searchWords(query));
+const marked = (text, query) =>
+  textsOf(splitByMatches(text, searchWords(query)).filter((part) => part.isMatch));
+const linksIn = (text) => textsOf(splitByLinks(text).filter((part) => part.isLink));
+
+test('a search ignores order, case, accents and apostrophes, and marks the words as written', () => {
+  const topic = "Perché l’Unità d'Italia";
+  for (const query of ["perche l'unita", ' L’UNITÀ  perché']) {
+    assert.ok(finds(topic, query));
+    assert.deepEqual(marked(topic, query), ['Perché', 'l’Unità']);
+  }
+  assert.deepEqual(marked(topic.normalize('NFD'), 'perche'), ['Perché'.normalize('NFD')]);
+  assert.ok(!finds(topic, 'perche francia'));
+});
+
+test('signs in a search are taken literally', () => {
+  for (const query of ['100%', '_', "'", '(', '.*', '\\']) {
+    assert.ok(finds(`a ${query} b`, query), query);
+    assert.deepEqual(marked(`a ${query} b`, query), [query]);
+    assert.ok(!finds('100 plain words', query), query);
+  }
+});
+
+test('marking matches keeps the text whole, and marks whatever was found', () => {
+  const tricky = textOf(..."aAèe\u0301İßΣς'’ 😀한");
+  forAll(fc.oneof(tricky, anyText), tricky, (text, query) => {
+    assert.equal(textsOf(splitByMatches(text, searchWords(query))).join(''), text);
+    if (searchWords(query).length && finds(text, query)) assert.ok(marked(text, query).length);
+  });
+});
+
+test("only https addresses are links, without the sentence's punctuation", () => {
+  const cases = [
+    ['See https://a.example/x?y=1.', ['https://a.example/x?y=1']],
+    [
+      '(https://a.example/Pi_(number)), «https://b.example»',
+      ['https://a.example/Pi_(number)', 'https://b.example'],
+    ],
+    ['http://a.example javascript:alert(1) file:///a', []],
+    ['An address starts with https://...', []],
+  ];
+  for (const [text, links] of cases) assert.deepEqual(linksIn(text), links);
+});
+
+test('finding links keeps the text whole', () => {
+  forAll(textOf('https://', 'a.example', ...'().,/ \n"'), (text) => {
+    assert.equal(textsOf(splitByLinks(text)).join(''), text);
+  });
+});
+
+test("a file's name still reads like the server's", () => {
+  const cases = [
+    ["Circ. 12/2026 l'uscita.pdf", null, "Circ. 12-2026 l'uscita.pdf"],
+    ['../a.pdf', null, 'a.pdf'],
+    ['..', 'application/pdf', 'document.pdf'],
+    ['Circ. n.12', 'application/pdf', 'Circ. n.12.pdf'],
+    ['Pagella è.PDF', 'text/html', 'Pagella è.pdf'],
+    ['Notice', 'constructor', 'Notice'],
+  ];
+  for (const [name, type, safe] of cases) assert.equal(safeFileName(name, type), safe);
+  assert.deepEqual(['a.PDF', 'a.html', 'a.svg'].map(viewableType), ['application/pdf', null, null]);
+});
+
+test('any name becomes one visible path segment that a file system takes', () => {
+  const names = fc.oneof(anyText, textOf(...'./\\ \0%\u202e\ud800', '..', '.pdf', '😀'.repeat(70)));
+  forAll(names, fc.constantFrom('application/pdf', null), (name, type) => {
+    const safe = safeFileName(name, type);
+    assert.match(safe, /^[^./\\][^/\\]*$/);
+    assert.doesNotMatch(safe, /[\p{Cc}\p{Cf}\p{Cs}%]/u);
+    assert.ok(Buffer.byteLength(safe) <= 255);
+  });
+});
