@@ -1,0 +1,82 @@
+// Doubles of the phone's small services. They keep their state on `phone`.
+import { createHash, randomUUID } from 'node:crypto';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { bytesAt, uriOf } from './fileSystem';
+import { nativeCall, phone } from './phone';
+
+function keychain(options) {
+  nativeCall(options);
+  if (phone.isLocked) throw new Error('User interaction is not allowed');
+  return phone.keychain;
+}
+
+export const ExpoSecureStore = {
+  WHEN_UNLOCKED_THIS_DEVICE_ONLY: 6,
+  getValueWithKeyAsync: async (key) => keychain().get(key) ?? null,
+  async setValueWithKeyAsync(value, key, { keychainAccessible, requireAuthentication }) {
+    if (keychainAccessible !== 6 || requireAuthentication) throw new Error('Not this device only');
+    keychain({ writes: true }).set(key, value);
+  },
+  async deleteValueWithKeyAsync(key) {
+    nativeCall();
+    // A delete that fails reports nothing.
+    if (!phone.isLocked && !phone.ignoresKeychainDeletes) phone.keychain.delete(key);
+  },
+};
+
+export const asyncStorage = {
+  getItem: async (key) => phone.storage.get(key) ?? null,
+  async setItem(key, value) {
+    nativeCall({ writes: true });
+    phone.storage.set(key, value);
+  },
+  async removeItem(key) {
+    nativeCall();
+    phone.storage.delete(key);
+  },
+};
+
+export const crypto = {
+  randomUUID,
+  CryptoDigestAlgorithm: { SHA256: 'sha256' },
+  digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest('hex'),
+};
+
+let reachabilityShouldRun = () => true;
+
+async function connectionState() {
+  if (reachabilityShouldRun()) phone.requests.push({ url: 'netinfo’s reachability address' });
+  return { isConnected: phone.isConnected, isInternetReachable: false };
+}
+
+export const netInfo = {
+  configure: (configuration) => ({ reachabilityShouldRun } = configuration),
+  fetch: connectionState,
+  refresh: connectionState,
+  addEventListener(listener) {
+    phone.connectionListeners.add(listener);
+    return () => phone.connectionListeners.delete(listener);
+  },
+};
+
+export const sharing = {
+  shareAsync: async (uri, options) => phone.shared.push({ uri, ...options, bytes: bytesAt(uri) }),
+};
+
+export const intentLauncher = {
+  async startActivityAsync(action, intent) {
+    if (!phone.hasViewer) throw new Error('No Activity found to handle Intent');
+    if (!intent.data.startsWith('content://')) throw new Error('FileUriExposedException');
+    phone.intents.push({ action, ...intent });
+  },
+};
+
+export const imagePicker = {
+  async launchImageLibraryAsync() {
+    if (!phone.photoToPick) return { canceled: true, assets: null };
+    const path = join(phone.folder, 'cache', `${randomUUID()}.jpg`);
+    writeFileSync(path, phone.photoToPick);
+    return { canceled: false, assets: [{ uri: uriOf(path), mimeType: 'image/jpeg' }] };
+  },
+};
