@@ -1,14 +1,14 @@
 import { PixelRatio, Platform } from 'react-native';
 
-const IS_WEB = Platform.OS === 'web';
+const IN_BROWSER = Platform.OS === 'web';
 const ROOT_FONT_SIZE = 16;
 
-const family = (name) => (IS_WEB ? `${name}, system-ui, sans-serif` : name);
+const family = (name) => (IN_BROWSER ? `${name}, system-ui, sans-serif` : name);
 export const TYPEFACE = { regular: family('DMSansRegular'), bold: family('DMSansBold') };
 
 // Read once: asking a browser for a style while it draws makes it stop and work them all out.
 const WEB_TEXT_SCALE =
-  IS_WEB &&
+  IN_BROWSER &&
   parseFloat(globalThis.getComputedStyle(globalThis.document.documentElement).fontSize) /
     ROOT_FONT_SIZE;
 
@@ -20,7 +20,7 @@ export const hasLargeText = () => textScale() > 1.4;
 
 // A browser's text size setting moves rem, and leaves px alone.
 const scalable = (size, maxScale) => {
-  if (!IS_WEB) return size;
+  if (!IN_BROWSER) return size;
   const rem = `${size / ROOT_FONT_SIZE}rem`;
   return maxScale ? `min(${rem}, ${size * maxScale}px)` : rem;
 };
