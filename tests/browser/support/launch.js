@@ -1,4 +1,5 @@
 import { chromium } from 'playwright-core';
+import { findChromium } from '../../../scripts/chromium.js';
 import { startStandIn } from '../../../server/stand-in/start.js';
 import { App } from './App.js';
 import { PATIENCE_MS } from './eventually.js';
@@ -8,7 +9,7 @@ export const PHONE = { width: 390, height: 844 };
 export const DOUBLE_TEXT = '--blink-settings=defaultFontSize=32';
 
 const launchOptions = (args = []) => ({
-  executablePath: process.env.CHROME_PATH ?? '/usr/bin/chromium',
+  executablePath: findChromium(),
   args: [
     '--disable-background-networking',
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',

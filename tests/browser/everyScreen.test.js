@@ -1,0 +1,58 @@
+import assert from 'node:assert/strict';
+import axe from 'axe-core';
+import { axeFaults, columnFaults, controlFaults, layoutFaults } from './support/inspections.js';
+import { DOUBLE_TEXT } from './support/launch.js';
+import { appTest } from './support/suite.js';
+import { LONG_SUBJECT, TOUR, walkEveryScreen } from './support/tour.js';
+
+/** Every fault that the `inspections` find on the tour, by the screens that have it. */
+async function faultsOnTour(app, inspections, onScreen) {
+  const screensByFault = {};
+  await walkEveryScreen(app, async (screen) => {
+    await app.page.evaluate(async () => void (await document.fonts.ready));
+    await onScreen?.(screen);
+    for (const inspection of inspections) {
+      for (const fault of await app.page.evaluate(inspection)) {
+        (screensByFault[fault] ??= []).push(screen);
+      }
+    }
+  });
+  return Object.entries(screensByFault).map(
+    ([fault, screens]) => `${screens.join(', ')}: ${fault}`,
+  );
+}
+
+const assertNone = (faults) => assert.equal(faults.length, 0, `\n${faults.join('\n')}`);
+
+const withAxe = {
+  ...TOUR,
+  async prepare(app) {
+    await TOUR.prepare(app);
+    await app.context.addInitScript(axe.source);
+  },
+};
+
+appTest('light: every screen passes axe, with named controls of 44 px', withAxe, async (app) => {
+  assertNone(await faultsOnTour(app, [axeFaults, controlFaults, layoutFaults]));
+});
+
+appTest(
+  'dark and wide: every screen passes axe, in one readable column',
+  { ...withAxe, colorScheme: 'dark', viewport: { width: 1440, height: 900 } },
+  async (app) => assertNone(await faultsOnTour(app, [axeFaults, controlFaults, columnFaults])),
+);
+
+appTest(
+  'T2: at double text size and 320 wide, nothing overflows or overlaps',
+  { ...TOUR, args: [DOUBLE_TEXT], viewport: { width: 320, height: 640 } },
+  async (app) => {
+    async function checkAverage(screen) {
+      if (screen !== 'Grades') return;
+      const card = app.button(LONG_SUBJECT);
+      const sizeOf = (text) => getComputedStyle(text).fontSize;
+      assert.equal(await card.getByText(LONG_SUBJECT).evaluate(sizeOf), '32px');
+      await card.getByText('6.88').click({ trial: true });
+    }
+    assertNone(await faultsOnTour(app, [layoutFaults, controlFaults], checkAverage));
+  },
+);

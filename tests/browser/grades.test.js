@@ -1,0 +1,107 @@
+import assert from 'node:assert/strict';
+import { eventually } from './support/eventually.js';
+import { GIULIA, homework, lesson, mark } from './support/records.js';
+import { appTest } from './support/suite.js';
+
+appTest('G2: Grades opens on the whole year, and each period has its average', async (app) => {
+  await app.has('tab', 'Whole year', { selected: true });
+  await app.has('button', 'History, average 5.00');
+  await app.choose('First term');
+  await app.has('button', 'History, average —');
+  await app.has('button', 'Maths, average 7.50');
+  await app.choose('Second term');
+  await app.has('button', 'History, average 5.00');
+  await app.press('Maths, average —');
+  await app.shows('No marks in this period');
+  await app.choose('Whole year');
+  await app.shows('7.50');
+});
+
+const FEW_MARKS = [
+  mark('Art', '2026-11-02', '7-'),
+  mark('Latin', '2026-11-03', '7'),
+  mark('Latin', '2026-11-03', '7'),
+];
+
+appTest(
+  'G3: the chart draws one mark, or two of one day',
+  { giulia: { grades: FEW_MARKS } },
+  async (app) => {
+    for (const [subject, values, dots] of [
+      ['Art', '6.75', 1],
+      ['Latin', '7, 7', 2],
+    ]) {
+      await app.press(subject);
+      const chart = app.field(`Trend chart, oldest mark first: ${values}`);
+      await eventually(async () => {
+        const places = await chart
+          .locator('circle')
+          .evaluateAll((all) => all.map((dot) => dot.getBoundingClientRect().x));
+        assert.equal(new Set(places).size, dots);
+      });
+      await app.back();
+    }
+  },
+);
+
+const SPELLINGS = {
+  grades: [mark('MATEMATICA', '2026-11-02', '6'), mark('Matematica ', '2026-11-16', '8')],
+  homework: [homework('MATEMATICA', '2026-11-19', 'Pagina 12', { assignedOn: '2026-11-16' })],
+  topics: [
+    lesson('Matematica', '2026-11-16', 1, 'Limiti'),
+    lesson('MATEMATICA', '2026-11-17', 1, 'Derivate'),
+  ],
+};
+
+appTest('G4: three spellings are one subject', { giulia: SPELLINGS }, async (app) => {
+  await app.lists('button', /average/, ['Matematica, average 7.00, 2 new, 2 marks · latest 8; 6']);
+  await app.press('Matematica', 'Lesson topics');
+  await app.shows('2 hours taught', 'Limiti', 'Derivate');
+  await app.press('Mon 16 Nov');
+  await app.shows('Homework set that day Matematica Pagina 12', 'Marks of that day 8 Written');
+});
+
+appTest('a mark is new until its subject has been viewed', async (app) => {
+  await app.has('tab', 'Grades, 4 new');
+  await app.press('Mark all as read');
+  await app.lists('tab', 'Grades', ['Grades']);
+  await app.controls.addRecord(GIULIA, 'grades', mark('Maths', '2026-11-18', '9'));
+  await app.controls.addRecord(GIULIA, 'grades', mark('History', '2026-11-18', '6'));
+  await app.refresh();
+  await app.has('tab', 'Grades, 2 new');
+  await app.press('Maths, average 7.88, 1 new');
+  await app.shows('9 Written · Wed 18 Nov New Counts as 9', 'Mon 16 Nov Not averaged');
+  await app.back();
+  await app.has('tab', 'Grades, 1 new');
+  await app.has('button', 'History, average 5.50, 1 new');
+  await app.press('Maths, average 7.88, 4 marks');
+  await app.shows('9 Written · Wed 18 Nov Counts as 9');
+});
+
+appTest('an unreadable record is owned up to wherever averages show', async (app) => {
+  const warning = 'Grades: 1 record could not be read and was left out.';
+  await app.controls.addRecord(GIULIA, 'grades', mark('Maths', 'some day', '2'));
+  await app.controls.addRecord(GIULIA, 'grades', mark('Maths', '2026-11-17', '3', { weight: -1 }));
+  await app.refresh();
+  await app.shows(warning, '7.50');
+  await app.press('Maths');
+  await app.shows(warning, '7.50', 'Not averaged: its weight is negative');
+  await app.back();
+  await app.openFromMore('Profile');
+  await app.shows(warning, '7.50');
+});
+
+const NOTHING = { grades: [], homework: [], topics: [], attendance: [], notes: [] };
+
+appTest('an empty register says so on each tab', { giulia: NOTHING }, async (app) => {
+  for (const [tab, message] of [
+    ['Grades', 'No grades recorded yet'],
+    ['Agenda', 'Nothing for this week'],
+    ['Lesson topics', 'Nothing for this week'],
+    ['Attendance', 'No absences recorded'],
+    ['Notes', 'No notes'],
+  ]) {
+    await app.choose(tab);
+    await app.shows(message);
+  }
+});

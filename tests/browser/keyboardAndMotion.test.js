@@ -1,0 +1,111 @@
+import assert from 'node:assert/strict';
+import { eventually } from './support/eventually.js';
+import { appTest } from './support/suite.js';
+
+const MOST_STOPS = 60;
+
+const isFocused = (control) => control.evaluate((each) => each === document.activeElement);
+
+/** Runs in the page. Why the user could not tell where the focus is, if that is so. */
+function focusFault() {
+  const focused = document.activeElement;
+  if (focused === document.body || !focused.getBoundingClientRect().height) return null;
+  const name = focused.getAttribute('aria-label') ?? focused.innerText.slice(0, 40);
+  if (focused.closest('[aria-hidden=true]')) return `"${name}" is behind the screen`;
+  return getComputedStyle(focused).outlineStyle === 'none' ? `"${name}" shows no focus` : null;
+}
+
+/** Tabs on to a control, and presses `key` there. */
+async function reach(app, control, key) {
+  await control.waitFor();
+  for (let stops = 0; !(await isFocused(control)); stops++) {
+    assert.ok(stops < MOST_STOPS, `Tab never reaches ${control}`);
+    await app.page.keyboard.press('Tab');
+    assert.equal(await app.page.evaluate(focusFault), null);
+  }
+  if (key) await app.page.keyboard.press(key);
+}
+
+appTest(
+  'a parent signs in, ticks, searches and switches by keyboard',
+  { accounts: [] },
+  async (app) => {
+    const { keyboard } = app.page;
+    await reach(app, app.button('Add account'), 'Enter');
+    await reach(app, app.control('radio', 'Parent'), 'Space');
+    await reach(app, app.field('School code'));
+    await keyboard.type('demo01\nparent\ndemo\n');
+    await app.waitForSync();
+
+    await reach(app, app.button('Maths'), 'Enter');
+    await app.shows('Counts as 8.25');
+    await reach(app, app.button('Back'), 'Enter');
+    await reach(app, app.tab('Agenda'), 'Enter');
+    await reach(app, app.checkbox('Read chapter 3'), 'Space');
+    await app.has('checkbox', 'Read chapter 3', { checked: true });
+    await reach(app, app.tab('Lesson topics'), 'Space');
+    await reach(app, app.field('Search lessons'));
+    await keyboard.type('factoring');
+    await reach(app, app.button('Maths, Hour 1, Factoring'), 'Enter');
+    await reach(app, app.checkbox('Bookmark'), 'Enter');
+    await app.has('checkbox', 'Bookmark', { checked: true });
+    await reach(app, app.button('Back'), 'Enter');
+
+    await reach(app, app.button('Switch profile'), 'Enter');
+    await reach(app, app.button('Marco Conti'), 'Enter');
+    await app.has('button', 'Switch profile, Marco Conti');
+  },
+);
+
+appTest('a sheet or dialog keeps the focus, closes on Escape and gives it back', async (app) => {
+  async function opensAndCloses(opener) {
+    await reach(app, opener, 'Enter');
+    await app.control('dialog').waitFor();
+    for (let stops = 0; stops < 8; stops++) {
+      await app.page.keyboard.press('Tab');
+      const holdsFocus = (dialog) => dialog.contains(document.activeElement);
+      assert.ok(await app.control('dialog').evaluate(holdsFocus));
+    }
+    await app.page.keyboard.press('Escape');
+    await app.lists('dialog', undefined, []);
+    await eventually(async () => assert.ok(await isFocused(opener), `${opener} has no focus`));
+  }
+  await opensAndCloses(app.button('Switch profile'));
+  await app.openFromMore('Settings');
+  await opensAndCloses(app.button('Clear cache'));
+});
+
+/** Runs in the page. Records each size or place that a script animates something through. */
+function recordMotion() {
+  window.motion = [];
+  const AT_REST = /^(scale[XY]?\(1\)|translate[XY]?\(0(px)?\)|none|\s)*$/;
+  new MutationObserver((changes) => {
+    const transforms = changes.map(({ target }) => target.style.transform);
+    window.motion.push(...transforms.filter((transform) => !AT_REST.test(transform)));
+  }).observe(document.body, { subtree: true, attributeFilter: ['style'] });
+}
+
+appTest(
+  'tabs and ticks move, but not with reduced motion',
+  { reducedMotion: 'reduce' },
+  async (app) => {
+    const motion = () => app.page.evaluate(() => window.motion);
+    async function moveAbout() {
+      await app.choose('Agenda');
+      await app.checkbox('Read chapter 3').click({ delay: 100 });
+      await app.choose('Grades');
+      await app.press('Maths');
+      await app.shows('Trend');
+      await app.back();
+    }
+    await app.page.evaluate(recordMotion);
+    await moveAbout();
+    assert.deepEqual(await motion(), []);
+
+    await app.page.emulateMedia({ reducedMotion: 'no-preference' });
+    await eventually(async () => {
+      await moveAbout();
+      assert.notDeepEqual(await motion(), []);
+    });
+  },
+);

@@ -1,0 +1,221 @@
+// What did we do: the week, a lesson's page, a subject's year and the search.
+import assert from 'node:assert/strict';
+import { share, tick } from './support/actions.js';
+import { eventually } from './support/eventually.js';
+import { event, homework, lesson, mark } from './support/records.js';
+import { appTest } from './support/suite.js';
+
+const A_LESSON = /, Hours? \d/;
+const by = (teacher) => ({ teacher });
+
+const WEEK = {
+  topics: [
+    lesson('Physics', '2026-11-16', 4, 'Friction', by('Luca Gallo')),
+    lesson('Physics', '2026-11-16', 3, 'Friction', by('Luca Gallo')),
+    lesson('Maths', '2026-11-16', 1, 'Limits', by('Paola Ferrari')),
+    lesson('Support', '2026-11-16', 1, null, by('Marta Costa')),
+    lesson('English', '2026-11-16', 2, 'Macbeth', by('Anna Ricci')),
+    lesson('English', '2026-11-16', 2, 'Macbeth', by('John Hill')),
+    lesson('Art', '2026-11-17', 1, 'Giotto'),
+  ],
+  attendance: [event('absence', '2026-11-17')],
+};
+
+appTest(
+  'L1–L3: a day merges hours and teachers, and counts each hour once',
+  { giulia: WEEK },
+  async (app) => {
+    await app.choose('Agenda', 'Lesson topics');
+    await app.lists('button', A_LESSON, [
+      'Maths, Hour 1, Limits, Paola Ferrari, Homework set',
+      'Support, Hour 1, No topic recorded, Marta Costa',
+      'English, Hour 2, Macbeth, Anna Ricci, John Hill',
+      'Physics, Hours 3–4, Friction, Luca Gallo',
+      'Art, Hour 1, Giotto, Missed',
+    ]);
+    await app.shows('Monday 16 November 4 hours');
+    await app.lists('button', /(has lessons|absent)$/, [
+      'Monday 16 November, has lessons',
+      'Tuesday 17 November, absent',
+    ]);
+    assert.equal(
+      await share(app, 'Share Monday 16 November'),
+      `Monday 16 November
+• Hour 1 · Maths: Limits
+• Hour 1 · Support: No topic recorded
+• Hour 2 · English: Macbeth
+• Hours 3–4 · Physics: Friction`,
+    );
+    await app.shows('Copied to the clipboard');
+  },
+);
+
+const isInReach = (heading) =>
+  eventually(async () => {
+    const isOnTop = (each) => {
+      const { x, y, height } = each.getBoundingClientRect();
+      return each.contains(document.elementFromPoint(x + 2, y + height / 2));
+    };
+    assert.equal(await heading.count(), 1);
+    assert.ok(await heading.evaluate(isOnTop), `${heading} is not on screen`);
+  });
+
+appTest(
+  'on a full year the strip jumps to a day, and Today comes back',
+  { demoYear: true },
+  async (app) => {
+    await app.choose('Agenda', 'Lesson topics');
+    await app.press('Previous week');
+    for (const day of ['Friday 13 November', 'Tuesday 10 November', 'Monday 9 November']) {
+      await app.press(day);
+      await isInReach(app.control('heading', day));
+    }
+    await app.press('Today');
+    await isInReach(app.control('heading', 'Wednesday 18 November'));
+  },
+);
+
+const MATHS = {
+  topics: [
+    lesson('Maths', '2026-10-27', 1, 'Sets', by('Paola Ferrari')),
+    lesson('Maths', '2026-10-27', 2, 'Sets', by('Paola Ferrari')),
+    lesson(
+      'Maths',
+      '2026-11-16',
+      1,
+      'See https://example.org/a?b=1, not http://example.org',
+      by('Paola Ferrari'),
+    ),
+    lesson('History', '2026-11-16', 2, 'Napoleon'),
+    lesson('Maths', '2026-11-18', 3, 'Parabolas', by('Carlo Serra')),
+  ],
+  homework: [
+    homework('Maths', '2026-11-19', 'Page 40', { assignedOn: '2026-11-16' }),
+    homework('History', '2026-11-19', 'Timeline', { assignedOn: '2026-11-16' }),
+  ],
+  grades: [mark('Maths', '2026-11-16', '7+'), mark('History', '2026-11-16', '4½')],
+};
+
+appTest(
+  'a lesson’s page has its links, homework, marks and neighbours',
+  { giulia: MATHS },
+  async (app) => {
+    await app.choose('Agenda', 'Lesson topics');
+    await app.press('Maths, Hour 1');
+    await app.shows(
+      'Monday 16 November Hour 1 · Paola Ferrari',
+      'Page 40 Due Thu 19 Nov',
+      'Counts as 7.25',
+    );
+    await app.lacks('Timeline', '4½');
+    assert.equal(await app.control('link').getAttribute('href'), 'https://example.org/a?b=1');
+    await tick(app, 'Page 40');
+
+    await app.press('Next lesson');
+    await app.shows('Parabolas');
+    await app.has('button', 'Next lesson', { disabled: true });
+    await app.press('Previous lesson');
+    await app.shows('Page 40');
+    await app.press('Previous lesson');
+    await app.shows('Tuesday 27 October Hours 1–2');
+    await app.has('button', 'Previous lesson', { disabled: true });
+    await app.back();
+    await app.choose('Homework');
+    await app.has('checkbox', 'Page 40', { checked: true });
+  },
+);
+
+appTest(
+  'a subject’s year goes month by month, and is shared whole',
+  { giulia: MATHS },
+  async (app) => {
+    await app.choose('Agenda', 'Lesson topics');
+    await app.press('By subject');
+    await app.lists('button', /taught/, [
+      'History, 1 hour taught',
+      'Maths, 4 hours taught · Carlo Serra, Paola Ferrari',
+    ]);
+    await app.press('Maths');
+    await app.shows(/November 2026 2 hours .*Parabolas .* October 2026 2 hours .*Sets/);
+    assert.equal(
+      await share(app, 'Share'),
+      `Maths · Carlo Serra, Paola Ferrari
+
+October 2026
+• Tue 27 Oct · Hours 1–2: Sets
+
+November 2026
+• Mon 16 Nov · Hour 1: See https://example.org/a?b=1, not http://example.org
+• Wed 18 Nov · Hour 3: Parabolas`,
+    );
+  },
+);
+
+const UNITY = "Perché l’Unità d'Italia";
+const SEARCHED = [
+  lesson('History', '2026-03-02', 1, UNITY, by('Nicolò Ferrara')),
+  lesson('Maths', '2026-11-16', 1, 'Growth of 100% (or more)'),
+  lesson('Maths', '2026-11-17', 1, '1000 terms of a_n'),
+  lesson('Physics', '2026-11-18', 1, 'Growth of crystals'),
+];
+
+appTest(
+  'L5, L6: search ignores accents and order, and takes signs literally',
+  { giulia: { topics: SEARCHED } },
+  async (app) => {
+    const finds = (...topics) =>
+      eventually(async () => {
+        const names = await app.names('button', A_LESSON);
+        assert.deepEqual(
+          names.map((name) => name.split(', ')[2]),
+          topics,
+        );
+      });
+    const search = async (query, ...topics) => {
+      await app.field('Search lessons').fill(query);
+      await finds(...topics);
+    };
+    await app.choose('Agenda', 'Lesson topics');
+    await app.field('Search lessons').pressSequentially("perche l'unita");
+    await finds(UNITY);
+    await eventually(async () =>
+      assert.deepEqual(await app.page.getByTestId('match').allInnerTexts(), ['Perché', 'l’Unità']),
+    );
+    await search('100%', 'Growth of 100% (or more)');
+    await search("'", UNITY);
+    await search('_', '1000 terms of a_n');
+    await search('NICOLO history', UNITY);
+    await search('(', 'Growth of 100% (or more)');
+    await search('of growth', 'Growth of crystals', 'Growth of 100% (or more)');
+    await app.control('radio', 'Physics').click();
+    await finds('Growth of crystals');
+    await search('napoleon');
+    await app.shows('No lesson matches');
+    await app.press('Clear search');
+    await app.shows('16 Nov – 22 Nov');
+  },
+);
+
+appTest(
+  'a long list loads on, down to the year’s first lesson',
+  { demoYear: true },
+  async (app) => {
+    const topics = await app.controls.listRecords('s-1', 'topics');
+    const [first] = topics
+      .filter(({ subject }) => subject === 'Civics')
+      .map(({ date }) => date)
+      .sort();
+    const month = new Date(first).toLocaleDateString('en-GB', {
+      month: 'long',
+      year: 'numeric',
+      timeZone: 'UTC',
+    });
+    await app.press('Civics', 'Lesson topics');
+    await app.shows('November 2026');
+    await app.page.mouse.move(200, 500);
+    await eventually(async () => {
+      await app.page.mouse.wheel(0, 1500);
+      assert.equal(await app.control('heading', month).count(), 1);
+    });
+  },
+);

@@ -1,0 +1,56 @@
+import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+import { tick } from './support/actions.js';
+import { storageOf } from './support/storage.js';
+import { appTest } from './support/suite.js';
+
+const { version } = JSON.parse(await readFile(new URL('../../package.json', import.meta.url)));
+
+appTest('the average method applies at once everywhere, and is kept', async (app) => {
+  await app.openFromMore('Settings');
+  assert.equal(await app.field('Average method').inputValue(), 'weighted');
+  await app.field('Average method').selectOption({ label: 'Simple' });
+  await app.back();
+  await app.press('Profile');
+  await app.has('button', 'Mean of the subject averages: 6.06');
+  await app.back();
+  await app.choose('Grades');
+  await app.press('Maths, average 7.13');
+  await app.shows('7.13 Simple average', 'Counts as 8.25 · weight 1');
+  await app.open();
+  await app.has('button', 'Maths, average 7.13');
+});
+
+appTest('Clear cache asks, warns offline, and keeps ticks and read marks', async (app) => {
+  await app.press('Mark all as read');
+  await app.choose('Agenda');
+  await tick(app, 'Read chapter 3');
+  await app.setOffline(true);
+  await app.openFromMore('Settings');
+  await app.press('Clear cache');
+  await app.within('dialog').shows('that the register can send again', 'You are offline');
+  await app.press('Clear now');
+  await app.shows('Cache cleared');
+  const { files, database } = await storageOf(app);
+  assert.deepEqual(files, []);
+  assert.ok(!database.includes('Quadratic equations'));
+  await app.back();
+  await app.choose('Agenda');
+  await app.shows('Giulia Conti', 'Nothing downloaded yet');
+
+  await app.setOffline(false);
+  await app.has('checkbox', 'Read chapter 3', { checked: true });
+  await app.choose('Grades');
+  await app.has('button', 'Maths, average 7.50, 3 marks');
+});
+
+appTest('Settings names the version, and a test notice shows in the app', async (app) => {
+  await app.openFromMore('Settings');
+  await app.shows(`App version ${version}`);
+  await app.press('Send a test notice');
+  await app.shows('Test notice: notices are working');
+  await app.page.clock.fastForward(10_000);
+  await app.lacks('Test notice: notices are working');
+  await app.press('Send a test notice');
+  await app.shows('Test notice: notices are working');
+});

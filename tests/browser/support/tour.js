@@ -1,0 +1,165 @@
+// A walk through every screen, sheet and dialog, on a register full of long names.
+import { tick } from './actions.js';
+import { PARENT } from './App.js';
+import {
+  documentAt,
+  event,
+  GIULIA,
+  homework,
+  lesson,
+  mark,
+  MARCO,
+  note,
+  notice,
+  reportCard,
+} from './records.js';
+
+export const LONG_SUBJECT = 'TECNOLOGIE E TECNICHE DI RAPPRESENTAZIONE GRAFICA APPLICATA';
+const STUDENT = 'Maria Antonietta Giuseppina Castiglioni-Montefeltro';
+const SCHOOL = 'Istituto di Istruzione Superiore Statale Leonardo da Vinci';
+const teacher = 'Pierfrancesco Massimiliano Buonarroti-Simoni';
+const TEXT =
+  'Orthogonal projections, see https://example.org/drawing/orthogonal-projections/sheet-12';
+const justification = {
+  id: 1,
+  date: '2026-11-17',
+  reason: 'Medical appointment',
+  justifiedBy: teacher,
+};
+
+export const TOUR = {
+  accounts: [],
+  giulia: {
+    grades: [
+      mark(LONG_SUBJECT, '2026-11-16', '8+', { teacher, comment: TEXT }),
+      mark(LONG_SUBJECT, '2026-11-02', 'more than sufficient', { teacher }),
+      mark(LONG_SUBJECT, '2026-10-05', '5½', { teacher }),
+      mark('Italian', '2026-10-05', '4'),
+    ],
+    homework: [
+      homework(LONG_SUBJECT, '2026-11-19', TEXT, { assignedOn: '2026-11-16' }),
+      homework('Italian', '2026-11-24', 'Essay'),
+    ],
+    topics: [9, 10].map((hour) => lesson(LONG_SUBJECT, '2026-11-16', hour, TEXT, { teacher })),
+    attendance: [
+      event('absence', '2026-11-16', { justified: true, justification }),
+      event('late', '2026-11-10'),
+      event('earlyExit', '2026-11-04', { hours: 1 }),
+    ],
+    notes: [note('2026-11-13', TEXT, { teacher }), note('2026-11-12', 'Noise', { kind: 'class' })],
+    reportCards: [
+      reportCard('First term, interim', documentAt('card'), {
+        marks: [{ subject: LONG_SUBJECT, mark: 'more than sufficient' }],
+      }),
+    ],
+    communications: [
+      notice('2026-11-17', `Circular 112: ${SCHOOL}`, {
+        sender: teacher,
+        body: TEXT,
+        attachments: [{ name: 'Circolare_112_uscita_didattica_2026.pdf', url: documentAt('file') }],
+      }),
+    ],
+  },
+  prepare: (app) => app.controls.editStudent(GIULIA, { name: STUDENT, school: SCHOOL }),
+};
+
+/** Calls `inspect` with the name of each screen, once that screen shows its data. */
+export async function walkEveryScreen(app, inspect) {
+  const at = async (screen, ...texts) => {
+    await app.shows(...texts);
+    await inspect(screen);
+  };
+  const visit = async (button, ...texts) => {
+    await app.press(button);
+    await at(button, ...texts);
+  };
+  const glance = async (button, ...texts) => {
+    await visit(button, ...texts);
+    await app.back();
+  };
+  const ask = async (button, question) => {
+    await visit(button, question);
+    await app.press('Cancel');
+  };
+
+  await at('Welcome', 'Your school must use');
+  await app.press('Add account');
+  await visit('Add account', 'Enter the password');
+  await app.fillCredentials(PARENT);
+  await ask('Back', 'Leave without adding');
+  await app.press('Add account');
+  await app.waitForSync();
+  await app.waitForFamilySync();
+
+  await at('Grades', '6.88');
+  await glance(LONG_SUBJECT, 'Trend', 'Counts as 5.5');
+  await app.choose('Agenda');
+  await at('Homework', TEXT);
+  await app.choose('Lesson topics');
+  await at('Lesson topics', '9–10');
+  await app.press(LONG_SUBJECT);
+  await app.field('My note').fill('Ask about the second example');
+  await tick(app, 'Bookmark');
+  await at('A lesson', 'Marks of that day');
+  await visit('All lessons of this subject', '2 hours taught');
+  await visit('Revise', 'My note');
+  for (const [range, control] of [
+    ['Since a mark', 'Mark'],
+    ['Between dates', 'To'],
+  ]) {
+    await app.choose(range);
+    await app.field(control).waitFor();
+    await at(range, 'My note');
+  }
+  await app.back(3);
+  await glance('By subject', '2 hours taught');
+  await glance('What I missed', '1 of 1 lesson left');
+  await glance('Saved', 'My note');
+  await app.field('Search lessons').fill('projections');
+  await at('Search', 'All subjects', 'My note');
+  await app.choose('Attendance');
+  await at('Attendance', 'Medical appointment');
+  await app.choose('Notes');
+  await at('Notes', 'Noise');
+
+  await app.choose('More');
+  await at('More', 'Report cards');
+  await visit('Profile', 'How fresh this is');
+  await glance('Personalise', 'Nickname');
+  await visit('Family', 'Marco Conti');
+  await glance('Reorder', 'Done');
+  await glance('Report cards', 'Available offline');
+  await visit('Communications', 'Circular 112');
+  await glance('Circular 112', 'Attachments');
+  await app.back();
+  await visit('Settings', 'App version');
+  await ask('Clear cache', 'Clear downloaded data?');
+  await app.back();
+
+  await app.choose('Grades');
+  await app.controls.fail('grades', { status: 404 });
+  await app.refresh();
+  await at('A failed section', 'Retry');
+  await app.controls.clearFaults();
+  await app.controls.startNewYear(GIULIA);
+  await app.controls.removeStudent('parent', MARCO);
+  await app.refresh();
+  await at('An empty year', '2027/28', 'No grades recorded yet');
+  await app.controls.changePassword('parent', 'changed');
+  await app.refresh();
+  await glance('Sign in again', 'Enter the current password');
+  await app.setOffline(true);
+  await visit('Refresh', 'You are offline', 'Offline –', 'Sign in again');
+  await visit('School year', 'Past, read-only');
+  await ask('Delete 2026/27', 'Delete the school year');
+  await app.press('2026/27');
+  await at('A past year', 'Past school year', '6.88');
+  await app.choose('Agenda', 'Lesson topics');
+  await at('A past year’s lessons', '9–10');
+  await visit('Switch profile', 'No longer listed');
+  await visit('Manage accounts', 'Delete profile');
+  await ask('Remove', 'Remove this account?');
+  await app.setOffline(false);
+  await app.open('/no/such/page');
+  await at('An unknown address', 'There is no such page');
+}
