@@ -23,7 +23,7 @@ const MAY_IMPORT = {
   utils: SHARED,
 };
 
-const filesIn = (folders) => folders.map((folder) => `${folder}/**/*.{js,jsx}`);
+const filesIn = (folders) => folders.map((folder) => `${folder}/**/*.{js,jsx,mjs}`);
 const APP_FILES = ['index.js', ...filesIn(Object.keys(MAY_IMPORT).filter((f) => f !== 'server'))];
 const WEB_FILES = ['**/*.web.{js,jsx}'];
 
