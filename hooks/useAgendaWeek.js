@@ -33,6 +33,6 @@ export function useAgendaWeek() {
 export function useWeekRead(read, monday) {
   const week = useRead(read, { monday }, { keepsPrevious: true });
   const neighbours = [-7, 7].map((days) => ({ monday: shiftDay(monday, days) }));
-  useReadAhead(read, neighbours, week?.monday === monday);
+  useReadAhead([read], week?.monday === monday ? neighbours : []);
   return week;
 }

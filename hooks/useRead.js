@@ -39,15 +39,17 @@ export function usePagedRead(read, params, pageSize) {
   return [page, loadMore];
 }
 
-/** Reads ahead what the next tap is likely to show, once the screen has what it needs. */
-export function useReadAhead(read, paramsList, isReady) {
+/** Reads ahead what the next tap is likely to show: each of `reads`, with each of `paramsList`. */
+export function useReadAhead(reads, paramsList = [null]) {
   const { db } = useDiary();
   const { id } = useProfile();
   const queries = useQueryClient();
-  const wanted = isReady ? JSON.stringify(paramsList) : '[]';
+  // Reading what is cached already does nothing, so this may run after every render.
   useEffect(() => {
-    for (const params of JSON.parse(wanted)) queries.prefetchQuery(queryOf(db, read, id, params));
-  }, [db, id, queries, read, wanted]);
+    for (const read of reads) {
+      for (const params of paramsList) queries.prefetchQuery(queryOf(db, read, id, params));
+    }
+  });
 }
 
 /** A function that reads outside the cache, for a tap that needs more than the screen holds. */

@@ -1,14 +1,17 @@
+import { SECTION_TITLES } from '../constants/labels/common';
 import { STATUS } from '../constants/labels/status';
 import { useDiary } from '../context/diary';
 import { useProfile } from '../context/profile';
 import { announce } from '../context/toasts';
-import { SECTION_NAMES } from '../contract/records';
+
 import { sectionStates, unreadCounts } from '../data/reads/status';
 import { jobKey } from '../data/sync/sync';
 import { isServed } from '../utils/profiles';
 import { useRead } from './useRead';
 import { useStore } from './useStore';
 
+// The contract has these too, but its schemas need not be built before the first screen.
+const SECTION_NAMES = Object.keys(SECTION_TITLES);
 const namesOf = (section) => (section ? [section] : SECTION_NAMES);
 
 /** Whether the section is syncing, or any section when none is named. */

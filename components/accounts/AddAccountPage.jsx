@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
+import { useNavigationState, usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { ACCOUNTS, ROLE_NAMES } from '../../constants/labels/accounts';
@@ -44,9 +44,11 @@ export function AddAccountPage() {
   });
 
   usePreventRemove(form.isDirty && !isAdded, ({ data }) => setLeaving(data.action));
+  // With the first account, the tabs join the navigator a render later.
+  const hasHome = useNavigationState(({ routeNames }) => routeNames.includes('(tabs)'));
   useEffect(() => {
-    if (isAdded) navigation.reset(HOME);
-  }, [isAdded, navigation]);
+    if (isAdded && hasHome) navigation.reset(HOME);
+  }, [isAdded, hasHome, navigation]);
 
   return (
     <Page title={ACCOUNTS.add}>

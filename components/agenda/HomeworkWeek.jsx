@@ -2,7 +2,7 @@ import { AGENDA } from '../../constants/labels/agenda';
 import { useProfile } from '../../context/profile';
 import { homeworkWeek } from '../../data/reads/homework';
 import { useWeekRead } from '../../hooks/useAgendaWeek';
-import { mondayOf, shiftDay } from '../../utils/days';
+import { mondayOf } from '../../utils/days';
 import { LinkRow } from '../ui/LinkRow';
 import { Spaced } from '../ui/List';
 import { Meta } from '../ui/Text';
@@ -27,9 +27,8 @@ export function HomeworkWeek({ week }) {
       />
     </Spaced>
   );
-  // From Friday on, or with nothing left to do, next week is what matters.
-  const leadsWithNextWeek =
-    today >= shiftDay(monday, 4) || items.every((item) => item.dueOn < today);
+  // With nothing left to do in this week, the next is what matters.
+  const leadsWithNextWeek = items.every((item) => item.dueOn < today);
 
   return (
     <WeekList

@@ -5,12 +5,13 @@ import { COMMON } from '../../constants/labels/common';
 import { longDay } from '../../constants/labels/dates';
 import { useToday } from '../../hooks/useToday';
 import { textScale } from '../../theme/typography';
+import { mondayOf } from '../../utils/days';
 import { groupBy } from '../../utils/lists';
 import { SectionEmpty } from '../status/SectionEmpty';
 import { SectionNotices } from '../status/SectionNotices';
 import { Pill } from '../ui/Accented';
 import { GroupHeading } from '../ui/GroupHeading';
-import { List, Pinned, Spaced } from '../ui/List';
+import { keyByPlace, List, Pinned, Spaced } from '../ui/List';
 import { WeekBar } from './WeekBar';
 
 /** On a shorter screen the week's controls scroll away with the list. */
@@ -28,32 +29,40 @@ export function DayHeading({ day, ...props }) {
   return <GroupHeading title={longDay(day)} tag={tag} level={3} {...props} />;
 }
 
-/** Scrolls to the day that the user asked for, once for each time of asking. */
-function useScrollToDay({ target }, rows) {
+/** The row of the first day from `day` on. The week's first day is the list's top: 0. */
+const rowOfDay = (rows, day) => rows.findIndex((row) => row.type === 'day' && row.day >= day);
+
+function soughtRow({ target, today, monday }, rows, opensAtToday) {
+  if (target?.isWholeWeek) return 0;
+  if (!target)
+    return opensAtToday && monday === mondayOf(today) ? Math.max(0, rowOfDay(rows, today)) : 0;
+  const index = rowOfDay(rows, target.day);
+  return index >= 0 ? index : Math.max(0, rows.map((row) => row.type).lastIndexOf('day'));
+}
+
+/** Scrolls to a row once for each `request`, as soon as its `index` is known. */
+function useScrollToRow(request, index) {
   const list = useRef(null);
-  const served = useRef(null);
+  const served = useRef();
   useEffect(() => {
-    if (!rows || !target || served.current === target) return;
-    served.current = target;
-    const days = rows.filter((row) => row.type === 'day');
-    const heading = days.find((row) => row.day >= target.day) ?? days.at(-1);
-    if (target.isWholeWeek || heading === days[0]) {
-      list.current.scrollToOffset({ offset: 0, animated: false });
-    } else {
-      list.current.scrollToIndex({ index: rows.indexOf(heading), animated: false });
-    }
-  }, [rows, target]);
+    if (index === null || served.current === request) return;
+    served.current = request;
+    if (index) list.current.scrollToIndex({ index, animated: false });
+    else list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [request, index]);
   return list;
 }
 
 /** A week of one section. `isCurrent` is false while `rows` are still those of the week before. */
 export function WeekList({ section, week, marks, rows, isCurrent, shortcuts, header, ...props }) {
   const isPinned = useWindowDimensions().height / textScale() >= ROOM_TO_PIN;
-  const list = useScrollToDay(week, isCurrent && rows);
+  const index = isCurrent ? soughtRow(week, rows, isPinned) : null;
+  const list = useScrollToRow(week.target, index);
   const controls = (
     <>
       {shortcuts}
       <WeekBar week={week} marks={marks} />
+      <SectionNotices isInline section={section} />
     </>
   );
   return (
@@ -62,10 +71,12 @@ export function WeekList({ section, week, marks, rows, isCurrent, shortcuts, hea
       <List
         ref={list}
         rows={rows}
+        keyExtractor={keyByPlace}
+        drawsUpTo={index ?? 0}
         header={
           <>
             {!isPinned && <Spaced>{controls}</Spaced>}
-            <SectionNotices section={section} />
+
             {header}
           </>
         }

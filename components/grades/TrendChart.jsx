@@ -1,5 +1,4 @@
 import { useWindowDimensions } from 'react-native';
-import { LineChart } from 'react-native-chart-kit/v2';
 import { dayAndMonth } from '../../constants/labels/dates';
 import { GRADES } from '../../constants/labels/grades';
 import { usePalette } from '../../context/appearance';
@@ -8,6 +7,7 @@ import { TYPEFACE } from '../../theme/typography';
 import { HIGHEST_MARK } from '../../utils/marks';
 import { Card } from '../ui/Card';
 import { Heading } from '../ui/Text';
+import { LineChart } from './LineChart';
 
 const HEIGHT = 170;
 /** More dots than this would touch on a phone. */

@@ -42,7 +42,7 @@ export function RevisionPage({ subjectKey = '' }) {
             {revision && (
               <RevisionRange
                 revision={revision}
-                onChange={(range) => remember({ subjectKey, range })}
+                remember={(range) => remember({ subjectKey, range })}
               />
             )}
           </Spaced>

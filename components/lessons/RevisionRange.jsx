@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { dotted } from '../../constants/labels/common';
 import { shortDay } from '../../constants/labels/dates';
 import { GRADES } from '../../constants/labels/grades';
@@ -20,8 +21,14 @@ function markOptions(marks, chosenDay) {
   return [...byDay].map(([day, own]) => [day, dotted(shortDay(day), own.map(describe).join(', '))]);
 }
 
-export function RevisionRange({ revision, onChange }) {
-  const { range, marks } = revision;
+export function RevisionRange({ revision, remember }) {
+  const { marks } = revision;
+  // The stored range lags a write behind, and a second change must build on the first.
+  const [range, setRange] = useState(revision.range);
+  const onChange = (next) => {
+    setRange(next);
+    remember(next);
+  };
   const today = useToday();
   const { lastMark, mark, dates } = REVISION.kinds;
   const startingRanges = {

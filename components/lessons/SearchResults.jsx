@@ -8,7 +8,7 @@ import { SectionEmpty } from '../status/SectionEmpty';
 import { SectionNotices } from '../status/SectionNotices';
 import { Chip } from '../ui/Choices';
 import { Row } from '../ui/Layout';
-import { List, Pinned } from '../ui/List';
+import { keyByPlace, List, Pinned } from '../ui/List';
 import { LessonCard } from './LessonCard';
 
 const DAYS_PER_PAGE = 8;
@@ -55,6 +55,7 @@ export function SearchResults({ words }) {
       <List
         ref={list}
         rows={found?.lessons}
+        keyExtractor={keyByPlace}
         renderRow={(lesson) => (
           <LessonCard lesson={lesson} showsDate showsNote words={found?.words} />
         )}

@@ -1,11 +1,11 @@
 import { GRADES } from '../../constants/labels/grades';
 import { PROFILES } from '../../constants/labels/profiles';
-import { studentOverview } from '../../data/reads/overview';
+import { studentFigures, subjectOverview } from '../../data/reads/overview';
 import { useSubjectSummaries } from '../../hooks/useGrades';
 import { useRead } from '../../hooks/useRead';
 import { useSectionHealth } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
-import { ascending } from '../../utils/lists';
+
 import { WHOLE_YEAR } from '../../utils/subjects';
 import { SubjectAverageCard } from '../grades/SubjectAverageCard';
 import { StudentPage } from '../shell/Page';
@@ -21,7 +21,9 @@ import { SectionAges } from './SectionAges';
 const NO_MARKS = { average: null, markCount: 0, newCount: 0, latestMarks: [] };
 
 /** The page to take to a parents' evening. */
-function SubjectRows({ subjects, summaries, knowsAbsences }) {
+function SubjectRows({ summaries, knowsAbsences }) {
+  const subjects = useRead(subjectOverview);
+  if (!subjects) return null;
   if (!subjects.length) {
     return (
       <SectionEmpty section="grades" icon="grade" title={GRADES.empty} hint={GRADES.emptyHint} />
@@ -30,7 +32,7 @@ function SubjectRows({ subjects, summaries, knowsAbsences }) {
   const summaryOf = ({ subjectKey }) => summaries.find((each) => each.subjectKey === subjectKey);
   return (
     <>
-      {[...subjects].sort(ascending((each) => each.subjectKey)).map((each) => (
+      {subjects.map((each) => (
         <SubjectAverageCard
           key={each.subjectKey}
           summary={summaryOf(each) ?? { ...each, ...NO_MARKS }}
@@ -48,7 +50,7 @@ function SubjectRows({ subjects, summaries, knowsAbsences }) {
 export function StudentProfilePage() {
   const grades = useSubjectSummaries(WHOLE_YEAR);
   const health = useSectionHealth();
-  const overview = useRead(studentOverview, { today: useToday() });
+  const overview = useRead(studentFigures, { today: useToday() });
   return (
     <StudentPage title={PROFILES.title}>
       <Scroll refreshes>
@@ -58,7 +60,6 @@ export function StudentProfilePage() {
             <OverviewTiles overview={overview} mean={grades.mean} health={health} />
             <GroupHeading title={PROFILES.subjects} />
             <SubjectRows
-              subjects={overview.subjects}
               summaries={grades.subjects}
               knowsAbsences={health.attendance.isDownloaded && health.topics.isDownloaded}
             />

@@ -6,9 +6,9 @@ import { FAMILY, PROFILES } from '../../constants/labels/profiles';
 import { PATHS } from '../../constants/routes';
 import { useDiary } from '../../context/diary';
 import { ProfileScope, useProfile } from '../../context/profile';
-import { allMarks } from '../../data/reads/grades';
-import { sectionStates } from '../../data/reads/status';
+
 import { goBack } from '../../hooks/navigation';
+import { FIRST_SCREEN_READS } from '../../hooks/opening';
 import { useReadAhead } from '../../hooks/useRead';
 import { useHousehold } from '../../hooks/useStore';
 import { useUnreadCounts } from '../../hooks/useSyncStatus';
@@ -23,13 +23,10 @@ import { Sheet } from '../ui/Sheet';
 import { Meta } from '../ui/Text';
 import { Avatar } from './Avatar';
 
-const NO_PARAMS = [null];
-
 function StudentChoice({ isActive }) {
   const { household } = useDiary();
   const profile = useProfile();
-  useReadAhead(allMarks, NO_PARAMS, true);
-  useReadAhead(sectionStates, NO_PARAMS, true);
+  useReadAhead(FIRST_SCREEN_READS);
   const newCount = sumOf(Object.values(useUnreadCounts()), Number);
   const news = newCount > 0 && COMMON.newCount(newCount);
   const { studentName, nickname, className, schoolName, isListed } = profile;

@@ -44,22 +44,25 @@ const useSheet = themedStyles((palette) => ({
   badge: { position: 'absolute', top: -2, left: 30, maxWidth: 40 },
 }));
 
-function GrowingPill() {
-  const isStill = useReducedMotion();
+function GrowingPill({ isStill }) {
   const [scaleX] = useState(() => new Animated.Value(isStill ? 1 : 0.5));
   useEffect(() => {
+    if (isStill) return undefined;
     const useNativeDriver = Platform.OS !== 'web';
     const growth = Animated.timing(scaleX, { toValue: 1, duration: 150, useNativeDriver });
     growth.start();
     return growth.stop;
-  }, [scaleX]);
+  }, [isStill, scaleX]);
   return <Animated.View style={[useSheet().pill, { transform: [{ scaleX }] }]} />;
 }
 
 function TabButton({ name, isChosen, count, navigation }) {
   const styles = useSheet();
   const { icon, describe } = TABS[name];
+  const [wasTapped, setTapped] = useState(false);
+  const isStill = useReducedMotion() || !wasTapped;
   const choose = () => {
+    setTapped(true);
     tapFeedback();
     navigation.navigate(name);
   };
@@ -72,7 +75,7 @@ function TabButton({ name, isChosen, count, navigation }) {
       style={styles.tab}
     >
       <View style={styles.icon}>
-        {isChosen && <GrowingPill />}
+        {isChosen && <GrowingPill isStill={isStill} />}
         <View>
           <Icon name={icon} tone={isChosen ? 'onChosen' : 'secondary'} />
         </View>

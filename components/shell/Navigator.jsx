@@ -49,10 +49,20 @@ const frameScreen = ({ route, children }) => (
 function useDiaryServices() {
   const diary = useDiary();
   useEffect(() => {
-    diary.start();
-    keepAppOffline();
-    diary.notifications.register();
-    return diary.notifications.onMessage(() => announce(SETTINGS.testMessage));
+    const start = () => {
+      diary.start();
+      diary.notifications.register();
+      keepAppOffline();
+    };
+    // After the first screen is painted, which needs none of it.
+    let timer;
+    const frame = requestAnimationFrame(() => (timer = setTimeout(start)));
+    const stopListening = diary.notifications.onMessage(() => announce(SETTINGS.testMessage));
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+      stopListening();
+    };
   }, [diary]);
 }
 

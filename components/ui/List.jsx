@@ -16,6 +16,9 @@ const styles = StyleSheet.create({
 const NO_ROWS = [];
 const keyOf = (row) => row.key;
 
+/** For a list that is replaced whole, whose rows are quicker to refill than to draw anew. */
+export const keyByPlace = (_, index) => `${index}`;
+
 function PullToRefresh({ everyone, ...props }) {
   const refresh = useRefresh({ everyone });
   const { primary, cardHigh } = usePalette();
@@ -45,7 +48,11 @@ export function List({ rows, renderRow, header, empty, isForEveryone, ...props }
       key={isForEveryone || id}
       data={rows ?? NO_ROWS}
       keyExtractor={keyOf}
-      renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+      renderItem={({ item, index }) => (
+        <View dataSet={{ row: index }} style={styles.row}>
+          {renderRow(item)}
+        </View>
+      )}
       ListHeaderComponent={header}
       ListEmptyComponent={rows && empty}
       refreshControl={<PullToRefresh everyone={isForEveryone} />}

@@ -1,29 +1,48 @@
 import { useImperativeHandle, useRef } from 'react';
 import { FlatList } from 'react-native';
 
-const MEASURE_WAIT_MS = 30;
+const FIRST_ROWS = 7;
 
-// FlashList reuses rows out of order, and in a browser the keyboard and screen readers follow that.
-export function Recycler({ ref, ...props }) {
+/**
+ * FlashList reuses rows out of order, and in a browser the keyboard and screen readers follow that.
+ * `drawsUpTo` is a row that is about to be scrolled to.
+ */
+export function Recycler({ ref, drawsUpTo = 0, ...props }) {
   const list = useRef(null);
-  useImperativeHandle(ref, () => list.current);
+  // Rows are drawn a few at a time, so a jump is repeated as they come, until the user takes over.
+  const soughtIndex = useRef(null);
+  const stopSeeking = () => (soughtIndex.current = null);
 
-  function approach({ index, averageItemLength }) {
-    list.current.scrollToOffset({ offset: index * averageItemLength, animated: false });
-    setTimeout(() => {
-      if (index < list.current?.props.data.length)
-        list.current.scrollToIndex({ index, animated: false });
-    }, MEASURE_WAIT_MS);
+  function seek() {
+    if (soughtIndex.current === null) return;
+    const scroller = list.current.getScrollableNode();
+    const row = scroller.querySelector(`[data-row="${soughtIndex.current}"]`);
+    const distance = row && row.getBoundingClientRect().top - scroller.getBoundingClientRect().top;
+    scroller.scrollTop = row ? scroller.scrollTop + distance : scroller.scrollHeight;
   }
+
+  useImperativeHandle(ref, () => ({
+    scrollToIndex({ index }) {
+      soughtIndex.current = index;
+      seek();
+    },
+    scrollToOffset({ offset }) {
+      stopSeeking();
+      list.current.getScrollableNode().scrollTop = offset;
+    },
+  }));
 
   return (
     <FlatList
       ref={list}
       tabIndex={0}
-      initialNumToRender={8}
-      maxToRenderPerBatch={6}
+      initialNumToRender={drawsUpTo + FIRST_ROWS}
+      maxToRenderPerBatch={4}
       windowSize={9}
-      onScrollToIndexFailed={approach}
+      onContentSizeChange={seek}
+      onWheel={stopSeeking}
+      onPointerDown={stopSeeking}
+      onFocus={stopSeeking}
       {...props}
     />
   );

@@ -26,8 +26,22 @@ function withBooleans(rows) {
 }
 
 function statementsOn(connection) {
-  const all = async (source, parameters) =>
-    withBooleans(await connection.getAllAsync(source, bindings(parameters)));
+  // Each call crosses to another thread, so a query is prepared once and kept while it is idle.
+  const idle = new Map();
+
+  async function all(source, parameters) {
+    const kept = idle.get(source);
+    idle.delete(source);
+    const statement = kept ?? (await connection.prepareAsync(source));
+    try {
+      const rows = await (await statement.executeAsync(bindings(parameters))).getAllAsync();
+      if (!idle.has(source)) idle.set(source, statement);
+      return withBooleans(rows);
+    } finally {
+      if (idle.get(source) !== statement) await statement.finalizeAsync();
+    }
+  }
+
   return {
     all,
     first: async (source, parameters) => (await all(source, parameters))[0] ?? null,
@@ -36,6 +50,7 @@ function statementsOn(connection) {
     /** Gives the number of rows changed. */
     run: async (source, parameters) =>
       (await connection.runAsync(source, bindings(parameters))).changes,
+    release: () => Promise.all([...idle.values()].map((statement) => statement.finalizeAsync())),
   };
 }
 
@@ -73,7 +88,7 @@ export async function openDatabase() {
     throw error;
   }
   const enqueue = createQueue();
-  const sql = statementsOn(connection);
+  const { release, ...sql } = statementsOn(connection);
   const changes = createStore(null);
 
   /** A transaction. Its work calls `sql.changed(profileId, ...tables)` to have screens read anew. */
@@ -92,7 +107,8 @@ export async function openDatabase() {
     onChange: changes.subscribe,
     /** Gives the free pages back. They hold no text already, so a lack of room for this is no harm. */
     compact: () => enqueue(() => connection.execAsync('VACUUM')).catch(() => {}),
-    close: () => enqueue(() => connection.closeAsync(), { isBackground: true }),
+    close: () =>
+      enqueue(() => release().then(() => connection.closeAsync()), { isBackground: true }),
   };
 }
 

@@ -6,6 +6,15 @@ import { inList, withSubjectName } from '../db/fragments';
 
 export const LESSON_TABLES = ['topics', 'subjects', 'annotations', 'attendance', 'homework'];
 
+/** Events with their day's last recorded hour, from which an early exit counts back. */
+export const selectEventsWithLastHour = (sql, condition, parameters) =>
+  sql.all(
+    `SELECT date, type, hours, (SELECT max(hour) FROM topics
+       WHERE topics.profileId = attendance.profileId AND topics.date = attendance.date) AS lastHour
+     FROM attendance WHERE ${condition}`,
+    parameters,
+  );
+
 /**
  * Everything about the lessons of some days, oldest first, in one subject or all. Every view of
  * lessons picks its days and then reads them here. `withOrphans` adds the notes whose lesson is gone.
@@ -23,12 +32,7 @@ export async function loadLessonDays(sql, profileId, days, subjectKey = null) {
       parameters,
     ),
     sql.all(`SELECT * FROM annotations WHERE ${inScope}`, parameters),
-    sql.all(
-      `SELECT date, type, hours, (SELECT max(hour) FROM topics
-         WHERE topics.profileId = attendance.profileId AND topics.date = attendance.date) AS lastHour
-       FROM attendance WHERE ${onTheDays}`,
-      parameters,
-    ),
+    selectEventsWithLastHour(sql, onTheDays, parameters),
   ]);
   const eventsByDay = groupBy(events, (event) => event.date);
   const subjectDay = (each) => each.date + each.subjectKey;

@@ -1,51 +1,71 @@
 import { RECENT_DAYS } from '../../config/limits';
 import { attendanceTotals, daysWithEvents } from '../../utils/attendance';
 import { shiftDay } from '../../utils/days';
-import { countHours } from '../../utils/lessons';
-import { groupBy } from '../../utils/lists';
-import { hasKnownHours } from '../../utils/missed';
+import { ascending, groupBy } from '../../utils/lists';
+import { missedPartOf } from '../../utils/missed';
 import { selectEvents } from './attendance';
-import { LESSON_TABLES, loadLessonDays } from './lessonDays';
+import { LESSON_TABLES, loadLessonDays, selectEventsWithLastHour } from './lessonDays';
 import { taughtSubjects, teacherList } from './subjectLessons';
 
-const hoursMissed = (lessons) =>
-  countHours(lessons.map((lesson) => ({ ...lesson, hours: lesson.missedHours })));
-
-/** The figures of a student's profile, but for the averages. */
-export const studentOverview = {
-  tables: [...LESSON_TABLES, 'grades'],
+/** The figures on a profile's tiles, but for the mean. */
+export const studentFigures = {
+  tables: LESSON_TABLES,
   async load(sql, profileId, { today }) {
-    const [events, taught, markers, [homeworkDue]] = await Promise.all([
+    const [events, [homeworkDue]] = await Promise.all([
       selectEvents(sql, profileId),
+      sql.column('SELECT count(*) FROM homework WHERE profileId = $profileId AND dueOn >= $today', {
+        profileId,
+        today,
+      }),
+    ]);
+    const since = shiftDay(today, 1 - RECENT_DAYS);
+    const recentDays = daysWithEvents(events).filter((day) => day >= since);
+    const { lessons } = await loadLessonDays(sql, profileId, recentDays);
+    const missedLately = lessons.filter((lesson) => lesson.away).length;
+    return { ...attendanceTotals(events), homeworkDue, missedLately };
+  },
+};
+
+async function hoursMissedBySubject(sql, profileId) {
+  const [events, taught] = await Promise.all([
+    selectEventsWithLastHour(sql, 'profileId = $profileId', { profileId }),
+    sql.all(
+      `SELECT date, subjectKey, json_group_array(DISTINCT hour) AS hours FROM topics
+       WHERE profileId = $profileId
+       AND date IN (SELECT date FROM attendance WHERE profileId = $profileId)
+       GROUP BY date, subjectKey`,
+      { profileId },
+    ),
+  ]);
+  const eventsByDay = groupBy(events, (event) => event.date);
+  const totals = new Map();
+  for (const { date, subjectKey, hours } of taught) {
+    const { missedHours } = missedPartOf({ hours: JSON.parse(hours) }, eventsByDay.get(date));
+    totals.set(subjectKey, (totals.get(subjectKey) ?? 0) + missedHours.length);
+  }
+  return totals;
+}
+
+/** Every subject with a lesson or a mark, with its teachers and the hours missed. */
+export const subjectOverview = {
+  tables: ['topics', 'grades', 'subjects', 'attendance'],
+  async load(sql, profileId) {
+    const [taught, markers, hoursMissed] = await Promise.all([
       taughtSubjects.load(sql, profileId),
       sql.all(
         `SELECT DISTINCT subjectKey, subject, teacher FROM grades
          JOIN subjects USING (profileId, subjectKey) WHERE profileId = $profileId`,
         { profileId },
       ),
-      sql.column('SELECT count(*) FROM homework WHERE profileId = $profileId AND dueOn >= $today', {
-        profileId,
-        today,
-      }),
+      hoursMissedBySubject(sql, profileId),
     ]);
-    const awayDays = daysWithEvents(events.filter(hasKnownHours));
-    const { lessons } = await loadLessonDays(sql, profileId, awayDays);
-    const missed = lessons.filter((lesson) => lesson.away);
-    const missedBySubject = groupBy(missed, (lesson) => lesson.subjectKey);
-    const since = shiftDay(today, 1 - RECENT_DAYS);
-    const subjects = [...groupBy([...taught, ...markers], (each) => each.subjectKey)].map(
-      ([subjectKey, mentions]) => ({
+    return [...groupBy([...taught, ...markers], (each) => each.subjectKey)]
+      .map(([subjectKey, mentions]) => ({
         subjectKey,
         subject: mentions[0].subject,
         teachers: teacherList(mentions.flatMap((each) => each.teachers ?? [each.teacher])),
-        hoursMissed: hoursMissed(missedBySubject.get(subjectKey) ?? []),
-      }),
-    );
-    return {
-      ...attendanceTotals(events),
-      homeworkDue,
-      missedLately: missed.filter((lesson) => lesson.date >= since).length,
-      subjects,
-    };
+        hoursMissed: hoursMissed.get(subjectKey) ?? 0,
+      }))
+      .sort(ascending((each) => each.subjectKey));
   },
 };
