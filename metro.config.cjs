@@ -3,8 +3,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 
 config.resolver.assetExts.push('wasm');
-// The address is written into the code, so a build for another one must not reuse the cache.
-config.cacheVersion = `api:${process.env.EXPO_PUBLIC_API_URL ?? ''}`;
+// The address and app.json are written into the code, so a change must not reuse the cache.
+config.cacheVersion = JSON.stringify([process.env.EXPO_PUBLIC_API_URL, require('./app.json')]);
 
 // A module runs when it is first used, so launch pays for the first screen alone.
 config.transformer.getTransformOptions = async () => ({

@@ -43,8 +43,11 @@ export const TYPE_SCALE = {
   strong: variant(14, 20, 'bold'),
   meta: variant(12, 16, 'regular'),
   label: variant(12, 16, 'bold'),
+  // In the parts that stay in place, which must leave the content room.
+  control: variant(14, 20, 'bold', 1.3),
+  banner: variant(14, 20, 'regular', 1.15),
   // In a fifth or a seventh of the screen's width, these cannot grow far.
   compact: variant(12, 16, 'regular', 1.05),
   compactBold: variant(12, 16, 'bold', 1.05),
-  dayNumber: variant(16, 22, 'bold', 1.4),
+  tight: variant(16, 22, 'bold', 1.4),
 };

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import Week from 'react-native-calendars/src/expandableCalendar/week';
 import { AGENDA } from '../../constants/labels/agenda';
 import { COMMON, spoken } from '../../constants/labels/common';
-import { longDay, weekdayOf, weekSpan } from '../../constants/labels/dates';
+import { shortDay, weekdayOf, weekSpan } from '../../constants/labels/dates';
 import { themedStyles } from '../../context/appearance';
 import { useSidewaysSwipe } from '../../hooks/useSidewaysSwipe';
 import { RADIUS, SPACE } from '../../theme/metrics';
@@ -31,14 +31,14 @@ function StripDay({ marking: { day, mark, isToday, isChosen }, onPress }) {
   const styles = useSheet();
   return (
     <Tap
-      label={spoken(longDay(day), isToday && AGENDA.currentDay, AGENDA.dayMarks[mark])}
+      label={spoken(shortDay(day), isToday && AGENDA.currentDay, AGENDA.dayMarks[mark])}
       onPress={() => onPress(day)}
       style={[styles.day, isChosen && styles.chosen, isToday && styles.today]}
     >
       <Text variant="compact" tone={isToday ? 'onPrimary' : 'secondary'}>
         {weekdayOf(day)}
       </Text>
-      <Text variant="dayNumber" tone={isToday ? 'onPrimary' : 'text'}>
+      <Text variant="tight" tone={isToday ? 'onPrimary' : 'text'}>
         {Number(day.slice(-2))}
       </Text>
       <View style={styles.marker}>
@@ -75,11 +75,11 @@ export function WeekBar({ week, marks }) {
           label={AGENDA.previousWeek}
           onPress={() => week.step(-1)}
         />
-        <Text variant="dayNumber" role="heading" aria-level={2} aria-live="polite" centred fills>
+        <Text variant="tight" role="heading" aria-level={2} aria-live="polite" centred fills>
           {weekSpan(monday, shiftDay(monday, 6))}
         </Text>
         <GlyphButton icon="chevron-right" label={AGENDA.nextWeek} onPress={() => week.step(1)} />
-        <Button variant="plain" title={COMMON.today} onPress={week.showToday} />
+        <Button isPinned variant="plain" title={COMMON.today} onPress={week.showToday} />
       </Row>
       <Week
         testID="week-strip"

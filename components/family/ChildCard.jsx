@@ -6,11 +6,12 @@ import { useProfile } from '../../context/profile';
 import { useSectionHealth } from '../../hooks/useSyncStatus';
 import { displayName } from '../../utils/profiles';
 import { Avatar } from '../profiles/Avatar';
-import { DataAge, StandingNotice } from '../status/Banners';
+import { StandingNotice, useAgeText } from '../status/Banners';
 import { useRetryAction } from '../status/SectionNotices';
 import { Card } from '../ui/Card';
 import { Column } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
+import { Meta } from '../ui/Text';
 import { ChildLine } from './ChildLine';
 import { attentionLines } from './digestLines';
 
@@ -48,6 +49,7 @@ function Completeness({ isQuiet }) {
 export function ChildCard({ digest }) {
   const child = useProfile();
   const lines = digest ? attentionLines(digest) : [];
+  const age = useAgeText();
   const meta = dotted(child.className, child.schoolName);
   return (
     <Card role="group" aria-label={displayName(child)}>
@@ -55,11 +57,11 @@ export function ChildCard({ digest }) {
         isBare
         child={child}
         line={{ title: displayName(child), meta, page: PATHS.profile }}
-        label={dotted(displayName(child), meta)}
-        titleVariant="title"
+        label={dotted(displayName(child), meta, age)}
+        titleVariant="heading"
         leading={<Avatar profile={child} />}
       >
-        <DataAge />
+        <Meta>{age}</Meta>
       </ChildLine>
       <StandingNotice />
       <Completeness isQuiet={Boolean(digest) && !lines.length} />

@@ -9,6 +9,7 @@ import { isFailing } from '../../utils/marks';
 import { Pill, useTintFills } from '../ui/Accented';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
+import { LinkedText } from '../ui/RichText';
 import { Meta, Text } from '../ui/Text';
 
 const styles = StyleSheet.create({
@@ -49,7 +50,7 @@ export function MarkCard({ mark, isNew }) {
           <Meta>{dotted(mark.teacher, !mark.period && GRADES.wholeYearOnly)}</Meta>
         </Column>
       </Row>
-      {mark.comment && <Text selectable>{mark.comment}</Text>}
+      {mark.comment && <LinkedText>{mark.comment}</LinkedText>}
     </Card>
   );
 }

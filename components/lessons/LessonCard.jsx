@@ -10,13 +10,13 @@ import { Pill, useInkFills } from '../ui/Accented';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
 import { Highlighted } from '../ui/RichText';
-import { Text } from '../ui/Text';
+import { Meta, Text } from '../ui/Text';
 
 const TOPIC_LINES = 4;
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexShrink: 1, alignItems: 'stretch', paddingVertical: SPACE.md },
-  hours: { minWidth: 36, alignSelf: 'center' },
+  hours: { minWidth: 36, alignItems: 'center', justifyContent: 'center' },
   bar: { width: 4, borderRadius: 2 },
   tags: { paddingTop: SPACE.xs },
 });
@@ -63,8 +63,8 @@ export function LessonCard({ lesson, leadsWithDate, showsDate, showsNote, hasTic
     <Card
       row
       label={spoken(
-        title,
         LESSONS.hours(hours),
+        title,
         topicText(lesson),
         meta,
         ownNote,
@@ -73,10 +73,10 @@ export function LessonCard({ lesson, leadsWithDate, showsDate, showsNote, hasTic
       onPress={() => openPage(PATHS.lesson({ date, subjectKey, hour: hours[0] }))}
       style={styles.card}
     >
-      <Text variant="compact" tone="secondary" centred style={styles.hours}>
-        {`${LESSONS.hourWord(hours)}\n`}
-        <Text variant="dayNumber">{LESSONS.hourSpan(hours)}</Text>
-      </Text>
+      <View style={styles.hours}>
+        <Meta variant="compact">{LESSONS.hourWord(hours)}</Meta>
+        <Text variant="tight">{LESSONS.hourSpan(hours)}</Text>
+      </View>
       <View style={[styles.bar, fill]} />
       <Column fills>
         <Highlighted variant="heading" words={words}>

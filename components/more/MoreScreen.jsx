@@ -33,12 +33,14 @@ function MenuTile({ destination: { name, title, icon, accent }, unreadCount }) {
   const hint = MORE.hints[name];
   return (
     <Tile label={spoken(title, unread, hint)} onPress={() => openPage(PATHS[name])}>
-      <Row wraps gap="xs">
-        <IconSquare icon={icon} accent={accent} />
-        {unread && <Pill accent="bad">{unread}</Pill>}
-      </Row>
+      <IconSquare icon={icon} accent={accent} />
       <Column>
         <Text variant="heading">{title}</Text>
+        {unread && (
+          <Row>
+            <Pill accent="bad">{unread}</Pill>
+          </Row>
+        )}
         <Meta>{hint}</Meta>
       </Column>
     </Tile>

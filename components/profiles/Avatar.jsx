@@ -1,4 +1,4 @@
-import { Image, StyleSheet, Text, View } from 'react-native';
+import { Image, Platform, StyleSheet, Text, View } from 'react-native';
 import { usePalette } from '../../context/appearance';
 import { usePhoto } from '../../hooks/usePhoto';
 import { TYPEFACE } from '../../theme/typography';
@@ -10,6 +10,10 @@ const styles = StyleSheet.create({
   disc: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderWidth: 2 },
   photo: { position: 'absolute', width: '100%', height: '100%' },
 });
+
+// In a browser the page's style draws the initials, so that they are no part of a button's words.
+const drawn = (initials) =>
+  Platform.OS === 'web' ? { dataSet: { initials } } : { children: initials };
 
 function Photo({ profile }) {
   const uri = usePhoto(profile);
@@ -30,9 +34,7 @@ export function Avatar({ profile, size = 'usual' }) {
   const letters = { color: ink, fontFamily: TYPEFACE.bold, fontSize: width * 0.36 };
   return (
     <View aria-hidden style={[styles.disc, disc]}>
-      <Text allowFontScaling={false} style={letters}>
-        {initialsOf(displayName(profile))}
-      </Text>
+      <Text allowFontScaling={false} style={letters} {...drawn(initialsOf(displayName(profile)))} />
       {profile.photoPath && <Photo key={profile.photoPath} profile={profile} />}
     </View>
   );

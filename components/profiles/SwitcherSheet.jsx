@@ -50,8 +50,8 @@ function StudentChoice({ isActive }) {
       label={spoken(
         studentName,
         meta,
-        ACCOUNTS.describe(profile.account),
         news,
+        ACCOUNTS.describe(profile.account),
         isActive && PROFILES.active,
       )}
       trailing={

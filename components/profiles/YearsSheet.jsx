@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ACCOUNTS } from '../../constants/labels/accounts';
 import { dotted, SHELL, spoken } from '../../constants/labels/common';
 import { PROFILES } from '../../constants/labels/profiles';
@@ -7,16 +8,18 @@ import { goBack } from '../../hooks/navigation';
 import { useHousehold } from '../../hooks/useStore';
 import { yearsOf } from '../../utils/profiles';
 import { GlyphButton } from '../ui/Button';
-import { GuardedButton } from '../ui/GuardedButton';
+import { Confirmation } from '../ui/Confirmation';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { LinkRow } from '../ui/LinkRow';
 import { Sheet } from '../ui/Sheet';
 import { Meta } from '../ui/Text';
 
-function YearChoice({ year, isActive }) {
-  const { household, accounts } = useDiary();
-  const title = year.schoolYear ?? PROFILES.unnamedYear;
+const titleOf = (year) => year.schoolYear ?? PROFILES.unnamedYear;
+
+function YearChoice({ year, isActive, onDelete }) {
+  const { household } = useDiary();
+  const title = titleOf(year);
   const meta = dotted(year.className, year.isPast ? PROFILES.past : PROFILES.current);
   const choose = () => {
     household.activate(year.id);
@@ -37,17 +40,7 @@ function YearChoice({ year, isActive }) {
         />
       </Column>
       {year.isPast && (
-        <GuardedButton
-          as={GlyphButton}
-          icon="delete"
-          label={PROFILES.deleteYear(title)}
-          asks={{
-            title: PROFILES.deleteYearTitle(title),
-            message: ACCOUNTS.deleteMessage,
-            confirmTitle: ACCOUNTS.deleteConfirm,
-            onConfirm: () => accounts.deleteProfile(year.id),
-          }}
-        />
+        <GlyphButton icon="delete" label={PROFILES.deleteYear(title)} onPress={onDelete} />
       )}
     </Row>
   );
@@ -56,10 +49,29 @@ function YearChoice({ year, isActive }) {
 export function YearsSheet() {
   const active = useProfile();
   const years = yearsOf(useHousehold().profiles, active);
+  const { accounts } = useDiary();
+  const [doomed, setDoomed] = useState(null);
+  // In place of the sheet: of two dialogs at once, a browser's screen reader is told of one.
+  if (doomed) {
+    return (
+      <Confirmation
+        title={PROFILES.deleteYearTitle(titleOf(doomed))}
+        message={ACCOUNTS.deleteMessage}
+        confirmTitle={ACCOUNTS.deleteConfirm}
+        onConfirm={() => accounts.deleteProfile(doomed.id)}
+        onClose={() => setDoomed(null)}
+      />
+    );
+  }
   return (
     <Sheet title={SHELL.schoolYear} onClose={goBack}>
       {years.map((year) => (
-        <YearChoice key={year.id} year={year} isActive={year.id === active.id} />
+        <YearChoice
+          key={year.id}
+          year={year}
+          isActive={year.id === active.id}
+          onDelete={() => setDoomed(year)}
+        />
       ))}
       <Meta>{years.length === 1 && PROFILES.onlyYear}</Meta>
     </Sheet>

@@ -5,7 +5,7 @@ import { useInkFills } from '../ui/Accented';
 import { Row } from '../ui/Layout';
 
 const styles = StyleSheet.create({
-  bar: { minHeight: 60, paddingHorizontal: SPACE.xs, paddingVertical: SPACE.xs },
+  bar: { minHeight: 60, paddingHorizontal: SPACE.xs, paddingVertical: SPACE.sm },
   stripe: { height: 3, marginHorizontal: SPACE.gutter, borderRadius: 2 },
 });
 

@@ -52,7 +52,7 @@ function StudentButton({ section }) {
       <Avatar profile={profile} />
       <Column fills>
         <Row gap="hair">
-          <Text variant="dayNumber" numberOfLines={1} style={styles.name}>
+          <Text variant="tight" numberOfLines={1} style={styles.name}>
             {name}
           </Text>
           <Icon name="expand-more" size="medium" />

@@ -22,6 +22,7 @@ const TABS = {
 const useSheet = themedStyles((palette) => ({
   bar: {
     flexDirection: 'row',
+    paddingHorizontal: SPACE.xs,
     borderTopWidth: 1,
     borderColor: palette.cardHigh,
     backgroundColor: palette.cardLow,
@@ -41,7 +42,7 @@ const useSheet = themedStyles((palette) => ({
     borderRadius: RADIUS.card,
     backgroundColor: palette.chosen,
   },
-  badge: { position: 'absolute', top: -2, left: 30, maxWidth: 40 },
+  badge: { position: 'absolute', top: SPACE.xs, left: '54%' },
 }));
 
 function GrowingPill({ isStill }) {
@@ -69,7 +70,7 @@ function TabButton({ name, isChosen, count, navigation }) {
   return (
     <Tap
       role="tab"
-      label={spoken(SHELL.tabs[name], count > 0 && describe(count))}
+      label={spoken(SHELL.tabs[name], count > 0 && describe(COMMON.badge(count)))}
       aria-selected={isChosen}
       onPress={choose}
       style={styles.tab}
@@ -79,11 +80,11 @@ function TabButton({ name, isChosen, count, navigation }) {
         <View>
           <Icon name={icon} tone={isChosen ? 'onChosen' : 'secondary'} />
         </View>
-        <CountBadge count={count} style={styles.badge} />
       </View>
       <Text variant="compactBold" tone={isChosen ? 'text' : 'secondary'}>
         {SHELL.tabs[name]}
       </Text>
+      <CountBadge count={count} style={styles.badge} />
     </Tap>
   );
 }

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COMMON, dotted } from '../../constants/labels/common';
 import { useProfile } from '../../context/profile';
 import { goBack } from '../../hooks/navigation';
+import { hasLargeText } from '../../theme/typography';
 import { displayName } from '../../utils/profiles';
 import { Banners, useAgeText } from '../status/Banners';
 import { GlyphButton } from '../ui/Button';
@@ -21,7 +22,7 @@ export function Page({ title, subtitle, colour, actions, onBack = goBack, childr
       <HeaderBar colour={colour}>
         <GlyphButton icon="arrow-back" label={COMMON.back} onPress={onBack} />
         <Column fills>
-          <Heading level={1} variant="title" numberOfLines={2}>
+          <Heading level={1} variant={hasLargeText() ? 'tight' : 'title'} numberOfLines={2}>
             {title}
           </Heading>
           {subtitle}

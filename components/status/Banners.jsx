@@ -34,7 +34,7 @@ export function DataAge({ section }) {
 
 function OfflineNotice({ section }) {
   return (
-    <Notice isNews icon="cloud-off">
+    <Notice isPinned isNews icon="cloud-off">
       {useAgeText(section, STATUS.offlineBanner)}
     </Notice>
   );
@@ -51,20 +51,31 @@ export function StandingNotice() {
     const onPress = () =>
       household.activate(yearsOf(household.state.get().profiles, profile)[0].id);
     return (
-      <Notice icon="history" accent="gold" action={{ title: STATUS.currentYear, onPress }}>
+      <Notice isPinned icon="history" accent="gold" action={{ title: STATUS.currentYear, onPress }}>
         {STATUS.pastYear(profile.schoolYear)}
       </Notice>
     );
   }
-  if (!profile.isListed) return <Notice accent="gold">{STATUS.unlisted}</Notice>;
+  if (!profile.isListed)
+    return (
+      <Notice isPinned accent="gold">
+        {STATUS.unlisted}
+      </Notice>
+    );
   if (profile.account.lastAuthError) {
     return (
-      <Notice icon="lock" accent="bad" action={signInAction(profile.accountId)}>
+      <Notice isPinned icon="lock" accent="bad" action={signInAction(profile.accountId)}>
         {STATUS.signInNeeded}
       </Notice>
     );
   }
-  return profile.isClosed && <Notice icon="history">{STATUS.closed}</Notice>;
+  return (
+    profile.isClosed && (
+      <Notice isPinned icon="history">
+        {STATUS.closed}
+      </Notice>
+    )
+  );
 }
 
 export function Banners({ section }) {

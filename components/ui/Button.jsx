@@ -26,7 +26,16 @@ const useSheet = themedStyles((palette) => ({
   glyph: { alignItems: 'center', justifyContent: 'center' },
 }));
 
-export function Button({ title, label, icon, variant = 'tonal', isBusy, style, ...props }) {
+export function Button({
+  title,
+  label,
+  icon,
+  variant = 'tonal',
+  isBusy,
+  isPinned,
+  style,
+  ...props
+}) {
   const styles = useSheet();
   const palette = usePalette();
   const tone = TONES[variant];
@@ -39,7 +48,7 @@ export function Button({ title, label, icon, variant = 'tonal', isBusy, style, .
     >
       {isBusy && <ActivityIndicator aria-hidden color={palette[tone]} />}
       {icon && !isBusy && <Icon name={icon} size="medium" tone={tone} />}
-      <Text variant="strong" tone={tone} centred style={styles.text}>
+      <Text variant={isPinned ? 'control' : 'strong'} tone={tone} centred style={styles.text}>
         {title}
       </Text>
     </Tap>

@@ -53,7 +53,7 @@ export function Segments({ label, options, value, onChange, role = 'tab' }) {
           onPress={() => onChange(option)}
           style={[styles.segment, option === value && styles.chosenSegment]}
         >
-          <Text variant="strong" tone={option === value ? 'onPrimary' : 'secondary'} centred>
+          <Text variant="control" tone={option === value ? 'onPrimary' : 'secondary'} centred>
             {text}
           </Text>
         </Tap>

@@ -5,7 +5,7 @@ import { Heading, Meta } from './Text';
 
 const styles = StyleSheet.create({
   heading: { paddingTop: SPACE.sm },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, maxWidth: '100%' },
 });
 
 /** The heading over a run of cards, with a tag after it and a figure or a control at its end. */

@@ -33,7 +33,7 @@ export function LinkRow({
       {...(isBare ? { style: styles.bare } : { row: true })}
       {...rest}
     >
-      {leading ?? (!hasLargeText() && <IconSquare icon={icon} accent={accent} />)}
+      {!hasLargeText() && (leading ?? <IconSquare icon={icon} accent={accent} />)}
       <Column fills>
         <Text variant={titleVariant}>{title}</Text>
         <Meta>{meta}</Meta>

@@ -22,6 +22,7 @@ export function Notice({
   icon = 'info-outline',
   accent = 'neutral',
   action,
+  isPinned,
   isNews = accent === 'bad',
   children,
 }) {
@@ -30,11 +31,15 @@ export function Notice({
     <Row wraps gap="xs" style={[styles.notice, useTintFills()[accent]]}>
       <Row gap="sm" style={styles.message}>
         <Icon name={icon} size="medium" tone={accent} />
-        <Text fills role={accent === 'bad' ? 'alert' : undefined}>
+        <Text
+          fills
+          variant={isPinned ? 'banner' : 'body'}
+          role={accent === 'bad' ? 'alert' : undefined}
+        >
           {children}
         </Text>
       </Row>
-      {action && <Button variant="plain" {...action} />}
+      {action && <Button variant="plain" isPinned={isPinned} {...action} />}
     </Row>
   );
 }

@@ -23,7 +23,7 @@ export const useToneStyles = themedStyles((palette) =>
 const useVariantStyles = themedStyles(() => ({
   ...Object.fromEntries(Object.entries(TYPE_SCALE).map(([name, { style }]) => [name, style])),
   centred: { textAlign: 'center' },
-  fills: { flex: 1 },
+  fills: { flex: 1, minWidth: 0 },
 }));
 
 export function Text({ variant = 'body', tone = 'text', centred, fills, style, ...props }) {

@@ -7,6 +7,8 @@ import { SPACE } from '../../theme/metrics';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 
+const NO_BOUNCE = { bounceEffectIn: 1, bounceVelocityIn: 0, bounceVelocityOut: 0 };
+
 const styles = StyleSheet.create({
   row: { gap: SPACE.md },
   alone: { justifyContent: 'center' },
@@ -16,7 +18,7 @@ const styles = StyleSheet.create({
 /** A checkbox. Its children are part of the target, and `label` must hold their text. */
 export function Tick({ label, isChecked, onToggle, children, style, ...props }) {
   const { primary } = usePalette();
-  const stillness = useReducedMotion() && { bounceEffectIn: 1 };
+  const stillness = useReducedMotion() && NO_BOUNCE;
   const toggle = () => {
     tapFeedback();
     onToggle();

@@ -2,12 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import { spoken } from '../../constants/labels/common';
 import { SPACE } from '../../theme/metrics';
 import { hasLargeText } from '../../theme/typography';
+import { Pill } from './Accented';
 import { Card } from './Card';
+import { Row } from './Layout';
 import { Meta, Text } from './Text';
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
-  figure: { gap: SPACE.hair, padding: SPACE.md },
+  figure: { justifyContent: 'space-between', gap: SPACE.hair, padding: SPACE.md },
 });
 
 export function TileGrid(props) {
@@ -28,15 +30,13 @@ export function FigureTile({ figure, title, detail, tone = 'primary', ...props }
       {...(props.onPress ? { label } : { role: 'group', accessible: true, 'aria-label': label })}
       {...props}
     >
-      <Text variant="title" tone={tone}>
-        {figure}
-      </Text>
       <Meta>{title}</Meta>
-      {detail && (
-        <Text variant="label" tone="bad">
-          {detail}
+      <Row wraps gap="sm">
+        <Text variant="title" tone={tone}>
+          {figure}
         </Text>
-      )}
+        {detail && <Pill accent="bad">{detail}</Pill>}
+      </Row>
     </Tile>
   );
 }

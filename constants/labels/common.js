@@ -18,7 +18,7 @@ export const COMMON = {
   unreadCount: (count) => `${count} unread`,
   newCount: (count) => `${count} new`,
   markAllRead: 'Mark all as read',
-  badge: (count) => (count > 99 ? '99+' : `${count}`),
+  badge: (count) => (count > 999 ? '999+' : `${count}`),
 };
 
 export const SECTION_TITLES = {

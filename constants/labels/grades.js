@@ -13,7 +13,7 @@ export const GRADES = {
   latest: (marks) => marks.length > 0 && `latest ${marks.join('; ')}`,
   newMarks: (count) => counted(count, 'new mark'),
   isNew: 'New',
-  average: (text) => `average ${text}`,
+  average: 'average',
   methods: { weighted: 'Weighted average', simple: 'Simple average' },
   countedMarks: (count, total) => `${count} of ${counted(total, 'mark')} averaged`,
   kinds: { written: 'Written', oral: 'Oral', practical: 'Practical', other: 'Other' },
