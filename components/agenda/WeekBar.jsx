@@ -6,6 +6,7 @@ import { shortDay, weekdayOf, weekSpan } from '../../constants/labels/dates';
 import { themedStyles } from '../../context/appearance';
 import { useSidewaysSwipe } from '../../hooks/useSidewaysSwipe';
 import { RADIUS, SPACE } from '../../theme/metrics';
+import { hasLargeText } from '../../theme/typography';
 import { daysOfWeek, shiftDay } from '../../utils/days';
 import { Button, GlyphButton } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -75,7 +76,14 @@ export function WeekBar({ week, marks }) {
           label={AGENDA.previousWeek}
           onPress={() => week.step(-1)}
         />
-        <Text variant="tight" role="heading" aria-level={2} aria-live="polite" centred fills>
+        <Text
+          variant={hasLargeText() ? 'control' : 'tight'}
+          role="heading"
+          aria-level={2}
+          aria-live="polite"
+          centred
+          fills
+        >
           {weekSpan(monday, shiftDay(monday, 6))}
         </Text>
         <GlyphButton icon="chevron-right" label={AGENDA.nextWeek} onPress={() => week.step(1)} />

@@ -6,6 +6,7 @@ import { PATHS } from '../../constants/routes';
 import { openPage } from '../../hooks/navigation';
 import { SPACE } from '../../theme/metrics';
 import { subjectLook } from '../../theme/subjects';
+import { hasLargeText } from '../../theme/typography';
 import { Pill, useInkFills } from '../ui/Accented';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
@@ -58,6 +59,7 @@ export function LessonCard({ lesson, leadsWithDate, showsDate, showsNote, hasTic
   const meta = dotted(showsDate && shortDay(date), lesson.teachers.join(', '));
   const tags = tagsOf(lesson, { showsNote, hasTick });
   const ownNote = showsNote && note && `${LESSONS.myNote}: ${note}`;
+  const isStacked = hasLargeText();
   const fill = useInkFills()[subjectLook(subjectKey).accent];
   return (
     <Card
@@ -73,18 +75,21 @@ export function LessonCard({ lesson, leadsWithDate, showsDate, showsNote, hasTic
       onPress={() => openPage(PATHS.lesson({ date, subjectKey, hour: hours[0] }))}
       style={styles.card}
     >
-      <View style={styles.hours}>
-        <Meta variant="compact">{LESSONS.hourWord(hours)}</Meta>
-        <Text variant="tight">{LESSONS.hourSpan(hours)}</Text>
-      </View>
+      {!isStacked && (
+        <View style={styles.hours}>
+          <Meta variant="compact">{LESSONS.hourWord(hours)}</Meta>
+          <Text variant="tight">{LESSONS.hourSpan(hours)}</Text>
+        </View>
+      )}
       <View style={[styles.bar, fill]} />
       <Column fills>
+        <Meta>{isStacked && LESSONS.hours(hours)}</Meta>
         <Highlighted variant="heading" words={words}>
           {title}
         </Highlighted>
         <Highlighted
           tone={lesson.topic ? 'text' : 'secondary'}
-          numberOfLines={words ? undefined : TOPIC_LINES}
+          numberOfLines={words || isStacked ? undefined : TOPIC_LINES}
           words={lesson.topic && words}
         >
           {topicText(lesson)}

@@ -3,6 +3,7 @@ import { MAX_SEARCH_LENGTH } from '../../config/limits';
 import { LESSONS } from '../../constants/labels/lessons';
 import { themedStyles, usePalette } from '../../context/appearance';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../../theme/metrics';
+import { TYPE_SCALE } from '../../theme/typography';
 import { GlyphButton } from '../ui/Button';
 import { useInputStyles } from '../ui/Field';
 import { Icon } from '../ui/Icon';
@@ -10,6 +11,7 @@ import { Icon } from '../ui/Icon';
 const useSheet = themedStyles((palette) => ({
   box: { justifyContent: 'center' },
   input: {
+    fontSize: TYPE_SCALE.tight.style.fontSize,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: TOUCH_TARGET,
     borderRadius: RADIUS.sheet,
@@ -29,6 +31,7 @@ export function SearchField({ value, onChange }) {
         placeholderTextColor={usePalette().secondary}
         value={value}
         onChangeText={onChange}
+        maxFontSizeMultiplier={TYPE_SCALE.tight.maxScale}
         maxLength={MAX_SEARCH_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}

@@ -22,7 +22,7 @@ const TABS = {
 const useSheet = themedStyles((palette) => ({
   bar: {
     flexDirection: 'row',
-    paddingHorizontal: SPACE.xs,
+    paddingHorizontal: SPACE.sm,
     borderTopWidth: 1,
     borderColor: palette.cardHigh,
     backgroundColor: palette.cardLow,
@@ -34,7 +34,7 @@ const useSheet = themedStyles((palette) => ({
     gap: SPACE.xs,
     paddingVertical: SPACE.sm,
   },
-  icon: { width: 56, height: 32, alignItems: 'center', justifyContent: 'center' },
+  icon: { width: 52, height: 32, alignItems: 'center', justifyContent: 'center' },
   pill: {
     position: 'absolute',
     width: 64,
@@ -42,7 +42,7 @@ const useSheet = themedStyles((palette) => ({
     borderRadius: RADIUS.card,
     backgroundColor: palette.chosen,
   },
-  badge: { position: 'absolute', top: SPACE.xs, left: '54%' },
+  badge: { position: 'absolute', top: SPACE.xs, left: '50%' },
 }));
 
 function GrowingPill({ isStill }) {

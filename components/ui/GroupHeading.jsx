@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../theme/metrics';
+import { hasLargeText } from '../../theme/typography';
 import { Row } from './Layout';
 import { Heading, Meta } from './Text';
 
@@ -17,8 +18,9 @@ export function GroupHeading({ title, tag, meta, children, ...props }) {
           {title}
         </Heading>
         {tag}
+        {hasLargeText() && <Meta>{meta}</Meta>}
       </Row>
-      <Meta>{meta}</Meta>
+      {!hasLargeText() && <Meta>{meta}</Meta>}
       {children}
     </Row>
   );

@@ -1,11 +1,15 @@
 import { StyleSheet } from 'react-native';
 import { useSpoken } from '../../hooks/useSpoken';
 import { RADIUS, SPACE } from '../../theme/metrics';
+import { textScale } from '../../theme/typography';
 import { useTintFills } from './Accented';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
+
+/** With less room than this for the message, the action goes under it. */
+const MESSAGE_WIDTH = 150;
 
 const styles = StyleSheet.create({
   notice: {
@@ -14,7 +18,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     rowGap: 0,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 150, padding: SPACE.sm, paddingLeft: 0 },
+  message: { flexGrow: 1, flexShrink: 1, padding: SPACE.sm, paddingLeft: 0 },
 });
 
 /** A line that the user should not miss, with at most one thing to do about it. */
@@ -29,7 +33,10 @@ export function Notice({
   useSpoken(isNews && children);
   return (
     <Row wraps gap="xs" style={[styles.notice, useTintFills()[accent]]}>
-      <Row gap="sm" style={styles.message}>
+      <Row
+        gap="sm"
+        style={[styles.message, { flexBasis: MESSAGE_WIDTH * (isPinned ? 1 : textScale()) }]}
+      >
         <Icon name={icon} size="medium" tone={accent} />
         <Text
           fills
