@@ -8,7 +8,7 @@ import { sectionStates, unreadCounts } from '../data/reads/status';
 import { jobKey } from '../data/sync/sync';
 import { isServed } from '../utils/profiles';
 import { useRead } from './useRead';
-import { useStore } from './useStore';
+import { useIsOffline, useStore } from './useStore';
 
 // The contract has these too, but its schemas need not be built before the first screen.
 const SECTION_NAMES = Object.keys(SECTION_TITLES);
@@ -17,9 +17,12 @@ const namesOf = (section) => (section ? [section] : SECTION_NAMES);
 /** Whether the section is syncing, or any section when none is named. */
 export function useIsSyncing(section) {
   const { id } = useProfile();
-  return useStore(useDiary().sync.jobs, (jobs) =>
+  const hasJob = useStore(useDiary().sync.jobs, (jobs) =>
     namesOf(section).some((name) => jobs[jobKey(id, name)]),
   );
+  // Offline, a job is only waiting to fail.
+  const isOffline = useIsOffline();
+  return hasJob && !isOffline;
 }
 
 /** When a section last synced, or the oldest of all when none is named. Null for never. */

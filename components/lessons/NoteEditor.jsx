@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { MAX_NOTE_LENGTH } from '../../config/limits';
 import { FAILURES } from '../../constants/labels/failures';
 import { LESSONS } from '../../constants/labels/lessons';
@@ -7,18 +7,30 @@ import { annotate } from '../../data/db/annotations';
 import { useWrite } from '../../hooks/useWrite';
 import { Field } from '../ui/Field';
 
-/** Each keystroke is stored as it comes, so there is no moment at which text could be lost. */
+/** Stores as the user types, with no button to forget. */
 export function NoteEditor({ lesson }) {
   const { isPast } = useProfile();
   const save = useWrite(annotate);
   const [draft, setDraft] = useState(null);
-  const [error, setError] = useState(null);
+  const [saveFailed, setSaveFailed] = useState(false);
 
-  async function change(note) {
-    setDraft(note);
-    if (note.length > MAX_NOTE_LENGTH) return setError(LESSONS.noteTooLong(MAX_NOTE_LENGTH));
+  const unsaved = useRef(null);
+
+  // What is typed during a save goes into the next one together, so the store never falls behind.
+  async function saveLatest() {
+    const note = unsaved.current;
     const isSaved = await save({ lessons: [lesson], note: note.trim() });
-    return setError(isSaved ? null : FAILURES.storage);
+    if (unsaved.current !== note) return saveLatest();
+    unsaved.current = null;
+    return setSaveFailed(!isSaved);
+  }
+
+  function change(note) {
+    setDraft(note);
+    if (note.length > MAX_NOTE_LENGTH) return;
+    const isSaving = unsaved.current !== null;
+    unsaved.current = note;
+    if (!isSaving) saveLatest();
   }
 
   if (isPast && !lesson.note) return null;
@@ -28,7 +40,11 @@ export function NoteEditor({ lesson }) {
       label={LESSONS.myNote}
       placeholder={LESSONS.notePlaceholder}
       hint={!isPast && LESSONS.noteHint}
-      error={error}
+      error={
+        draft?.length > MAX_NOTE_LENGTH
+          ? LESSONS.noteTooLong(MAX_NOTE_LENGTH)
+          : saveFailed && FAILURES.storage
+      }
       readOnly={isPast}
       value={draft ?? lesson.note}
       onChangeText={change}

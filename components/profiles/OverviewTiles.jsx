@@ -1,5 +1,6 @@
 import { PROFILES } from '../../constants/labels/profiles';
 import { PATHS } from '../../constants/routes';
+import { useProfile } from '../../context/profile';
 import { openPage, openTab } from '../../hooks/navigation';
 import { useToday } from '../../hooks/useToday';
 import { averageText } from '../../utils/averages';
@@ -8,6 +9,8 @@ import { FigureTile, TileGrid } from '../ui/Tiles';
 
 export function OverviewTiles({ overview, mean, health }) {
   const today = useToday();
+  // On a parent's device, a tick is not the child's doing.
+  const ownsTicks = useProfile().account.role === 'student';
   // Zero would be a claim about a section that has not been downloaded.
   const known = (figure, ...sections) =>
     sections.every((section) => health[section].isDownloaded) ? figure : PROFILES.unknown;
@@ -23,6 +26,10 @@ export function OverviewTiles({ overview, mean, health }) {
         <FigureTile
           figure={known(overview.homeworkDue, 'homework')}
           title={PROFILES.homeworkDue}
+          detail={
+            ownsTicks && overview.homeworkTicked > 0 && PROFILES.done(overview.homeworkTicked)
+          }
+          detailAccent="good"
           onPress={() => openTab(PATHS.agenda('homework', today))}
         />
         <FigureTile

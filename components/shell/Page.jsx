@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COMMON, dotted } from '../../constants/labels/common';
 import { useProfile } from '../../context/profile';
 import { goBack } from '../../hooks/navigation';
+import { usePageFocus } from '../../hooks/usePageFocus';
 import { hasLargeText } from '../../theme/typography';
 import { displayName } from '../../utils/profiles';
 import { Banners, useAgeText } from '../status/Banners';
@@ -22,7 +23,12 @@ export function Page({ title, subtitle, colour, actions, onBack = goBack, childr
       <HeaderBar colour={colour}>
         <GlyphButton icon="arrow-back" label={COMMON.back} onPress={onBack} />
         <Column fills>
-          <Heading level={1} variant={hasLargeText() ? 'tight' : 'title'} numberOfLines={2}>
+          <Heading
+            {...usePageFocus()}
+            level={1}
+            variant={hasLargeText() ? 'tight' : 'title'}
+            numberOfLines={2}
+          >
             {title}
           </Heading>
           {subtitle}

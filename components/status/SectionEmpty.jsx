@@ -1,6 +1,6 @@
 import { STATUS } from '../../constants/labels/status';
 import { useProfile } from '../../context/profile';
-import { useIsOffline } from '../../hooks/useStore';
+
 import { useIsSyncing, useRefresh, useSectionHealth } from '../../hooks/useSyncStatus';
 import { canSync, isServed } from '../../utils/profiles';
 import { Placeholder } from '../ui/Placeholder';
@@ -10,11 +10,11 @@ export function SectionEmpty({ section, ...placeholder }) {
   const profile = useProfile();
   const health = useSectionHealth()?.[section];
   const isSyncing = useIsSyncing(section);
-  const isOffline = useIsOffline();
+
   const refresh = useRefresh();
   if (!health) return null;
   if (health.isDownloaded) return <Placeholder {...placeholder} />;
-  if (isSyncing && !isOffline) return <Placeholder icon="sync" title={STATUS.downloading} />;
+  if (isSyncing) return <Placeholder icon="sync" title={STATUS.downloading} />;
   return (
     <Placeholder
       icon="cloud-download"

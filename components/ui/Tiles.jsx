@@ -22,7 +22,14 @@ export function Tile({ columns = 2, style, ...props }) {
   return <Card style={[{ flexGrow: 1, flexBasis }, style]} {...props} />;
 }
 
-export function FigureTile({ figure, title, detail, tone = 'primary', ...props }) {
+export function FigureTile({
+  figure,
+  title,
+  detail,
+  detailAccent = 'bad',
+  tone = 'primary',
+  ...props
+}) {
   const label = spoken(`${title}: ${figure}`, detail);
   return (
     <Tile
@@ -35,7 +42,7 @@ export function FigureTile({ figure, title, detail, tone = 'primary', ...props }
         <Text variant="title" tone={tone}>
           {figure}
         </Text>
-        {detail && <Pill accent="bad">{detail}</Pill>}
+        {detail && <Pill accent={detailAccent}>{detail}</Pill>}
       </Row>
     </Tile>
   );

@@ -23,6 +23,7 @@ export const PROFILES = {
   unknown: '—',
   mean: 'Mean of the subject averages',
   homeworkDue: 'Homework due',
+  done: (count) => `${count} done`,
   daysAbsent: 'Days absent',
   toJustify: (count) => `${count} to justify`,
   missedLately: `Lessons missed in the last ${RECENT_DAYS} days`,

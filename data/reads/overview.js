@@ -4,25 +4,28 @@ import { shiftDay } from '../../utils/days';
 import { ascending, groupBy } from '../../utils/lists';
 import { missedPartOf } from '../../utils/missed';
 import { selectEvents } from './attendance';
+import { HOMEWORK_TABLES, selectHomework } from './homework';
 import { LESSON_TABLES, loadLessonDays, selectEventsWithLastHour } from './lessonDays';
 import { taughtSubjects, teacherList } from './subjectLessons';
 
 /** The figures on a profile's tiles, but for the mean. */
 export const studentFigures = {
-  tables: LESSON_TABLES,
+  tables: [...LESSON_TABLES, ...HOMEWORK_TABLES],
   async load(sql, profileId, { today }) {
-    const [events, [homeworkDue]] = await Promise.all([
+    const [events, due] = await Promise.all([
       selectEvents(sql, profileId),
-      sql.column('SELECT count(*) FROM homework WHERE profileId = $profileId AND dueOn >= $today', {
-        profileId,
-        today,
-      }),
+      selectHomework(sql, 'dueOn >= $today', { profileId, today }),
     ]);
     const since = shiftDay(today, 1 - RECENT_DAYS);
     const recentDays = daysWithEvents(events).filter((day) => day >= since);
     const { lessons } = await loadLessonDays(sql, profileId, recentDays);
     const missedLately = lessons.filter((lesson) => lesson.away).length;
-    return { ...attendanceTotals(events), homeworkDue, missedLately };
+    return {
+      ...attendanceTotals(events),
+      homeworkDue: due.length,
+      homeworkTicked: due.filter((item) => item.isDone).length,
+      missedLately,
+    };
   },
 };
 
