@@ -1,9 +1,9 @@
-const EXTENSIONS = {
-  'application/pdf': 'pdf',
-  'image/jpeg': 'jpg',
-  'image/png': 'png',
-  'text/plain': 'txt',
-};
+const EXTENSIONS = new Map([
+  ['application/pdf', 'pdf'],
+  ['image/jpeg', 'jpg'],
+  ['image/png', 'png'],
+  ['text/plain', 'txt'],
+]);
 // File systems allow 255 bytes, and a character takes up to four.
 const MAX_STEM_LENGTH = 60;
 
@@ -12,14 +12,14 @@ export const extensionOf = (name) =>
 
 /** The type that a name promises, where it is one that a viewer shows without running anything. */
 export const viewableType = (name) =>
-  Object.keys(EXTENSIONS).find((type) => EXTENSIONS[type] === extensionOf(name)) ?? null;
+  [...EXTENSIONS].find(([, extension]) => extension === extensionOf(name))?.[0] ?? null;
 
 /** A name from the server as one harmless path segment that still reads like it. */
 export function safeFileName(name, type) {
   const clean = name.replace(/[\p{Cc}\p{Cf}\p{Cs}/\\:*?"<>|%#[\]^{}`]/gu, '-').trim();
   const written = extensionOf(clean);
   const stem = (written ? clean.slice(0, -written.length - 1) : clean).replace(/^[-.\s]+/, '');
-  const extension = written ?? EXTENSIONS[type];
+  const extension = written ?? EXTENSIONS.get(type);
   const shortStem = [...stem]
     .slice(0, MAX_STEM_LENGTH)
     .join('')

@@ -1,4 +1,4 @@
-const HTTPS_LINK = /https:\/\/[^\s<>"“”«»]+/gi;
+const HTTPS_LINK = /https:\/\/[\p{L}\d][^\s<>"“”«»]*/giu;
 
 const count = (text, character) => text.split(character).length - 1;
 

@@ -29,6 +29,9 @@ export async function loadHousehold({ db, preferences }) {
     return result;
   }
 
+  // The saved choice may be missing, as after a restored backup, or name a removed profile.
+  publish({});
+
   return {
     state,
     active,

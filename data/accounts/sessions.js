@@ -12,6 +12,8 @@ import { readSecret, saveSecrets } from './secrets';
 export function createSessions({ api, household, onNewProfiles }) {
   const sessions = new Map();
   const aborts = new Map();
+  /** Accounts whose password was refused, also where a full disk kept that from being stored. */
+  const refused = new Set();
   let isClosed = false;
   /** Whatever changes accounts or their secrets takes its turn here. */
   const inTurn = createQueue();
@@ -34,6 +36,7 @@ export function createSessions({ api, household, onNewProfiles }) {
       (profiles) => chooseActive?.(profiles) ?? successor(profiles),
     );
     sessions.set(account.id, { token });
+    refused.delete(account.id);
     // Unsaved, the token costs one more sign-in after the next launch.
     await saveSecrets(account, { token }).catch(() => {});
     return enrolled;
@@ -49,7 +52,7 @@ export function createSessions({ api, household, onNewProfiles }) {
 
   async function signInSilently(accountId, expired) {
     const account = usableAccount(accountId);
-    const password = await readSecret(account, 'password');
+    const password = refused.has(accountId) ? null : await readSecret(account, 'password');
     const outcome =
       password !== null &&
       (await api.signIn({ ...account, password }, signalOf(accountId)).catch((error) => {
@@ -57,11 +60,12 @@ export function createSessions({ api, household, onNewProfiles }) {
       }));
     await inTurn(async () => {
       // The user signed in or removed the account meanwhile.
-      if (sessions.get(accountId) !== expired) return;
+      if (sessions.get(accountId) !== expired || !household.findAccount(accountId)) return;
       if (outcome) {
         const enrolled = await adopt(account, outcome);
         onNewProfiles(enrolled.filter(({ isNew }) => isNew).map(({ id }) => id));
       } else {
+        refused.add(accountId);
         await household.change((sql) => setAuthError(sql, accountId, 'rejected'));
       }
     });
@@ -73,14 +77,20 @@ export function createSessions({ api, household, onNewProfiles }) {
     return expired.renewal;
   }
 
-  async function sessionOf({ id, accountId }) {
-    const session = await inTurn(async () => {
+  const sessionOfAccount = (accountId) =>
+    inTurn(async () => {
       const account = usableAccount(accountId);
       if (!sessions.has(accountId)) {
         sessions.set(accountId, { token: await readSecret(account, 'token') });
       }
       return sessions.get(accountId);
     });
+
+  /** Signs in silently, which updates the account's list of students. */
+  const askForStudents = async (accountId) => renew(accountId, await sessionOfAccount(accountId));
+
+  async function sessionOf({ id, accountId }) {
+    const session = await sessionOfAccount(accountId);
     const profile = household.find(id);
     if (!profile || !isServed(profile)) throw new Failure('cancelled');
     return session;
@@ -109,5 +119,5 @@ export function createSessions({ api, household, onNewProfiles }) {
     [...aborts.keys()].forEach(end);
   }
 
-  return { inTurn, adopt, withToken, signalOf, end, close };
+  return { inTurn, adopt, withToken, askForStudents, signalOf, end, close };
 }

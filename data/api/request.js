@@ -25,6 +25,8 @@ export async function readChunks(response, { limit, onChunk }) {
   while (reader) {
     const { done, value } = await reader.read().catch(unreachable);
     if (done) break;
+    // A phone may hand over an empty piece, the first one too.
+    if (!value.length) continue;
     received += value.length;
     if (received > limit) throw new Failure('tooLarge');
     onChunk(value, received);

@@ -18,18 +18,23 @@ export async function assignKeys(sql, profileId, section, rows) {
     { profileId, sharedIds },
   );
   const storedKeys = new Map(stored.map((row) => [row.id + contentOf(section, row), row.key]));
-  const storedIds = new Set(stored.map((row) => row.id));
+  const storedById = groupBy(stored, (row) => row.id);
   for (const [id, twins] of byId) {
     const kept = new Set();
-    for (const row of storedIds.has(id) ? twins : []) {
+    for (const row of storedById.has(id) ? twins : []) {
       const key = storedKeys.get(id + contentOf(section, row));
       if (key && !kept.has(key)) kept.add((row.key = key));
     }
     const unkeyed = twins.filter((row) => !row.key);
+    // An edited record takes a key in use, and not that of a twin which went earlier.
+    const vacated = (storedById.get(id) ?? [])
+      .map(({ key }) => key)
+      .filter((key) => !kept.has(key));
+    vacated.sort();
     let counter = 0;
     for (const row of unkeyed.sort(ascending((each) => contentOf(section, each)))) {
       while (kept.has(`${id}#${counter}`)) counter++;
-      row.key = `${id}#${counter++}`;
+      kept.add((row.key = vacated.shift() ?? `${id}#${counter}`));
     }
   }
 }

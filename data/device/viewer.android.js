@@ -10,7 +10,8 @@ export async function viewFile({ path, type }) {
     data: fileAt(path).contentUri,
     type: viewableType(path) ?? type ?? undefined,
     flags: GRANT_READ_URI_PERMISSION,
-  }).catch(() => {
-    throw new Failure('noViewer');
+  }).catch((error) => {
+    // A second tap, while the viewer that the first one opened is still up.
+    if (error.code !== 'E_ACTIVITY_ALREADY_STARTED') throw new Failure('noViewer');
   });
 }

@@ -3,6 +3,7 @@ import { isServed } from '../../utils/profiles';
 import { createSharedRuns } from '../../utils/queue';
 import { createStore } from '../../utils/store';
 import { declaredSize } from '../api/request';
+import { withRetries } from '../api/retry';
 import { findDocument, sourceOf, storeDocument } from '../db/documents';
 import { files } from '../device/files';
 import { Failure, failureCode } from '../Failure';
@@ -12,7 +13,7 @@ export const transferKey = (profileId, { section, recordKey, slot }) =>
   JSON.stringify([profileId, section, recordKey, slot]);
 
 /** Report cards' documents and communications' attachments, downloaded and kept for offline use. */
-export function createDocuments({ db, api, household, sessions, shelf, connection }) {
+export function createDocuments({ db, api, household, sessions, shelf, connection, timing }) {
   /** By `transferKey`: `{ received, size }` while downloading, and `{ errorCode }` after a failure. */
   const transfers = createStore({});
   const shareRun = createSharedRuns();
@@ -35,25 +36,32 @@ export function createDocuments({ db, api, household, sessions, shelf, connectio
   }
 
   async function download(profile, document, { limit, version }) {
+    const { name } = document;
     const key = transferKey(profile.id, document);
     const report = (transfer) => transfers.set({ ...transfers.get(), [key]: transfer });
-    report({ received: 0, size: null });
+
+    async function keep(response, keepAlive) {
+      const type = contentTypeOf(response);
+      const onProgress = (progress) => {
+        keepAlive();
+        report(progress);
+      };
+      const record = async (path) => {
+        const fields = { source: sourceOf(document), path, type, oversizedVersion: null };
+        fields.version = version ?? versionOf(response);
+        if (!(await store(profile, document, fields))) throw new Failure('missing');
+      };
+      const fill = (append) => copyDocument(response, { name, limit, append, onProgress });
+      return { type, path: await shelf.add({ owner: profile.id, name, type }, fill, record) };
+    }
+
+    function attempt() {
+      report({ received: 0, size: null });
+      return request(profile, document, 'GET', keep);
+    }
+
     try {
-      const copy = await request(profile, document, 'GET', async (response, keepAlive) => {
-        const { name } = document;
-        const type = contentTypeOf(response);
-        const onProgress = (progress) => {
-          keepAlive();
-          report(progress);
-        };
-        const record = async (path) => {
-          const fields = { source: sourceOf(document), path, type, oversizedVersion: null };
-          fields.version = version ?? versionOf(response);
-          if (!(await store(profile, document, fields))) throw new Failure('missing');
-        };
-        const fill = (append) => copyDocument(response, { name, limit, append, onProgress });
-        return { type, path: await shelf.add({ owner: profile.id, name, type }, fill, record) };
-      });
+      const copy = await withRetries(attempt, timing, sessions.signalOf(profile.accountId));
       report(undefined);
       return copy;
     } catch (error) {
@@ -70,7 +78,10 @@ export function createDocuments({ db, api, household, sessions, shelf, connectio
     const { version, size } = await request(profile, document, 'HEAD', describe).catch(() => ({}));
     if (copy.isCurrent && (version ?? copy.version) === copy.version) return;
     const oversizedVersion = `${sourceOf(document)} ${version}`;
-    if (copy.oversizedVersion === oversizedVersion) return;
+    const isKnownOversized = version
+      ? copy.oversizedVersion === oversizedVersion
+      : copy.oversizedVersion?.startsWith(`${sourceOf(document)} `);
+    if (isKnownOversized) return;
     try {
       const limit = MAX_AUTOMATIC_DOCUMENT_BYTES;
       if (size > limit) throw new Failure('tooLarge');

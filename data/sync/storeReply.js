@@ -2,7 +2,7 @@ import { findServedProfile, setYearClosed } from '../db/household';
 import { assignKeys, removeAbsentRows, storeRows, wouldRemoveRows } from '../db/records';
 import { recordSuccess, recordUnchanged } from '../db/syncStates';
 import { Failure } from '../Failure';
-import { WITNESS_SECTIONS } from './yearEnd';
+import { holdsBothWitnesses, WITNESS_SECTIONS } from './yearEnd';
 
 export const IN_BACKGROUND = { isBackground: true };
 
@@ -21,10 +21,12 @@ export async function storeReply({ db, profileId, section, reply, yearVerdict })
   const { rows } = reply;
   const isWitness = WITNESS_SECTIONS.includes(section.name);
   if (!rows) {
-    await writeIfServed(db, profileId, (sql) =>
-      recordUnchanged(sql, profileId, section.name, reply),
-    );
-    return false;
+    return writeIfServed(db, profileId, async (sql, profile) => {
+      await recordUnchanged(sql, profileId, section.name, reply);
+      // The register sends the stored grades or lessons again: another section closed the year.
+      const reopens = isWitness && profile.isClosed && (await holdsBothWitnesses(sql, profileId));
+      return reopens && (await setYearClosed(sql, profileId, false)) > 0;
+    });
   }
   const removesRows = await db.read(async (sql) => {
     await assignKeys(sql, profileId, section, rows);

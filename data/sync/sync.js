@@ -1,5 +1,5 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
-import { canSync } from '../../utils/profiles';
+import { canSync, isServed, profilesOfAccount } from '../../utils/profiles';
 import { createStore } from '../../utils/store';
 import { withRetries } from '../api/retry';
 import { readSyncStates, recordFailure } from '../db/syncStates';
@@ -92,12 +92,23 @@ export function createSync({ db, api, household, sessions, documents, connection
     await Promise.all(SECTIONS.map(({ name }) => jobOf(name).done));
   }
 
+  /** An account with no student left reads nothing, so no expired token would ever sign it in. */
+  async function lookForStudents(account, profiles) {
+    if (profilesOfAccount(profiles, account).some(isServed) || connection.isOffline.get()) return;
+    // No section is there to show a failure, and the next sync asks again.
+    await sessions.askForStudents(account.id).catch(() => {});
+  }
+
   /** The active profile first, and then the others. */
   async function syncEveryone() {
     const activeId = household.active()?.id;
     await syncProfile(activeId);
-    const others = household.state.get().profiles.filter((profile) => profile.id !== activeId);
-    await Promise.all(others.map((profile) => syncProfile(profile.id)));
+    const { accounts, profiles } = household.state.get();
+    const others = profiles.filter((profile) => profile.id !== activeId);
+    await Promise.all([
+      ...others.map((profile) => syncProfile(profile.id)),
+      ...accounts.map((account) => lookForStudents(account, profiles)),
+    ]);
   }
 
   return { jobs, unrecordedFailures, syncProfile, syncEveryone };

@@ -17,7 +17,9 @@ export async function phoneFetch(url, options) {
     Platform.OS === 'android' && !options.signal.aborted ? { done: true } : failed();
   const getReader = () => {
     const reader = body.getReader();
-    return { read: () => reader.read().catch(cutOff) };
+    // The stream starts with whatever has arrived, even if that is nothing.
+    const first = [{ done: false, value: new Uint8Array() }];
+    return { read: async () => first.pop() ?? reader.read().catch(cutOff) };
   };
   return { status, headers, body: body && { getReader } };
 }

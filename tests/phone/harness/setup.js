@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { format } from 'node:util';
 import { AppState, Share } from 'react-native';
 import { FileSystem } from './fileSystem';
@@ -27,6 +28,8 @@ jest.mock('expo-constants', () => ({
 jest.mock('expo/devtools', () => ({ getDevToolsPluginClientAsync: async () => null }));
 
 process.env.EXPO_PUBLIC_API_URL = globalThis.host.url;
+// Only Node warns when many requests share one abort signal.
+setMaxListeners(0);
 globalThis.fetch = phoneFetch;
 globalThis.performance = globalThis.host.performance;
 

@@ -1,0 +1,150 @@
+import { SECTION_NAMES } from '../../../contract/records';
+import { annotate } from '../../../data/db/annotations';
+import { markAllRead, setFlags } from '../../../data/db/flags';
+import { savedLessons } from '../../../data/reads/lessons';
+import { unreadCounts } from '../../../data/reads/status';
+import { afterThisTest } from '../harness/cleanups';
+import { launch, settle, signedIn } from '../harness/diary';
+import { everythingStored, filesUnder, phone, setAppState, setConnected } from '../harness/phone';
+import { controls, eachSection, fillRegisters, grade, note, PARENT } from '../harness/register';
+import { requestsTo, serve, STUDENT, TODAY } from '../harness/register';
+import { eventually } from '../harness/waiting';
+
+beforeEach(fillRegisters);
+
+describe('auto-sync', () => {
+  async function relaunched(settings) {
+    const first = await signedIn(STUDENT);
+    await first.preferences.changeSettings(settings);
+    await first.close();
+    const diary = await launch();
+    const start = Date.now();
+    const clock = jest.spyOn(Date, 'now');
+    afterThisTest(() => clock.mockRestore());
+    const returnAt = (minutes) => () => {
+      clock.mockReturnValue(start + minutes * 60_000);
+      return setAppState('active');
+    };
+    async function syncsAfter(event) {
+      await controls.clearRequests();
+      await event();
+      await settle(diary);
+      return (await requestsTo('grades')).length;
+    }
+    clock.mockReturnValue(start);
+    return { diary, returnAt, syncsAfter };
+  }
+
+  test.each([true, false])('on launch, reconnect and after 15 minutes: %s', async (autoSync) => {
+    const { diary, returnAt, syncsAfter } = await relaunched({ autoSync });
+    const once = Number(autoSync);
+    expect(await syncsAfter(diary.start)).toBe(once);
+    expect(await syncsAfter(() => setConnected(true))).toBe(0);
+    expect(await syncsAfter(() => setConnected(null))).toBe(0);
+    expect(await syncsAfter(() => setConnected(false))).toBe(0);
+    expect(await syncsAfter(() => setConnected(true))).toBe(once);
+    expect(await syncsAfter(returnAt(14.9))).toBe(0);
+    expect(await syncsAfter(returnAt(15))).toBe(once);
+    expect(await syncsAfter(returnAt(16))).toBe(0);
+  });
+
+  test('a reconnect that happened in the background counts on return', async () => {
+    const { diary, returnAt, syncsAfter } = await relaunched({ autoSync: true });
+    setConnected(false);
+    expect(await syncsAfter(diary.start)).toBe(0);
+    phone.isConnected = true;
+    expect(await syncsAfter(returnAt(20))).toBe(1);
+  });
+});
+
+test('the active profile’s seven sections go out together, and the others follow', async () => {
+  const diary = await signedIn(PARENT);
+  await diary.household.activate(diary.profileOf('Marco').id);
+  await controls.hold('sections');
+  const syncs = [diary.sync.syncEveryone(), diary.sync.syncProfile(diary.profileOf('Marco').id)];
+  await eventually(async () => expect(await requestsTo('/s-2/')).toHaveLength(7));
+  expect(await controls.requests()).toHaveLength(7);
+  await controls.release();
+  await Promise.all(syncs);
+  expect(await requestsTo('/s-2/', 'GET')).toHaveLength(7);
+  expect(await requestsTo('/s-1/', 'GET')).toHaveLength(7);
+});
+
+describe('an unchanged sync rewrites nothing', () => {
+  async function tablesWrittenBy(diary) {
+    const written = new Set();
+    phone.database.function('wrote', (table) => void written.add(table));
+    for (const table of [...SECTION_NAMES, 'subjects', 'documents', 'profiles']) {
+      for (const change of ['INSERT', 'UPDATE', 'DELETE']) {
+        phone.database.exec(`CREATE TEMP TRIGGER ${table}${change} AFTER ${change} ON ${table}
+          BEGIN SELECT wrote('${table}'); END`);
+      }
+    }
+    diary.db.onChange(({ tables }) => tables.forEach((table) => written.add(table)));
+    await diary.refresh();
+    return [...written].sort();
+  }
+
+  test('on a 304, which still counts as a sync', async () => {
+    const diary = await signedIn(STUDENT);
+    phone.database.exec(`UPDATE syncStates SET lastSyncedAt = '2000', errorCode = 'timeout'`);
+    expect(await tablesWrittenBy(diary)).toEqual(['syncStates']);
+    expect((await requestsTo('/', 'GET')).map(({ status }) => status)).toEqual(Array(7).fill(304));
+    const { lastSyncedAt, errorCode } = await diary.stateOf('notes');
+    expect([lastSyncedAt > '2001', errorCode]).toEqual([true, null]);
+  });
+
+  test('or when the same records come in another order, beside a section that changed', async () => {
+    await serve('s-1', { grades: [grade(1), grade(2)] });
+    const diary = await signedIn(STUDENT);
+    await serve('s-1', { grades: [grade(2), grade(1)], notes: [note(2)] });
+    expect(await tablesWrittenBy(diary)).toEqual(['notes', 'syncStates']);
+  });
+});
+
+test('only marks that were not there before are new', async () => {
+  const diary = await signedIn(STUDENT);
+  await diary.write(markAllRead, { section: 'grades' });
+  await serve('s-1', { grades: [grade(1, { valueText: '8' }), grade(2)] });
+  await diary.refresh();
+  expect(await diary.read(unreadCounts)).toEqual({ grades: 1, notes: 1, communications: 1 });
+});
+
+test('Clear cache removes what can be downloaded again, and nothing else', async () => {
+  const diary = await signedIn(PARENT);
+  await controls.removeStudent('parent', 's-2');
+  await diary.add(PARENT);
+  const marco = diary.profileOf('Marco').id;
+  const lesson = { date: TODAY, subjectKey: 'maths', subject: 'Maths', hours: [1] };
+  await diary.write(annotate, { lessons: [lesson], note: 'Ask about this' });
+  await diary.write(setFlags, { section: 'notes', keys: ['1#0'] });
+  phone.photoToPick = 'A photo';
+  await diary.students.choosePhoto(diary.household.active().studentId);
+  const rowsOf = (id) => eachSection((name) => diary.rows(name, id));
+  const [hers, his, secrets] = [await rowsOf(), await rowsOf(marco), new Map(phone.keychain)];
+
+  await diary.clearCache();
+  expect(everythingStored()).not.toMatch(/of Giulia/);
+  expect(await diary.stateOf('grades')).toBeNull();
+  expect([await rowsOf(marco), phone.keychain]).toEqual([his, secrets]);
+  const names = [...filesUnder('documents').keys()].map((path) => path.split('/').at(-1));
+  expect(names.sort()).toEqual(['Term of Marco.pdf', 'photo.jpg']);
+  expect(await diary.read(savedLessons)).toMatchObject([{ note: 'Ask about this' }]);
+
+  await diary.refresh();
+  expect(await rowsOf()).toEqual(hers);
+  expect((await diary.read(unreadCounts)).notes).toBe(0);
+  expect(filesUnder('documents').size).toBe(3);
+});
+
+test('a database that is really full keeps its old rows, and says so', async () => {
+  const diary = await signedIn(STUDENT);
+  await serve('s-1', { notes: [note(2, { text: 'x'.repeat(100_000) })] });
+  phone.database.pragma('max_page_count = 1');
+  await diary.refresh();
+  expect((await diary.stateOf('notes')).errorCode).toBe('storage');
+  expect(await diary.rows('notes')).toMatchObject([{ text: 'Note of Giulia' }]);
+  phone.database.pragma('max_page_count = 100000');
+  await diary.refresh();
+  expect(await diary.rows('notes')).toMatchObject([{ id: '2' }]);
+});
