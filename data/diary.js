@@ -8,6 +8,7 @@ import { clearDownloads } from './db/cache';
 import { openDatabase } from './db/database';
 import { watchConnection } from './device/connection';
 import { createNotificationChannel } from './device/NotificationChannel';
+import { discardPickersCopies } from './device/photos';
 import { loadPreferences } from './device/preferences';
 import { createDocuments } from './documents/documents';
 import { createShelf } from './documents/shelf';
@@ -48,7 +49,7 @@ export async function openDiary({ timing = TIMING } = {}) {
     async start() {
       stopAutoSync ??= startAutoSync(parts);
       // A locked keychain or a full disk only puts this off until the next launch.
-      await Promise.allSettled([accounts.tidyUp(), shelf.sweep()]);
+      await Promise.allSettled([accounts.tidyUp(), shelf.sweep(), discardPickersCopies()]);
     },
 
     async clearCache() {

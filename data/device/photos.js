@@ -1,5 +1,11 @@
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+
+/** The picker copies each photo into the cache, where a crash would leave it past a removal. */
+export async function discardPickersCopies() {
+  const folder = new Directory(Paths.cache, 'ImagePicker');
+  if (folder.exists) folder.delete();
+}
 
 /** Lets the user pick and crop a photo. The system's picker needs no permission. */
 export async function pickPhoto() {

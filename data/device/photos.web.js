@@ -14,3 +14,6 @@ export async function pickPhoto() {
   if (!width) refuse();
   return { bytes: new Uint8Array(await file.arrayBuffer()), type: file.type };
 }
+
+/** A browser's picker makes no copies. */
+export async function discardPickersCopies() {}

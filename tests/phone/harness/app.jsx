@@ -2,6 +2,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native/pure';
 import { ExpoRoot, router } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
+import { NativeModules } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { TIMING } from '../../../config/timing';
 import { afterThisTest } from './cleanups';
@@ -25,6 +26,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(100),
   };
 });
+
+// Android's date dialog stays open until the test answers it.
+NativeModules.RNCDatePicker = {
+  open: (request) => new Promise((answer) => phone.dialogs.push({ request, answer })),
+};
+for (const name of ['RNCTimePicker', 'RNCMaterialDatePicker', 'RNCMaterialTimePicker']) {
+  NativeModules[name] = {};
+}
 
 Object.assign(TIMING, QUICK);
 // Answers come from a real database and server, at their own time.
@@ -51,21 +60,37 @@ export async function startSynced(credentials) {
   await find('button', 'Switch profile');
 }
 
+const textsOnScreen = () =>
+  screen
+    .queryAllByText(/\w/)
+    .flatMap(({ children }) => children.filter((child) => typeof child === 'string'));
+
+const lastOf = (wanted, query) =>
+  eventually(() => {
+    const found = query().at(-1);
+    if (!found) throw new Error(`No ${wanted}`);
+    return found;
+  }).catch(({ message }) => {
+    throw new Error(`${message} among: ${textsOnScreen().join(' | ')}`);
+  });
+
 const startingWith = (name) => new RegExp(`^${name.replace(/[.+?()]/g, '\\$&')}($|,)`);
 
 /** The control whose accessible name is `name`, or goes on after it. The topmost one wins. */
 export const find = (role, name, options) =>
-  eventually(() => screen.getAllByRole(role, { name: startingWith(name), ...options }).at(-1));
+  lastOf(`${role} "${name}"`, () =>
+    screen.queryAllByRole(role, { name: startingWith(name), ...options }),
+  );
 
-export const press = async (name, role = 'button') => fireEvent.press(await find(role, name));
+export const press = async (name, role = 'button') => void fireEvent.press(await find(role, name));
 export const openTab = (name) => press(name, 'tab');
 export const go = (path) => act(() => router.push(path));
-export const see = (text) => eventually(() => screen.getAllByText(text).at(-1));
+export const see = (text) => lastOf(text, () => screen.queryAllByText(text));
+export const labelled = (label) => lastOf(label, () => screen.queryAllByLabelText(label));
 export const seeNo = (text) =>
   eventually(() => expect(screen.queryAllByText(text)).toHaveLength(0));
 
-export const type = async (label, text) =>
-  fireEvent.changeText(await eventually(() => screen.getByLabelText(label)), text);
+export const type = async (label, text) => fireEvent.changeText(await labelled(label), text);
 
 export async function addAccount({ schoolCode, userCode, password, role }) {
   await press('Add account');

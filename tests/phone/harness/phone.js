@@ -29,6 +29,7 @@ export function newPhone() {
     requests: [],
     shared: [],
     intents: [],
+    dialogs: [],
     hasViewer: true,
     photoToPick: null,
     consoleLines: [],

@@ -1,6 +1,6 @@
 // Doubles of the phone's small services. They keep their state on `phone`.
 import { createHash, randomUUID } from 'node:crypto';
-import { writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { bytesAt, uriOf } from './fileSystem';
 import { nativeCall, phone } from './phone';
@@ -64,18 +64,25 @@ export const sharing = {
   shareAsync: async (uri, options) => phone.shared.push({ uri, ...options, bytes: bytesAt(uri) }),
 };
 
+const ALREADY_STARTED = 'E_ACTIVITY_ALREADY_STARTED';
+
 export const intentLauncher = {
   async startActivityAsync(action, intent) {
     if (!phone.hasViewer) throw new Error('No Activity found to handle Intent');
     if (!intent.data.startsWith('content://')) throw new Error('FileUriExposedException');
+    // The call settles only when the viewer closes, which a test does by taking its intent.
+    if (phone.intents.length) throw Object.assign(new Error('Busy'), { code: ALREADY_STARTED });
     phone.intents.push({ action, ...intent });
+    await new Promise(() => {});
   },
 };
 
 export const imagePicker = {
   async launchImageLibraryAsync() {
     if (!phone.photoToPick) return { canceled: true, assets: null };
-    const path = join(phone.folder, 'cache', `${randomUUID()}.jpg`);
+    const folder = join(phone.folder, 'cache', 'ImagePicker');
+    const path = join(folder, `${randomUUID()}.jpg`);
+    mkdirSync(folder, { recursive: true });
     writeFileSync(path, phone.photoToPick);
     return { canceled: false, assets: [{ uri: uriOf(path), mimeType: 'image/jpeg' }] };
   },

@@ -72,6 +72,7 @@ test('6: an offline launch shows the cached events, with the banner and its time
   start();
   await openTab('Attendance');
   await see('Fever of Giulia');
+  await seeNo('Subject of Giulia');
   await see(/^Offline – showing data from (today|yesterday), \d\d:\d\d$/);
   await press('Refresh');
   await see('You are offline');

@@ -1,0 +1,112 @@
+import { act, fireEvent, screen } from '@testing-library/react-native/pure';
+import { router } from 'expo-router';
+import { PATHS } from '../../../constants/routes';
+import { go, labelled, openTab, press, quit, ROUTES, see, seeNo } from '../harness/app';
+import { start, startSynced } from '../harness/app';
+import { launch } from '../harness/diary';
+import { phone, setConnected } from '../harness/phone';
+import { controls, fillRegisters, PARENT, TODAY } from '../harness/register';
+
+const NOT_DOWNLOADED = 'Nothing downloaded yet';
+const lesson = { date: TODAY, subjectKey: 'maths', hour: 1 };
+const accountId = () => phone.database.prepare('SELECT id FROM accounts').pluck().get();
+
+// A route's file, its address, what it shows, and what it shows before the first sync.
+const PAGES = () => [
+  ['(tabs)/agenda', PATHS.agenda('topics', TODAY), 'Topic of Giulia', NOT_DOWNLOADED],
+  ['(tabs)/agenda', PATHS.agenda('homework', TODAY), 'Homework of Giulia', NOT_DOWNLOADED],
+  ['(tabs)/attendance', PATHS.attendance, 'Fever of Giulia', NOT_DOWNLOADED],
+  ['(tabs)/notes', PATHS.notes, 'Note of Giulia', NOT_DOWNLOADED],
+  ['(tabs)/more', '/more', 'Final marks and documents'],
+  ['(tabs)/index', PATHS.grades, 'Subject of Giulia', NOT_DOWNLOADED],
+  ['subject', PATHS.subject('subject of giulia'), /^Counts as 7/, NOT_DOWNLOADED],
+  ['report-cards', PATHS.reportCards, 'Available offline', NOT_DOWNLOADED],
+  ['communications', PATHS.communications, 'Notice of Giulia', NOT_DOWNLOADED],
+  ['communication', PATHS.communication('1#0'), 'Notice of Giulia', NOT_DOWNLOADED],
+  ['lessons/lesson', PATHS.lesson(lesson), 'My note', NOT_DOWNLOADED],
+  ['lessons/subjects', PATHS.taughtSubjects, /1 hour taught/, NOT_DOWNLOADED],
+  ['lessons/subject', PATHS.subjectYear('maths'), 'Topic of Giulia', NOT_DOWNLOADED],
+  ['lessons/revise', PATHS.revise('maths'), 'Topic of Giulia', NOT_DOWNLOADED],
+  ['lessons/missed', PATHS.missed(), 'Topic of Giulia', NOT_DOWNLOADED],
+  ['lessons/saved', PATHS.saved, 'Nothing saved yet', NOT_DOWNLOADED],
+  ['profile', PATHS.profile, 'Mean of the subject averages'],
+  ['family', PATHS.family, /Note of Marco/, NOT_DOWNLOADED],
+  ['switcher', PATHS.switcher, 'Marco Conti'],
+  ['years', PATHS.years, /^When the school starts a new year/],
+  ['accounts', PATHS.accounts, 'Signed in'],
+  ['settings', PATHS.settings, /^App version \d/],
+  ['sign-in', PATHS.signInAgain(accountId()), /^Enter the current password/],
+  ['add-account', PATHS.addAccount, 'School code'],
+  ['+not-found', '/nowhere', 'There is no such page'],
+];
+
+async function visit(path, text) {
+  go(path);
+  await see(text);
+  expect(screen.queryByText('This screen ran into a problem')).toBeNull();
+  if (router.canDismiss()) act(() => router.back());
+}
+
+beforeEach(fillRegisters);
+
+test('every route opens', async () => {
+  await startSynced(PARENT);
+  const listed = [...PAGES().map(([file]) => file), 'welcome', '_layout', '(tabs)/_layout'];
+  expect(new Set(ROUTES.keys())).toEqual(new Set(listed.map((file) => `./${file}.jsx`)));
+  for (const [, path, text] of PAGES()) await visit(path, text);
+});
+
+test('P12: offline and never synced, every route opens and claims no empty list', async () => {
+  await controls.hold('sections');
+  const diary = await launch();
+  await diary.accounts.add(PARENT);
+  await diary.close();
+  setConnected(false);
+  start();
+  await see('Offline – no data on this device yet');
+  for (const [, path, text, instead] of PAGES()) {
+    await visit(path, instead ?? text);
+    expect(screen.queryByText(/^(No grades|No absences|No notes|Nothing for this)/)).toBeNull();
+  }
+});
+
+test('a link into the app without an account leads to Welcome', async () => {
+  start('/report-cards');
+  await see(/^Your school must use the register platform/);
+});
+
+test('a full school year draws on every tab', async () => {
+  await controls.reset();
+  await startSynced(PARENT);
+  fireEvent.press(await labelled(/average \d/));
+  await labelled(/^Trend chart/);
+  await press('Back');
+  const tabs = {
+    Agenda: 'Lesson topics',
+    Attendance: 'Justified',
+    Notes: /^For th/,
+    More: 'Family',
+  };
+  for (const [tab, text] of Object.entries(tabs)) {
+    await openTab(tab);
+    await see(text);
+  }
+});
+
+test('a crash in one screen shows a message, a way back and a way to try again', async () => {
+  await startSynced(PARENT);
+  const setMarks = (json) => phone.database.prepare('UPDATE reportCards SET marks = ?').run(json);
+  setMarks('not JSON');
+  go(PATHS.reportCards);
+  await see('This screen ran into a problem');
+  await press('Back');
+  await see('Subject of Giulia');
+  go(PATHS.reportCards);
+  await see('This screen ran into a problem');
+  setMarks('[]');
+  await press('Try again');
+  await see('Term of Giulia');
+  await seeNo('This screen ran into a problem');
+  await quit();
+  expect(phone.consoleLines.splice(0).join()).toMatch(/JSON/);
+});
