@@ -24,8 +24,8 @@ appTest('2. a parent gets two profiles, the first active', { accounts: [PARENT] 
   await app
     .within('dialog')
     .lists('button', /Conti/, [
-      'Giulia Conti, 3A · Liceo Demo, Parent account “parent”, 6 new, Showing now',
-      'Marco Conti, 1C · Liceo Demo, Parent account “parent”, 2 new',
+      'Giulia Conti, 3A · Liceo Demo, 6 new, Parent account “parent”, Showing now',
+      'Marco Conti, 1C · Liceo Demo, 2 new, Parent account “parent”',
     ]);
 });
 
@@ -43,7 +43,7 @@ appTest('3. a wrong password is refused and nothing is stored', { accounts: [] }
 });
 
 appTest('4. 6, 8+ at weight 2 and "good" average 7.50', async (app) => {
-  await app.shows(/Maths 3 marks · latest good; 8\+; 6 7\.50/);
+  await app.shows('Maths average 7.50', '3 marks · latest good; 8+; 6');
   await app.press('Maths, average 7.50');
   await app.shows(
     '7.50 Weighted average · 2 of 3 marks averaged',
@@ -138,10 +138,10 @@ appTest(
   { accounts: [PARENT], onDisk: true },
   async (app) => {
     await app.choose('Agenda', 'Lesson topics');
-    await app.press('Maths, Hour 1');
+    await app.press('Hour 1, Maths');
     await app.field('My note').fill('My own words');
     await app.back();
-    await app.has('button', /^Maths.*Note$/);
+    await app.has('button', /^Hour 1, Maths.*Note$/);
     const traces = ['DEMO01', 'Giulia', 'Marco', 'Quadratic', 'irregular verbs', 'My own words'];
     const left = async () => {
       const { database, local, files } = await storageOf(app);

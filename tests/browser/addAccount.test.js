@@ -82,5 +82,5 @@ appTest('P4: a double tap, or adding it again, leaves one account', FRESH, async
   await app.lacks('Sign in again');
   await app.openFromMore('Manage accounts');
   await app.lists('button', 'Remove', ['Remove, parent, DEMO01']);
-  await app.shows(/Signed in GC Giulia Conti 3A · 2026\/27 MC Marco Conti 1C · 2026\/27 Remove/);
+  await app.shows(/Signed in Giulia Conti 3A · 2026\/27 Marco Conti 1C · 2026\/27 Remove/);
 });

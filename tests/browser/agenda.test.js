@@ -4,7 +4,7 @@ import { eventually } from './support/eventually.js';
 import { homework, lesson } from './support/records.js';
 import { appTest } from './support/suite.js';
 
-const A_DAY = /^\w+day \d/;
+const A_DAY = /^\w{3} \d+ \w{3}/;
 
 const showsDays = (app, numbers) =>
   eventually(async () => {
@@ -22,9 +22,9 @@ appTest('homework shows by due day, with its days marked and a tick that undoes'
     'Thursday 19 November Maths Exercises 4 to 9 Set Mon 16 Nov Friday 20 November History',
   );
   await app.lists('button', /homework due|current day/, [
-    'Wednesday 18 November, current day',
-    'Thursday 19 November, homework due',
-    'Friday 20 November, homework due',
+    'Wed 18 Nov, current day',
+    'Thu 19 Nov, homework due',
+    'Fri 20 Nov, homework due',
   ]);
   await tick(app, 'Read chapter 3');
   await app.checkbox('Read chapter 3').click();
@@ -50,8 +50,8 @@ appTest(
     await app.choose('Agenda', 'Lesson topics');
     await app.shows(/Thursday 27 November 2 hours .*Limits .*Giotto/);
     await app.lists('button', /has lessons|current day/, [
-      'Tuesday 25 November, current day',
-      'Thursday 27 November, has lessons',
+      'Tue 25 Nov, current day',
+      'Thu 27 Nov, has lessons',
     ]);
   },
 );
@@ -62,7 +62,7 @@ appTest(
   async (app) => {
     await app.choose('Agenda');
     await app.shows('30 Mar – 5 Apr');
-    await app.has('button', 'Monday 30 March, current day');
+    await app.has('button', 'Mon 30 Mar, current day');
   },
 );
 
@@ -112,10 +112,10 @@ appTest(
     await app.press('1 homework item due next week');
     await app.shows('Monday 23 November Maths Revise for the test');
     await app.open('/agenda');
-    await app.has('button', 'Sunday 22 November, current day');
+    await app.has('button', 'Sun 22 Nov, current day');
     await app.waitForSync();
     await app.page.clock.fastForward('01:01:00');
-    await app.has('button', 'Monday 23 November, current day');
+    await app.has('button', 'Mon 23 Nov, current day');
     await app.shows('Last updated yesterday', 'Monday 23 November Today Maths Revise for the test');
   },
 );

@@ -34,8 +34,7 @@ appTest(
     await app.openFromMore('Family');
     await app
       .within('group', 'Giulia Conti')
-      .lists('button', undefined, [
-        'Giulia Conti · 3A · Liceo Demo',
+      .lists('button', /, Giulia Conti$/, [
         '1 unjustified absence, Tue 10 Nov, Giulia Conti',
         '1 unread note, For this student, Giulia Conti',
         'New mark: good in Maths, Mon 16 Nov, Giulia Conti',
@@ -47,6 +46,7 @@ appTest(
       /Monday 16 November .*Late entry 1 hour · Justified Marco Conti.* Friday 13 November/,
     );
     await app.lacks('Tuesday 10 November');
+    await app.has('button', 'Giulia Conti · 3A · Liceo Demo · Last updated today');
 
     await app.controls.addRecord(GIULIA, 'grades', mark('Latin', '2026-11-18', '4'));
     await app.controls.addRecord(MARCO, 'grades', mark('French', '2026-11-18', '8'));

@@ -3,8 +3,12 @@ import { eventually } from './support/eventually.js';
 import { appTest } from './support/suite.js';
 
 const MOST_STOPS = 60;
+const CREDENTIALS = { 'School code': 'demo01', 'User code': 'parent', Password: 'demo' };
 
 const isFocused = (control) => control.evaluate((each) => each === document.activeElement);
+
+const holdsFocus = (control) =>
+  eventually(async () => assert.ok(await isFocused(control), `${control} has no focus`));
 
 /** Runs in the page. Why the user could not tell where the focus is, if that is so. */
 function focusFault() {
@@ -34,19 +38,24 @@ appTest(
     await reach(app, app.button('Add account'), 'Enter');
     await reach(app, app.control('radio', 'Parent'), 'Space');
     await reach(app, app.field('School code'));
-    await keyboard.type('demo01\nparent\ndemo\n');
+    for (const [label, text] of Object.entries(CREDENTIALS)) {
+      await holdsFocus(app.field(label));
+      await keyboard.type(`${text}\n`);
+    }
     await app.waitForSync();
 
     await reach(app, app.button('Maths'), 'Enter');
     await app.shows('Counts as 8.25');
+    await holdsFocus(app.control('heading', 'Maths'));
     await reach(app, app.button('Back'), 'Enter');
+    await holdsFocus(app.button('Maths'));
     await reach(app, app.tab('Agenda'), 'Enter');
     await reach(app, app.checkbox('Read chapter 3'), 'Space');
     await app.has('checkbox', 'Read chapter 3', { checked: true });
     await reach(app, app.tab('Lesson topics'), 'Space');
     await reach(app, app.field('Search lessons'));
     await keyboard.type('factoring');
-    await reach(app, app.button('Maths, Hour 1, Factoring'), 'Enter');
+    await reach(app, app.button('Hour 1, Maths, Factoring'), 'Enter');
     await reach(app, app.checkbox('Bookmark'), 'Enter');
     await app.has('checkbox', 'Bookmark', { checked: true });
     await reach(app, app.button('Back'), 'Enter');
@@ -63,12 +72,12 @@ appTest('a sheet or dialog keeps the focus, closes on Escape and gives it back',
     await app.control('dialog').waitFor();
     for (let stops = 0; stops < 8; stops++) {
       await app.page.keyboard.press('Tab');
-      const holdsFocus = (dialog) => dialog.contains(document.activeElement);
-      assert.ok(await app.control('dialog').evaluate(holdsFocus));
+      const hasItInside = (dialog) => dialog.contains(document.activeElement);
+      assert.ok(await app.control('dialog').evaluate(hasItInside));
     }
     await app.page.keyboard.press('Escape');
     await app.lists('dialog', undefined, []);
-    await eventually(async () => assert.ok(await isFocused(opener), `${opener} has no focus`));
+    await holdsFocus(opener);
   }
   await opensAndCloses(app.button('Switch profile'));
   await app.openFromMore('Settings');

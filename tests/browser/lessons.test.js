@@ -5,7 +5,7 @@ import { eventually } from './support/eventually.js';
 import { event, homework, lesson, mark } from './support/records.js';
 import { appTest } from './support/suite.js';
 
-const A_LESSON = /, Hours? \d/;
+const A_LESSON = /^Hours? \d/;
 const by = (teacher) => ({ teacher });
 
 const WEEK = {
@@ -27,16 +27,16 @@ appTest(
   async (app) => {
     await app.choose('Agenda', 'Lesson topics');
     await app.lists('button', A_LESSON, [
-      'Maths, Hour 1, Limits, Paola Ferrari, Homework set',
-      'Support, Hour 1, No topic recorded, Marta Costa',
-      'English, Hour 2, Macbeth, Anna Ricci, John Hill',
-      'Physics, Hours 3–4, Friction, Luca Gallo',
-      'Art, Hour 1, Giotto, Missed',
+      'Hour 1, Maths, Limits, Paola Ferrari, Homework set',
+      'Hour 1, Support, No topic recorded, Marta Costa',
+      'Hour 2, English, Macbeth, Anna Ricci, John Hill',
+      'Hours 3–4, Physics, Friction, Luca Gallo',
+      'Hour 1, Art, Giotto, Missed',
     ]);
     await app.shows('Monday 16 November 4 hours');
     await app.lists('button', /(has lessons|absent)$/, [
-      'Monday 16 November, has lessons',
-      'Tuesday 17 November, absent',
+      'Mon 16 Nov, has lessons',
+      'Tue 17 Nov, absent',
     ]);
     assert.equal(
       await share(app, 'Share Monday 16 November'),
@@ -65,9 +65,10 @@ appTest(
   { demoYear: true },
   async (app) => {
     await app.choose('Agenda', 'Lesson topics');
+    await isInReach(app.control('heading', 'Wednesday 18 November'));
     await app.press('Previous week');
     for (const day of ['Friday 13 November', 'Tuesday 10 November', 'Monday 9 November']) {
-      await app.press(day);
+      await app.press(day.replace(/(...)\w+ (\d+ ...).*/, '$1 $2'));
       await isInReach(app.control('heading', day));
     }
     await app.press('Today');
@@ -101,7 +102,7 @@ appTest(
   { giulia: MATHS },
   async (app) => {
     await app.choose('Agenda', 'Lesson topics');
-    await app.press('Maths, Hour 1');
+    await app.press('Hour 1, Maths');
     await app.shows(
       'Monday 16 November Hour 1 · Paola Ferrari',
       'Page 40 Due Thu 19 Nov',

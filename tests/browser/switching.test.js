@@ -108,8 +108,8 @@ appTest(
     await app
       .within('dialog')
       .shows(
-        /Student account “student” · DEMO01 GC Giulia Conti 3A · Liceo Demo/,
-        /Parent account “parent” · DEMO02 SC Sofia Conti 3E · Liceo Ada Negri/,
+        /Student account “student” · DEMO01 Giulia Conti 3A · Liceo Demo/,
+        /Parent account “parent” · DEMO02 Sofia Conti 3E · Liceo Ada Negri/,
       );
     await app.press('Family');
     await app.lists('group', /Conti/, ['Giulia Conti', 'Sofia Conti']);
@@ -122,7 +122,7 @@ appTest('one student through two accounts is two profiles and one child', async 
   await app.lacks('Family');
   await app.addAccount(PARENT);
   await app.press('Switch profile');
-  await app.has('button', /^Giulia Conti.*Student account “student”, \d+ new$/);
+  await app.has('button', /^Giulia Conti.*Student account “student”$/);
   await app.has('button', /^Giulia Conti.*Parent account “parent”.*Showing now$/);
   await app.press('Family');
   await app.lists('group', /Conti/, ['Giulia Conti', 'Marco Conti']);

@@ -67,7 +67,8 @@ appTest('N1: a portal’s page or half a reply harms no row and no file', async 
   await app.controls.putDocument(GIULIA, 'first-term', { version: 2, size: 50_000 });
   for (const fault of ['showPortal', 'cutOff']) {
     await app.controls[fault]('documents');
-    await app.refresh();
+    await app.press('Refresh');
+    await afterRetries(app, isIdle);
     await app.has('button', 'Retry, First term');
     assert.equal(await openDocument(app, app.button('Open document')), size);
     await app.controls.clearFaults();

@@ -1,7 +1,7 @@
 // What only the build for browsers has to get right.
 import assert from 'node:assert/strict';
-import { cp, readdir, readFile, rename, writeFile } from 'node:fs/promises';
-import { basename, join } from 'node:path';
+import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { after } from 'node:test';
 import { openDocument } from './support/actions.js';
 import { PARENT } from './support/App.js';
@@ -40,20 +40,17 @@ appTest('an unknown address offers a way home', async (app) => {
   await app.has('button', 'Maths, average 7.50');
 });
 
-/** Turns the copy into a later build, whose main script has another name and other words. */
+/** Turns the copy into a later build, whose scripts all have other names, and other words. */
 async function publishNewBuild() {
-  const paths = (await readdir(copy, { recursive: true })).map((path) => join(copy, path));
-  const rewrite = async (path, change) => writeFile(path, change(await readFile(path, 'utf8')));
-  const page = join(copy, 'index.html');
-  const [, main] = /src="([^"]*\/index-\w+\.js)"/.exec(await readFile(page, 'utf8'));
-  const renamed = (text) => text.replaceAll(basename(main), `index-${'0'.repeat(32)}.js`);
-  await rewrite(join(copy, main), (text) => text.replace('Whole year', 'Entire year'));
-  await rename(join(copy, main), join(copy, renamed(main)));
-  await rewrite(page, renamed);
-  await rewrite(
-    paths.find((path) => /\/(sw|service-worker)\.js$/.test(path)),
-    (text) => renamed(text).replace(/("index\.html",\s*"?revision"?:\s*")/, '$1next'),
-  );
+  const renamed = (text) => text.replace(/-[0-9a-f]{8}([0-9a-f]{24}\.js)/g, '-00000000$1');
+  for (const file of await readdir(copy, { recursive: true })) {
+    if (!/\.(js|html)$/.test(file)) continue;
+    const text = renamed(await readFile(join(copy, file), 'utf8'))
+      .replace('Whole year', 'Entire year')
+      .replace(/("index\.html",revision:")/, '$1next');
+    await rm(join(copy, file));
+    await writeFile(join(copy, renamed(file)), text);
+  }
 }
 
 appTest(
@@ -69,7 +66,7 @@ appTest(
       await registration.update();
     });
     await eventually(async () => {
-      assert.ok(Object.keys((await storageOf(app)).cached).some((path) => /index-0+\./.test(path)));
+      assert.ok(Object.keys((await storageOf(app)).cached).some((path) => /-0{8}/.test(path)));
       const isInstalling = async () => Boolean((await navigator.serviceWorker.ready).installing);
       assert.equal(await app.page.evaluate(isInstalling), false);
     });

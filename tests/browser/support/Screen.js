@@ -68,5 +68,9 @@ export class Screen {
 
   /** Waits until the controls that match `name` are exactly the `expected` ones, in order. */
   lists = (role, name, expected) =>
-    eventually(async () => assert.deepEqual(await this.names(role, name), expected));
+    eventually(async () => assert.deepEqual(await this.names(role, name), expected)).catch(
+      async (cause) => {
+        throw new Error(`${cause.message}\nOn screen: ${await this.text()}`, { cause });
+      },
+    );
 }

@@ -92,12 +92,15 @@ export async function walkEveryScreen(app, inspect) {
   await app.waitForFamilySync();
 
   await at('Grades', '6.88');
-  await glance(LONG_SUBJECT, 'Trend', 'Counts as 5.5');
+  await app.press(LONG_SUBJECT);
+  await app.field('Trend chart, oldest mark first: 5.5, 8.25').waitFor();
+  await at('A subject', 'Counts as 5.5');
+  await app.back();
   await app.choose('Agenda');
   await at('Homework', TEXT);
   await app.choose('Lesson topics');
   await at('Lesson topics', '9–10');
-  await app.press(LONG_SUBJECT);
+  await app.press('Hours 9–10');
   await app.field('My note').fill('Ask about the second example');
   await tick(app, 'Bookmark');
   await at('A lesson', 'Marks of that day');
