@@ -3,10 +3,12 @@ import { isCalendarDay } from '../utils/days.js';
 
 const isFilled = (text) => text.trim() !== '';
 
-/** Registers send marks and ids as numbers too. SQLite would end a text at a NUL. */
+/** SQLite would end a text at a NUL, and store half an emoji as bytes that are not UTF-8. */
+const storable = (text) => text.replaceAll('\0', '').replace(/\p{Cs}/gu, '\ufffd');
+
+/** Registers send marks and ids as numbers too. */
 export const text = z.preprocess(
-  (value) =>
-    ['string', 'number'].includes(typeof value) ? `${value}`.replaceAll('\0', '') : value,
+  (value) => (['string', 'number'].includes(typeof value) ? storable(`${value}`) : value),
   z.string(),
 );
 export const identifier = text.refine(isFilled);

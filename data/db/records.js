@@ -17,13 +17,13 @@ export async function assignKeys(sql, profileId, section, rows) {
        OR id IN (SELECT id FROM ${section.name} WHERE profileId = $profileId AND key NOT LIKE '%#0'))`,
     { profileId, sharedIds },
   );
-  const storedKeys = new Map(stored.map((row) => [row.id + contentOf(section, row), row.key]));
+  const storedByContent = groupBy(stored, (row) => row.id + contentOf(section, row));
   const storedById = groupBy(stored, (row) => row.id);
   for (const [id, twins] of byId) {
     const kept = new Set();
     for (const row of storedById.has(id) ? twins : []) {
-      const key = storedKeys.get(id + contentOf(section, row));
-      if (key && !kept.has(key)) kept.add((row.key = key));
+      const equal = storedByContent.get(id + contentOf(section, row))?.pop();
+      if (equal) kept.add((row.key = equal.key));
     }
     const unkeyed = twins.filter((row) => !row.key);
     // An edited record takes a key in use, and not that of a twin which went earlier.

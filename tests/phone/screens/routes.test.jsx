@@ -110,3 +110,13 @@ test('a crash in one screen shows a message, a way back and a way to try again',
   await quit();
   expect(phone.consoleLines.splice(0).join()).toMatch(/JSON/);
 });
+
+test('P2: a detail page leaves the first child’s data when the child changes', async () => {
+  await startSynced(PARENT);
+  go(PATHS.communication('1#0'));
+  await see('Notice of Giulia');
+  go(PATHS.switcher);
+  await press('Marco Conti');
+  await see(/^Marco Conti · Last updated/);
+  expect(screen.queryAllByText(/of Giulia/)).toHaveLength(0);
+});
