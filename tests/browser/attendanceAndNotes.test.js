@@ -51,10 +51,16 @@ appTest(
 const isBold = (app, text) =>
   app.page.getByText(text).evaluate((each) => /Bold/.test(getComputedStyle(each).fontFamily));
 
+/** A list reports what is in view only once it has been laid out and has rested. */
+async function readForAMoment(app) {
+  await app.refresh();
+  await app.page.clock.runFor(1000);
+}
+
 appTest('a note is bold until the tab is left', async (app) => {
   await app.choose('Notes, 1 unread');
   await app.has('img', 'Unread');
-  await app.refresh();
+  await readForAMoment(app);
   assert.equal(await isBold(app, 'Forgot the lab coat'), true);
   await app.choose('Grades');
   await app.lists('tab', 'Notes', ['Notes']);
@@ -70,7 +76,7 @@ appTest(
   async (app) => {
     await app.choose('Notes, 40 unread');
     await app.shows('Remark');
-    await app.refresh();
+    await readForAMoment(app);
     await app.choose('Grades', /^Notes, 3\d unread/);
     await app.press('Mark all as read');
     await app.lists('tab', 'Notes', ['Notes']);

@@ -40,6 +40,28 @@ appTest('an unknown address offers a way home', async (app) => {
   await app.has('button', 'Maths, average 7.50');
 });
 
+/** Runs in the page. Keeps the database's files to itself, and writes nothing. */
+async function holdDatabase() {
+  window.held = [];
+  for await (const folder of (await navigator.storage.getDirectory()).values()) {
+    for await (const file of folder.values()) window.held.push(await file.createWritable());
+  }
+}
+
+appTest('"Try again" opens a diary whose files were in use', async (app) => {
+  await app.open('/health');
+  const holder = await app.context.newPage();
+  await eventually(async () => {
+    await holder.goto(`${app.url}/health`);
+    await holder.evaluate(holdDatabase);
+  });
+  await app.open();
+  await app.shows('Your diary could not be opened', 'Nothing has been deleted');
+  await holder.evaluate(() => Promise.all(window.held.map((stream) => stream.abort())));
+  await app.press('Try again');
+  await app.has('button', 'Maths, average 7.50');
+});
+
 /** Turns the copy into a later build, whose scripts all have other names, and other words. */
 async function publishNewBuild() {
   const renamed = (text) => text.replace(/-[0-9a-f]{8}([0-9a-f]{24}\.js)/g, '-00000000$1');
