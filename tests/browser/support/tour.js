@@ -165,4 +165,11 @@ export async function walkEveryScreen(app, inspect) {
   await app.setOffline(false);
   await app.open('/no/such/page');
   await at('An unknown address', 'There is no such page');
+
+  const otherTab = await app.context.newPage();
+  await otherTab.goto(app.url);
+  await otherTab.getByText('open in another tab').waitFor();
+  await app.page.bringToFront();
+  await app.open();
+  await at('A second tab', 'open in another tab');
 }
