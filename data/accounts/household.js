@@ -9,14 +9,16 @@ const keepIfEqual = (previous, next) =>
 export async function loadHousehold({ db, preferences }) {
   const state = createStore({ ...(await db.read(readHousehold)), activeId: preferences.activeId });
   const active = () => activeProfileOf(state.get().profiles, state.get().activeId);
+  let savedId = preferences.activeId;
 
   function publish(change) {
     const next = { ...state.get(), ...change };
     next.activeId = activeProfileOf(next.profiles, next.activeId)?.id ?? null;
-    const hasMoved = next.activeId !== state.get().activeId;
     state.set(keepIfEqual(state.get(), next));
-    // Unsaved, the choice only lasts until the next launch.
-    return hasMoved ? preferences.saveActiveId(next.activeId).catch(() => {}) : undefined;
+    if (next.activeId === savedId) return undefined;
+    savedId = next.activeId;
+    // Unsaved, the choice still holds, and the next change tries again.
+    return preferences.saveActiveId(savedId).catch(() => (savedId = undefined));
   }
 
   /** Runs a transaction and shows its outcome. `chooseActive` may name a profile to move to. */

@@ -4,7 +4,7 @@ import { setFlags } from '../../../data/db/flags';
 import { childDigest } from '../../../data/reads/family';
 import { lessonWeek, savedLessons } from '../../../data/reads/lessons';
 import { missedSpells } from '../../../data/reads/missed';
-import { studentOverview } from '../../../data/reads/overview';
+import { studentFigures, subjectOverview } from '../../../data/reads/overview';
 import { lessonSearch } from '../../../data/reads/search';
 import { revisionList } from '../../../data/reads/subjectLessons';
 import { searchWords } from '../../../utils/search';
@@ -74,12 +74,12 @@ test('spells away hold the lessons missed and the homework set meanwhile', async
   expect(spells[1].lessons[0].away).toBe('probably');
   expect(spells[3].homework.map(({ text }) => text)).toEqual(['Undated', 'Set while away']);
   expect((await diary.read(missedSpells, { date: march(9) })).spells).toEqual([spells[3]]);
-  expect(await diary.read(studentOverview, { today: march(13) })).toMatchObject({
+  expect(await diary.read(studentFigures, { today: march(13) })).toMatchObject({
     daysAbsent: 2,
     homeworkDue: 1,
     missedLately: 6,
-    subjects: [{ subject: 'Maths', hoursMissed: 6 }],
   });
+  expect(await diary.read(subjectOverview)).toMatchObject([{ subject: 'Maths', hoursMissed: 6 }]);
 });
 
 test('revision runs from the last mark, or in the range remembered for that subject', async () => {

@@ -40,8 +40,8 @@ test(
       ),
       { seed: SEED, numRuns: Math.ceil(STEPS / STEPS_PER_PHONE), endOnFailure: true },
     );
-    if (failed) throw await shortened(counterexample[0], errorInstance);
     if (process.env.FAULT_STEPS) process.stdout.write(`${JSON.stringify(tally)}\n`);
+    if (failed) throw await shortened(counterexample[0], errorInstance);
     for (const event of ['crashes', 'fullDisks', 'badReplies', 'removals', 'newYears']) {
       expect(tally[event]).toBeGreaterThan(0);
     }

@@ -17,12 +17,11 @@ function sectionsAreWhole({ before, after, step, register }) {
   for (const profile of after.profiles.values()) {
     const earlier = before.profiles.get(profile.id);
     // A sync in the same step may close or reopen the year first.
-    const mayBeCleared = step.clears && (!earlier || (earlier.isServed && !earlier.isClosed));
+    const mayBeCleared = step.clears && [earlier, profile].some((p) => p?.isServed && !p.isClosed);
     for (const section of SECTION_NAMES) {
       const old = earlier?.stamps[section] ?? NO_ROWS;
       const sent = register.sent.get(ownerOfProfile(profile) + section) ?? [];
-      const isReopened = earlier?.isClosed && sent.length && step.clears;
-      const allowed = [old, ...sent, ...(mayBeCleared || isReopened ? [NO_ROWS] : [])];
+      const allowed = [old, ...sent, ...(mayBeCleared ? [NO_ROWS] : [])];
       // While it may be closed, a year takes in new rows and deletes none.
       if (earlier?.isClosed || profile.isClosed) {
         allowed.push(...sent.map((list) => new Map([...old, ...list])));
@@ -96,7 +95,7 @@ function removedLeaveNothing({ before, after, step }) {
     ...[...before.profiles.values()]
       .map(ownerOfProfile)
       .filter((owner) => !profiles.some((profile) => ownerOfProfile(profile) === owner)),
-    // A full disk can keep the choice of profile from being saved, until the next launch.
+    // A full disk can keep the choice of profile from being saved, until the next change.
     ...(step.hadFullDisk ? [] : [...step.removes].filter((id) => !after.profiles.has(id))),
     'secret-of',
   ];
@@ -130,11 +129,10 @@ function nobodyIsLockedOut({ after, register }) {
 /** Whatever went wrong before, a sync that meets no trouble leaves the register's truth. */
 function cleanSyncCatchesUp({ after, step, register }) {
   for (const profile of after.profiles.values()) {
-    const account = register.accounts.find(({ userCode }) => userCode === profile.userCode);
     const student = register.students.get(profile.student);
     const isReadable = profile.isServed && !profile.lastAuthError && step.synced.has(profile.id);
-    if (!isReadable || !account.listed.has(profile.student.split('/')[1])) continue;
-    if (student.isEmptied) continue;
+    if (!isReadable || student.isEmptied) continue;
+    if (register.forbidden.has(`${profile.userCode} ${profile.student}`)) continue;
     const hasWitness = student.stamps.grades.size || student.stamps.topics.size;
     if (!hasWitness) continue;
     ensure(!profile.isClosed, 'A year in progress counts as closed', profile);

@@ -69,8 +69,9 @@ export class Register {
     refusals: 0,
   }));
   students = new Map(STUDENTS.map((key) => [key, { key, year: 2026, hidesYear: false }]));
-  /** Of this step: the stamps of each list sent, by owner and section, and the wire's mischief. */
+  /** Of this step: the stamps of each list sent, whom it refused, and the wire's mischief. */
   sent = new Map();
+  forbidden = new Set();
   wire = { delays: [0], bad: null, count: 0 };
 
   constructor() {
@@ -91,10 +92,11 @@ export class Register {
 
   yearOf = (student) => (student.hidesYear ? null : `${student.year}`);
 
-  fetch = async (url, { method, headers, body }) => {
+  fetch = async (url, { method, headers, body, signal }) => {
     const { delays, bad } = this.wire;
     const turns = delays[this.wire.count++ % delays.length];
     for (let turn = 0; turn < turns; turn++) await new Promise(setImmediate);
+    if (signal.aborted) throw new Error('Aborted');
     const [, id, section, recordId] = url.split('/').slice(3);
     const target = recordId ? 'documents' : (section ?? 'signIn');
     if (bad?.targets.includes(target) && bad.times-- > 0) return BAD_REPLIES[bad.kind](recordId);
@@ -102,8 +104,11 @@ export class Register {
 
     const { account, years } = this.tokens.get(headers.Authorization.slice(7)) ?? {};
     if (!account) return reply(401);
-    if (!account.listed.has(id) || !years.has(id)) return reply(403);
     const student = this.students.get(`${account.schoolCode}/${id}`);
+    if (!account.listed.has(id) || !years.has(id)) {
+      this.forbidden.add(`${account.userCode} ${student.key}`);
+      return reply(403);
+    }
     if (years.get(id) !== this.yearOf(student)) return reply(401);
     const stamps = this.stampsOf(student, section);
     if (recordId) {

@@ -65,6 +65,7 @@ export class World {
     const step = { isDuringSync, changesRegister, removes: new Set(), synced: new Set() };
     this.step = step;
     register.sent.clear();
+    register.forbidden.clear();
     register.wire = { delays, bad: bad && { ...bad }, count: 0 };
     phone.requests.length = 0;
     phone.trouble = trouble && { ...trouble };
