@@ -1,4 +1,5 @@
 import { eraseDatabase } from '../data/db/database';
+import { withSecondChance } from '../data/device/reopening';
 import { claimStorage } from '../data/device/storageLock';
 import { openDiary } from '../data/diary';
 import { failureCode } from '../data/Failure';
@@ -29,7 +30,7 @@ export function startOpening({ erasesFirst = false } = {}) {
   const settled = previousClosed
     .then(() => claimStorage(() => state.set({ isInOtherTab: true })))
     .then(() => erasesFirst && eraseDatabase())
-    .then(openWithFirstScreen)
+    .then(() => withSecondChance(openWithFirstScreen()))
     .then(state.set, (error) => state.set({ errorCode: failureCode(error) }));
 
   async function close() {

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { retryOpening } from '../data/device/reopening';
 import { openEarly, startOpening } from './opening';
 import { useStore } from './useStore';
 
@@ -8,7 +9,7 @@ export function useOpenedDiary() {
   useEffect(() => opening.close, [opening]);
   return {
     ...useStore(opening.state),
-    tryAgain: () => setOpening(startOpening()),
+    tryAgain: () => retryOpening(() => setOpening(startOpening())),
     startOver: () => setOpening(startOpening({ erasesFirst: true })),
   };
 }

@@ -7,7 +7,7 @@ import { announce } from '../context/toasts';
 import { sectionStates, unreadCounts } from '../data/reads/status';
 import { jobKey } from '../data/sync/sync';
 import { isServed } from '../utils/profiles';
-import { useRead } from './useRead';
+import { useRead, useReadOnce } from './useRead';
 import { useIsOffline, useStore } from './useStore';
 
 // The contract has these too, but its schemas need not be built before the first screen.
@@ -67,11 +67,17 @@ export function useUnreadCounts() {
 export function useRefresh({ everyone = false } = {}) {
   const { sync, connection } = useDiary();
   const profile = useProfile();
+  const readStates = useReadOnce(sectionStates);
   return async () => {
     if (connection.isOffline.get()) return announce(STATUS.offlineToast);
     if (everyone) return sync.syncEveryone();
     if (!isServed(profile)) return announce(STATUS.notSynced);
     if (profile.account.lastAuthError) return announce(STATUS.signInNeeded);
-    return sync.syncProfile(profile.id);
+    await sync.syncProfile(profile.id);
+    // A section's own notice may be scrolled away, or on another screen.
+    const failed = (await readStates()).filter((state) => state.errorCode);
+    return (
+      failed.length > 0 && announce(STATUS.refreshFailed(failed.map((state) => state.section)))
+    );
   };
 }

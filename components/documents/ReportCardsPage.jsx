@@ -1,8 +1,10 @@
+import { StyleSheet } from 'react-native';
 import { SECTION_TITLES } from '../../constants/labels/common';
 import { GRADES } from '../../constants/labels/grades';
 import { REPORT_CARDS } from '../../constants/labels/messages';
 import { allReportCards } from '../../data/reads/documents';
 import { useRead } from '../../hooks/useRead';
+import { textScale } from '../../theme/typography';
 import { StudentPage } from '../shell/Page';
 import { SectionEmpty } from '../status/SectionEmpty';
 import { SectionNotices } from '../status/SectionNotices';
@@ -12,7 +14,13 @@ import { List } from '../ui/List';
 import { Heading, Meta, Text } from '../ui/Text';
 import { DocumentControls } from './DocumentControls';
 
-const MARK_COLUMN = { maxWidth: '50%' };
+/** With less room than this for the subject, its mark goes under it. */
+const SUBJECT_WIDTH = 100;
+
+const styles = StyleSheet.create({
+  subject: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+  mark: { marginLeft: 'auto', maxWidth: '100%' },
+});
 
 function PeriodCard({ card }) {
   return (
@@ -23,9 +31,11 @@ function PeriodCard({ card }) {
       </Column>
       <Column gap="sm">
         {card.marks.map(({ subject, mark }, index) => (
-          <Row key={index} top>
-            <Text fills>{subject}</Text>
-            <Text variant="strong" style={MARK_COLUMN}>
+          <Row key={index} wraps top gap="xs">
+            <Text style={[styles.subject, { flexBasis: SUBJECT_WIDTH * textScale() }]}>
+              {subject}
+            </Text>
+            <Text variant="strong" style={styles.mark}>
               {mark ?? GRADES.blankMark}
             </Text>
           </Row>

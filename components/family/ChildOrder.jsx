@@ -1,6 +1,7 @@
 import { FAMILY } from '../../constants/labels/profiles';
 import { useDiary } from '../../context/diary';
 import { announceFailure } from '../../context/toasts';
+import { hasLargeText } from '../../theme/typography';
 import { displayName } from '../../utils/profiles';
 import { Avatar } from '../profiles/Avatar';
 import { GlyphButton } from '../ui/Button';
@@ -19,8 +20,8 @@ export function ChildOrder({ family }) {
     <Card>
       {family.map((child, place) => (
         <Row key={child.id} gap="sm">
-          <Avatar profile={child} />
-          <Text variant="heading" fills>
+          {!hasLargeText() && <Avatar profile={child} />}
+          <Text variant="tight" fills>
             {displayName(child)}
           </Text>
           <GlyphButton

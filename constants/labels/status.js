@@ -16,6 +16,8 @@ export const STATUS = {
   closed: 'The register has closed this school year. Everything stays on this device.',
   notSynced: 'The register no longer updates this profile',
   stale: (section, reason) => `${SECTION_TITLES[section]} not updated. ${reason}`,
+  refreshFailed: (sections) =>
+    `Could not update: ${sections.map((name) => SECTION_TITLES[name]).join(', ')}`,
   retry: 'Retry',
   skipped: (section, count) =>
     `${SECTION_TITLES[section]}: ${counted(count, 'record')} could not be read and ${

@@ -1,0 +1,18 @@
+// After a failed opening, expo-sqlite's worker stays broken for as long as the page lives.
+export const retryOpening = () => location.reload();
+
+const RELOADED = 'reloaded-to-open';
+const HANDOVER_MS = 1000;
+
+/** The last page's worker can hold the files for a moment after its lock went, so reload once. */
+export async function withSecondChance(opening) {
+  try {
+    const opened = await opening;
+    sessionStorage.removeItem(RELOADED);
+    return opened;
+  } catch (error) {
+    if (sessionStorage.getItem(RELOADED)) throw error;
+    sessionStorage.setItem(RELOADED, 'yes');
+    return new Promise(() => setTimeout(retryOpening, HANDOVER_MS));
+  }
+}
