@@ -11,7 +11,7 @@ import { SectionEmpty } from '../status/SectionEmpty';
 import { SectionNotices } from '../status/SectionNotices';
 import { Pill } from '../ui/Accented';
 import { GroupHeading } from '../ui/GroupHeading';
-import { keyByPlace, List, Pinned, Spaced } from '../ui/List';
+import { List, Pinned, Spaced } from '../ui/List';
 import { WeekBar } from './WeekBar';
 
 /** On a shorter screen the week's controls scroll away with the list. */
@@ -71,7 +71,7 @@ export function WeekList({ section, week, marks, rows, isCurrent, shortcuts, hea
       <List
         ref={list}
         rows={rows}
-        keyExtractor={keyByPlace}
+        refills
         drawsUpTo={index ?? 0}
         header={
           <>

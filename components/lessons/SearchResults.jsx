@@ -8,10 +8,14 @@ import { SectionEmpty } from '../status/SectionEmpty';
 import { SectionNotices } from '../status/SectionNotices';
 import { Chip } from '../ui/Choices';
 import { Row } from '../ui/Layout';
-import { keyByPlace, List, Pinned } from '../ui/List';
+import { List, Pinned } from '../ui/List';
 import { LessonCard } from './LessonCard';
 
 const DAYS_PER_PAGE = 8;
+
+const renderRow = (lesson) => (
+  <LessonCard lesson={lesson} showsDate showsNote words={lesson.words} />
+);
 
 function SubjectFilter({ subjects, value, onChange }) {
   return (
@@ -55,10 +59,8 @@ export function SearchResults({ words }) {
       <List
         ref={list}
         rows={found?.lessons}
-        keyExtractor={keyByPlace}
-        renderRow={(lesson) => (
-          <LessonCard lesson={lesson} showsDate showsNote words={found?.words} />
-        )}
+        refills
+        renderRow={renderRow}
         onEndReached={loadMore}
         header={<SectionNotices section="topics" />}
         empty={

@@ -19,10 +19,11 @@ function TabFrame({ name, children }) {
   const isChosen = useNavigationState(({ routes, index }) => routes[index].name === name);
   const { id } = useProfile();
   const [drawnFor, setDrawnFor] = useState(id);
-  if (isChosen && drawnFor !== id) setDrawnFor(id);
+  const shouldDraw = isChosen || drawnFor === id;
+  if (drawnFor !== (shouldDraw ? id : null)) setDrawnFor(shouldDraw ? id : null);
   return (
     <View style={[styles.fills, !isChosen && styles.behind]}>
-      {(isChosen || drawnFor === id) && <CrashGuard>{children}</CrashGuard>}
+      {shouldDraw && <CrashGuard>{children}</CrashGuard>}
     </View>
   );
 }

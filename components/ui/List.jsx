@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/appearance';
 import { useProfile } from '../../context/profile';
@@ -16,8 +16,15 @@ const styles = StyleSheet.create({
 const NO_ROWS = [];
 const keyOf = (row) => row.key;
 
-/** For a list that is replaced whole, whose rows are quicker to refill than to draw anew. */
-export const keyByPlace = (_, index) => `${index}`;
+const keyByPlace = (_, index) => `${index}`;
+
+const ListRow = memo(function ListRow({ row, index, renderRow }) {
+  return (
+    <View dataSet={{ row: index }} style={styles.row}>
+      {renderRow(row)}
+    </View>
+  );
+});
 
 function PullToRefresh({ everyone, ...props }) {
   const refresh = useRefresh({ everyone });
@@ -39,7 +46,10 @@ function PullToRefresh({ everyone, ...props }) {
   );
 }
 
-/** A virtualised list of `rows`, each with a `key`. They are undefined until they have been read. */
+/**
+ * A virtualised list of `rows`, each with a `key`. They are undefined until they have been read.
+ * A list whose rows are replaced all at once `refills` them, which is quicker than drawing new ones.
+ */
 export function List({ rows, renderRow, header, empty, isForEveryone, ...props }) {
   const { id } = useProfile();
   return (
@@ -47,12 +57,8 @@ export function List({ rows, renderRow, header, empty, isForEveryone, ...props }
       // Nothing of one child's list, its place included, carries over to the next.
       key={isForEveryone || id}
       data={rows ?? NO_ROWS}
-      keyExtractor={keyOf}
-      renderItem={({ item, index }) => (
-        <View dataSet={{ row: index }} style={styles.row}>
-          {renderRow(item)}
-        </View>
-      )}
+      keyExtractor={props.refills ? keyByPlace : keyOf}
+      renderItem={({ item, index }) => <ListRow row={item} index={index} renderRow={renderRow} />}
       ListHeaderComponent={header}
       ListEmptyComponent={rows && empty}
       refreshControl={<PullToRefresh everyone={isForEveryone} />}

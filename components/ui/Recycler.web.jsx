@@ -1,13 +1,18 @@
-import { useImperativeHandle, useRef } from 'react';
+import { useDeferredValue, useImperativeHandle, useRef } from 'react';
 import { FlatList } from 'react-native';
 
-const FIRST_ROWS = 7;
+const FIRST_ROWS = 6;
 
 /**
  * FlashList reuses rows out of order, and in a browser the keyboard and screen readers follow that.
  * `drawsUpTo` is a row that is about to be scrolled to.
  */
-export function Recycler({ ref, drawsUpTo = 0, ...props }) {
+export function Recycler({ ref, data, refills, drawsUpTo = 0, ...props }) {
+  const rowsInView = drawsUpTo + FIRST_ROWS;
+  // New rows reach the screen first, and the part below it in a render that can be interrupted.
+  const settled = useDeferredValue(data);
+  const isStaged = refills && settled !== data && data.length > rowsInView;
+  const shown = isStaged ? [...data.slice(0, rowsInView), ...settled.slice(rowsInView)] : data;
   const list = useRef(null);
   // Rows are drawn a few at a time, so a jump is repeated as they come, until the user takes over.
   const soughtIndex = useRef(null);
@@ -36,7 +41,8 @@ export function Recycler({ ref, drawsUpTo = 0, ...props }) {
     <FlatList
       ref={list}
       tabIndex={0}
-      initialNumToRender={drawsUpTo + FIRST_ROWS}
+      data={shown}
+      initialNumToRender={rowsInView}
       maxToRenderPerBatch={4}
       windowSize={9}
       onContentSizeChange={seek}

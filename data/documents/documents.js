@@ -104,11 +104,12 @@ export function createDocuments({ db, api, household, sessions, shelf, connectio
         profileId,
       }),
     );
-    for (const document of cards.flatMap(section.documentsOf)) {
+    async function cache(document) {
       // A closed year's files are its last copies: the register has none to offer.
-      if (profile.isClosed && (await findCopy(profile, document)).isThere) continue;
+      if (profile.isClosed && (await findCopy(profile, document)).isThere) return;
       await cacheIfSmall(profile, document);
     }
+    await Promise.all(cards.flatMap(section.documentsOf).map(cache));
   }
 
   /** The document as a stored file, downloaded if need be. An older copy serves if that fails. */

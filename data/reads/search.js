@@ -36,7 +36,7 @@ async function findLessons(sql, profileId, query) {
   // On these days the words were spread over different lessons.
   if (hasMore && !lessons.length)
     return findLessons(sql, profileId, { ...query, limit: limit * 4 });
-  return { words, lessons: lessons.reverse(), hasMore };
+  return { lessons: lessons.reverse().map((lesson) => ({ ...lesson, words })), hasMore };
 }
 
 /** `limit` counts days. */
