@@ -1,5 +1,5 @@
 import { useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useDiary } from '../context/diary';
 import { useProfile } from '../context/profile';
 import { queryOf } from './queryCache';
@@ -33,9 +33,12 @@ export function usePagedRead(read, params, pageSize) {
   const [grown, setGrown] = useState(null);
   const limit = grown?.scope === scope ? grown.limit : pageSize;
   const page = useRead(read, { ...params, limit }, { keepsPrevious: true });
-  const loadMore = () => {
-    if (page?.hasMore && grown?.page !== page) setGrown({ scope, limit: limit * 3, page });
-  };
+  // One function for good, so that a list is not drawn again before its rows have changed.
+  const next = useRef(null);
+  useLayoutEffect(() => {
+    next.current = page?.hasMore && grown?.page !== page && { scope, limit: limit * 3, page };
+  });
+  const loadMore = useCallback(() => next.current && setGrown(next.current), []);
   return [page, loadMore];
 }
 

@@ -3,8 +3,10 @@ import { LESSONS, MISSED } from '../../constants/labels/lessons';
 import { dayText } from '../../constants/labels/sharedText';
 import { PATHS } from '../../constants/routes';
 import { lessonWeek } from '../../data/reads/lessons';
+import { taughtSubjects } from '../../data/reads/subjectLessons';
 import { openPage } from '../../hooks/navigation';
 import { useWeekRead } from '../../hooks/useAgendaWeek';
+import { useReadAhead } from '../../hooks/useRead';
 import { countHours } from '../../utils/lessons';
 import { DayHeading, rowsByDay, WeekList } from '../agenda/WeekList';
 import { Chip } from '../ui/Choices';
@@ -43,6 +45,7 @@ const renderRow = (row) =>
 
 export function LessonWeek({ week }) {
   const loaded = useWeekRead(lessonWeek, week.monday);
+  useReadAhead(loaded ? [taughtSubjects] : []);
   const marks = Object.fromEntries([
     ...(loaded?.lessons ?? []).map((lesson) => [lesson.date, 'lessons']),
     ...(loaded?.absentDays ?? []).map((day) => [day, 'absent']),

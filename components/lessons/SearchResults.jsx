@@ -49,10 +49,10 @@ export function SearchResults({ words }) {
   const subjectKey = subjects?.some((each) => each.subjectKey === chosen) ? chosen : null;
   const [found, loadMore] = usePagedRead(lessonSearch, { words, subjectKey }, DAYS_PER_PAGE);
   const list = useRef(null);
-  const question = `${subjectKey} ${words}`;
+  const answered = `${subjectKey} ${found?.lessons[0]?.words}`;
   useEffect(() => {
     list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [question]);
+  }, [answered]);
   return (
     <>
       {subjects && <SubjectFilter subjects={subjects} value={subjectKey} onChange={setChosen} />}

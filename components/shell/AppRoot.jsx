@@ -1,11 +1,11 @@
 import { SplashScreen } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
-import { Platform, View } from 'react-native';
+import { useEffect } from 'react';
+import { View } from 'react-native';
 import { AppearanceProvider, themedStyles } from '../../context/appearance';
 import { DiaryProvider } from '../../context/diary';
 import { useOpenedDiary } from '../../hooks/useOpenedDiary';
-import { loadFonts } from '../../theme/fonts';
+import { useTypefaces } from '../../hooks/useTypefaces';
 import { COLUMN_WIDTH } from '../../theme/metrics';
 import { FilePreview } from '../documents/FilePreview';
 import { Navigator } from './Navigator';
@@ -19,21 +19,11 @@ const useSheet = themedStyles((palette) => ({
   column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH },
 }));
 
-/** A phone measures text with the font that it has at the time. A browser measures again. */
-function useFontsReady() {
-  const [isReady, setReady] = useState(Platform.OS === 'web');
-  useEffect(() => {
-    const done = () => setReady(true);
-    loadFonts().then(done, done);
-  }, []);
-  return isReady;
-}
-
 function Frame() {
   const styles = useSheet();
   const opened = useOpenedDiary();
   const { diary, queries, errorCode, isInOtherTab } = opened;
-  const isReady = useFontsReady() && Boolean(diary || errorCode || isInOtherTab);
+  const isReady = useTypefaces() && Boolean(diary || errorCode || isInOtherTab);
   useEffect(() => {
     if (isReady) SplashScreen.hideAsync();
   }, [isReady]);

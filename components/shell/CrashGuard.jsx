@@ -1,4 +1,4 @@
-import { QueryErrorResetBoundary } from '@tanstack/react-query';
+import { QueryClientContext } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { Component } from 'react';
 import { COMMON, SHELL } from '../../constants/labels/common';
@@ -7,7 +7,10 @@ import { Button } from '../ui/Button';
 import { Placeholder } from '../ui/Placeholder';
 import { Centred } from './Centred';
 
-class Catcher extends Component {
+/** Keeps a crash or a failed read inside its own screen, with a way back. */
+export class CrashGuard extends Component {
+  static contextType = QueryClientContext;
+
   state = { hasCrashed: false };
 
   static getDerivedStateFromError() {
@@ -15,7 +18,7 @@ class Catcher extends Component {
   }
 
   tryAgain = () => {
-    this.props.onReset();
+    this.context.removeQueries({ predicate: ({ state }) => state.status === 'error' });
     this.setState({ hasCrashed: false });
   };
 
@@ -34,13 +37,4 @@ class Catcher extends Component {
       </Centred>
     );
   }
-}
-
-/** Keeps a crash or a failed read inside its own screen, with a way back. */
-export function CrashGuard({ children }) {
-  return (
-    <QueryErrorResetBoundary>
-      {({ reset }) => <Catcher onReset={reset}>{children}</Catcher>}
-    </QueryErrorResetBoundary>
-  );
 }

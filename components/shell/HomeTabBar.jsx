@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
-import { Animated, Platform, View } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 import { COMMON, SHELL, spoken } from '../../constants/labels/common';
 import { themedStyles } from '../../context/appearance';
 import { tapFeedback } from '../../data/device/haptics';
@@ -10,6 +10,7 @@ import { CountBadge } from '../ui/Accented';
 import { Icon } from '../ui/Icon';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
+import { GrowingPill } from './GrowingPill';
 
 const TABS = {
   index: { icon: 'grade', counts: 'grades', describe: COMMON.newCount },
@@ -45,18 +46,6 @@ const useSheet = themedStyles((palette) => ({
   badge: { position: 'absolute', top: SPACE.xs, left: '50%' },
 }));
 
-function GrowingPill({ isStill }) {
-  const [scaleX] = useState(() => new Animated.Value(isStill ? 1 : 0.5));
-  useEffect(() => {
-    if (isStill) return undefined;
-    const useNativeDriver = Platform.OS !== 'web';
-    const growth = Animated.timing(scaleX, { toValue: 1, duration: 150, useNativeDriver });
-    growth.start();
-    return growth.stop;
-  }, [isStill, scaleX]);
-  return <Animated.View style={[useSheet().pill, { transform: [{ scaleX }] }]} />;
-}
-
 function TabButton({ name, isChosen, count, navigation }) {
   const styles = useSheet();
   const { icon, describe } = TABS[name];
@@ -76,7 +65,7 @@ function TabButton({ name, isChosen, count, navigation }) {
       style={styles.tab}
     >
       <View style={styles.icon}>
-        {isChosen && <GrowingPill isStill={isStill} />}
+        {isChosen && <GrowingPill isStill={isStill} style={styles.pill} />}
         <View>
           <Icon name={icon} tone={isChosen ? 'onChosen' : 'secondary'} />
         </View>

@@ -82,18 +82,25 @@ async function storeSubjects(sql, profileId, rows) {
   if (changes) sql.changed(profileId, 'subjects');
 }
 
-/** Adds new rows and updates changed ones, in one statement. An equal row is not rewritten. */
+// Enough for a year in one statement, and few enough to pack without holding up a frame.
+const ROWS_PER_STATEMENT = 2000;
+
+/** Adds new rows and updates changed ones. An equal row is not rewritten. */
 export async function storeRows(sql, profileId, section, rows) {
   const columns = ['key', 'id', ...section.columns];
   const incoming = section.columns.map((column) => `excluded.${column}`);
-  const changes = await sql.run(
-    `INSERT INTO ${section.name} (profileId, ${columns})
-     SELECT $profileId, ${columns.map((_, index) => `value ->> ${index}`)}
-     FROM json_each($rows) WHERE true
-     ON CONFLICT DO UPDATE SET (${section.columns}) = (${incoming})
-     WHERE (${section.columns}) IS NOT (${incoming})`,
-    { profileId, rows: rows.map((row) => columns.map((column) => row[column])) },
-  );
+  let changes = 0;
+  for (let at = 0; at < rows.length; at += ROWS_PER_STATEMENT) {
+    const batch = rows.slice(at, at + ROWS_PER_STATEMENT);
+    changes += await sql.run(
+      `INSERT INTO ${section.name} (profileId, ${columns})
+       SELECT $profileId, ${columns.map((_, index) => `value ->> ${index}`)}
+       FROM json_each($rows) WHERE true
+       ON CONFLICT DO UPDATE SET (${section.columns}) = (${incoming})
+       WHERE (${section.columns}) IS NOT (${incoming})`,
+      { profileId, rows: batch.map((row) => columns.map((column) => row[column])) },
+    );
+  }
   if (changes) sql.changed(profileId, section.name);
   await storeSubjects(sql, profileId, rows);
 }
