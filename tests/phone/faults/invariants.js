@@ -20,7 +20,9 @@ function sectionsAreWhole({ before, after, step, register }) {
     const mayBeCleared = step.clears && [earlier, profile].some((p) => p?.isServed && !p.isClosed);
     for (const section of SECTION_NAMES) {
       const old = earlier?.stamps[section] ?? NO_ROWS;
-      const sent = register.sent.get(ownerOfProfile(profile) + section) ?? [];
+      // A list sent without a year belongs to the student's current profile.
+      const owners = [ownerOfProfile(profile), !earlier?.isPast && ownerOf(profile.student, null)];
+      const sent = owners.flatMap((owner) => register.sent.get(owner + section) ?? []);
       const allowed = [old, ...sent, ...(mayBeCleared ? [NO_ROWS] : [])];
       // While it may be closed, a year takes in new rows and deletes none.
       if (earlier?.isClosed || profile.isClosed) {
@@ -54,7 +56,8 @@ function nothingIsLost({ before, after, step, register }) {
     ensure(profile || step.removes.has(earlier.id), 'A profile is lost', earlier);
     const student = register.students.get(earlier.student);
     const isSummer = student.isEmptied && earlier.stamps.grades.size && earlier.stamps.topics.size;
-    const isOver = earlier.schoolYear !== null && earlier.schoolYear !== `${student.year}`;
+    const years = [earlier.schoolYear, register.yearOf(student)];
+    const isOver = earlier.isPast || (!years.includes(null) && years[0] !== years[1]);
     const wasOver = earlier.isPast || (isSummer && earlier.isClosed);
     if (!profile || (step.clears ? !wasOver : !isSummer && !isOver)) continue;
     if (step.changesRegister && !earlier.isPast) continue;

@@ -120,7 +120,7 @@ export class Register {
     }
     const etag = `"${[...stamps.values()]}"`;
     if (headers['If-None-Match'] === etag) return reply(304);
-    const list = ownerOf(student.key, student.year) + section;
+    const list = ownerOf(student.key, this.yearOf(student)) + section;
     this.sent.set(list, [...(this.sent.get(list) ?? []), new Map(stamps)]);
     const base = `/students/${id}/${section}/`;
     const records = [...stamps].map(([key, stamp]) => RECORDS[section](key, stamp, base));

@@ -8,7 +8,7 @@ import { phone } from '../harness/phone';
 import { TODAY } from '../harness/register';
 import { BAD_REPLY_KINDS } from './register';
 
-const pick = (items, number) => [...items][number % ([...items].length || 1)];
+const pick = ([...items], number) => items[number % items.length];
 
 /** Skips the step on a phone without profiles. */
 const onProfile = (act) => (world, a, b) => {
