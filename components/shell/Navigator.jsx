@@ -46,6 +46,9 @@ const frameScreen = ({ route, children }) => (
   <ScreenFrame name={route.name}>{children}</ScreenFrame>
 );
 
+/** The first screen needs no service, so it is painted before they start. */
+const FIRST_PAINT_MS = 100;
+
 function useDiaryServices() {
   const diary = useDiary();
   useEffect(() => {
@@ -54,12 +57,9 @@ function useDiaryServices() {
       diary.notifications.register();
       keepAppOffline();
     };
-    // After the first screen is painted, which needs none of it.
-    let timer;
-    const frame = requestAnimationFrame(() => (timer = setTimeout(start)));
+    const timer = setTimeout(start, FIRST_PAINT_MS);
     const stopListening = diary.notifications.onMessage(() => announce(SETTINGS.testMessage));
     return () => {
-      cancelAnimationFrame(frame);
       clearTimeout(timer);
       stopListening();
     };
