@@ -1,5 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { useProfile } from '../context/profile';
 import { setFlags } from '../data/db/flags';
 import { useWrite } from './useWrite';
 
@@ -18,25 +19,25 @@ export function useSeenOnView(section, newKeys) {
 /** Marks as read, on leaving the screen, the items that were on it. Gives the list's callback. */
 export function useReadOnLeaving(section) {
   const flag = useWrite(setFlags);
-  const visit = useRef({ inView: [], seen: null, flag: null });
+  const { id } = useProfile();
+  const inView = useRef([]);
+  /** Null while another screen is in front. */
+  const seen = useRef(null);
 
   useFocusEffect(
     useCallback(() => {
-      const state = visit.current;
-      // What was in view for another child says nothing about this one.
-      if (state.flag && state.flag !== flag) state.inView = [];
-      const seen = new Set(state.inView);
-      Object.assign(state, { seen, flag });
+      seen.current = new Set(inView.current);
       return () => {
-        state.seen = null;
-        if (seen.size) flag({ section, keys: [...seen] });
+        // Siblings share keys, so what was in view for one says nothing about the other.
+        const own = [...seen.current].filter((item) => item?.profileId === id);
+        seen.current = null;
+        if (own.length) flag({ section, keys: own.map((item) => item.key) });
       };
-    }, [flag, section]),
+    }, [flag, id, section]),
   );
 
   return useCallback(({ viewableItems }) => {
-    const state = visit.current;
-    state.inView = viewableItems.map(({ item }) => item?.key).filter(Boolean);
-    state.inView.forEach((key) => state.seen?.add(key));
+    inView.current = viewableItems.map(({ item }) => item);
+    inView.current.forEach((item) => seen.current?.add(item));
   }, []);
 }

@@ -75,7 +75,8 @@ export function useRefresh({ everyone = false } = {}) {
     if (profile.account.lastAuthError) return announce(STATUS.signInNeeded);
     await sync.syncProfile(profile.id);
     // A section's own notice may be scrolled away, or on another screen.
-    const failed = (await readStates()).filter((state) => state.errorCode);
+    const states = await readStates().catch(() => []);
+    const failed = states.filter((state) => state.errorCode);
     return (
       failed.length > 0 && announce(STATUS.refreshFailed(failed.map((state) => state.section)))
     );

@@ -5,7 +5,7 @@ const newestPage = (table, columns) => ({
   tables: [table, `${table}.flags`],
   async load(sql, profileId, { limit }) {
     const items = await sql.all(
-      `SELECT key, date, ${columns}, NOT ${isFlagged(table)} AS isUnread FROM ${table}
+      `SELECT profileId, key, date, ${columns}, NOT ${isFlagged(table)} AS isUnread FROM ${table}
        WHERE profileId = $profileId ORDER BY date DESC, key DESC LIMIT $limit`,
       { profileId, limit },
     );

@@ -83,3 +83,18 @@ appTest(
     await app.has('tab', 'Grades, 4 new');
   },
 );
+
+appTest(
+  'after a switch on Notes, each child’s notes count as read by their own showing',
+  { accounts: [PARENT], marco: { notes: [note('2026-11-12', 'Ran in the corridor')] } },
+  async (app) => {
+    await app.choose('Notes, 1 unread');
+    await app.shows('Forgot the lab coat');
+    await app.switchTo('Marco');
+    await app.shows('Ran in the corridor', '1 unread note');
+    await eventually(async () => {
+      await app.choose('Notes', 'Grades');
+      assert.deepEqual(await app.names('tab', 'Notes'), ['Notes']);
+    });
+  },
+);

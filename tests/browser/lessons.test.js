@@ -220,3 +220,13 @@ appTest(
     });
   },
 );
+
+appTest('a note typed faster than it is saved is stored to its last letter', async (app) => {
+  const text = 'Ask about the second example, and the third';
+  await app.choose('Agenda', 'Lesson topics');
+  await app.press('Hour 1, Maths');
+  await app.field('My note').pressSequentially(text);
+  await app.back();
+  await app.press('Saved');
+  await app.shows(`My note: ${text}`);
+});

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { tick } from './support/actions.js';
 import { PARENT } from './support/App.js';
 import { eventually } from './support/eventually.js';
 import { storageOf } from './support/storage.js';
@@ -86,3 +87,10 @@ appTest(
     await eventually(async () => assert.doesNotMatch(`${(await storageOf(app)).files}`, /\.png/));
   },
 );
+
+appTest('a student’s profile counts the homework ticked as done', async (app) => {
+  await app.choose('Agenda');
+  await tick(app, 'Exercises 4 to 9');
+  await app.openFromMore('Profile');
+  await app.has('button', 'Homework due: 2, 1 done');
+});

@@ -119,3 +119,16 @@ appTest('a sync that brings nothing new redraws no list', async (app) => {
   await app.shows('Latin');
   assert.notDeepEqual(await redraws(), []);
 });
+
+appTest('a failed refresh is told on any screen, and going offline ends the wait', async (app) => {
+  await app.controls.fail('notes', { status: 404 });
+  await app.refresh();
+  await app.shows('Could not update: Notes');
+
+  await app.controls.hold('grades');
+  await app.press('Refresh');
+  assert.equal(await app.button('Refresh').getAttribute('aria-busy'), 'true');
+  await app.setOffline(true);
+  await app.waitForSync();
+  await app.controls.release();
+});
