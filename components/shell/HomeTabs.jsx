@@ -1,9 +1,9 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { useNavigationState } from 'expo-router/react-navigation';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SHELL } from '../../constants/labels/common';
-import { ProfileScope, useProfile } from '../../context/profile';
+import { useProfile } from '../../context/profile';
 import { CrashGuard } from './CrashGuard';
 import { HomeHeader } from './HomeHeader';
 import { HomeTabBar } from './HomeTabBar';
@@ -17,21 +17,13 @@ const styles = StyleSheet.create({
 /** After a switch of child, a tab that is out of sight waits to be chosen before it draws again. */
 function TabFrame({ name, children }) {
   const isChosen = useNavigationState(({ routes, index }) => routes[index].name === name);
-  const active = useProfile();
-  // Taking a hidden tab down can wait until the switch is on screen.
-  const settled = useDeferredValue(active);
-  const profile = isChosen ? active : settled;
-  const { id } = profile;
+  const { id } = useProfile();
   const [drawnFor, setDrawnFor] = useState(id);
   const shouldDraw = isChosen || drawnFor === id;
   if (drawnFor !== (shouldDraw ? id : null)) setDrawnFor(shouldDraw ? id : null);
   return (
     <View style={[styles.fills, !isChosen && styles.behind]}>
-      {shouldDraw && (
-        <ProfileScope value={profile}>
-          <CrashGuard>{children}</CrashGuard>
-        </ProfileScope>
-      )}
+      {shouldDraw && <CrashGuard>{children}</CrashGuard>}
     </View>
   );
 }
