@@ -1,7 +1,9 @@
+import { MEGABYTE } from '../contract/limits';
+
 export const MAX_NICKNAME_LENGTH = 40;
 export const MAX_NOTE_LENGTH = 10_000;
 export const MAX_SEARCH_LENGTH = 100;
-export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
+export const MAX_PHOTO_BYTES = 10 * MEGABYTE;
 /** How far back "lately" reaches, in Family and on a profile. */
 export const RECENT_DAYS = 14;
 export const FEED_DAYS = 7;

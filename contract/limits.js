@@ -1,4 +1,4 @@
-const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
 
 export const MAX_REPLY_BYTES = 20 * MEGABYTE;
 export const MAX_REPLY_RECORDS = 50_000;

@@ -40,7 +40,7 @@ function OfflineNotice({ section }) {
   );
 }
 
-export const hasStanding = (profile) =>
+const hasStanding = (profile) =>
   Boolean(profile.isPast || !profile.isListed || profile.account.lastAuthError || profile.isClosed);
 
 /** Why the profile in scope is not being updated, if it is not. */

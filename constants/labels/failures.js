@@ -1,7 +1,7 @@
 import { MAX_PHOTO_BYTES } from '../../config/limits';
-import { MAX_REPLY_BYTES, MAX_REPLY_RECORDS } from '../../contract/limits';
+import { MAX_REPLY_BYTES, MAX_REPLY_RECORDS, MEGABYTE } from '../../contract/limits';
 
-const megabytes = (bytes) => `${bytes / 1024 / 1024} MB`;
+const megabytes = (bytes) => `${bytes / MEGABYTE} MB`;
 
 export const FAILURES = {
   offline: 'Connect to the internet to add an account',

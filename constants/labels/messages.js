@@ -1,7 +1,8 @@
+import { MAX_AUTOMATIC_DOCUMENT_BYTES, MEGABYTE } from '../../contract/limits';
 import { counted } from './common';
 import { shortDay } from './dates';
 
-const megabytes = (bytes) => (bytes / 1024 / 1024).toFixed(1);
+const megabytes = (bytes) => (bytes / MEGABYTE).toFixed(1);
 
 export const NOTES = {
   kind: (kind) =>
@@ -35,7 +36,7 @@ export const DOCUMENTS = {
   open: 'Open',
   stored: 'Available offline',
   notStored: 'Downloads when you open it',
-  oversized: 'Over 20 MB: downloads when you open it',
+  oversized: `Over ${MAX_AUTOMATIC_DOCUMENT_BYTES / MEGABYTE} MB: downloads when you open it`,
   progress: ({ received, size }) =>
     `Downloading… ${megabytes(received)}${size ? ` of ${megabytes(size)}` : ''} MB`,
   olderCopy: 'The newer version could not be downloaded. This is the copy from before.',

@@ -11,7 +11,8 @@ export async function setFlags(sql, profileId, { section, keys, isOn = true }) {
   }
 }
 
-const READABLE_SECTIONS = ['grades', 'notes', 'communications'];
+/** The sections whose items are new or unread until they are flagged. */
+export const READABLE_SECTIONS = ['grades', 'notes', 'communications'];
 
 export async function markAllRead(sql, profileId, { section }) {
   const table = READABLE_SECTIONS.find((name) => name === section);
