@@ -6,3 +6,6 @@ export const TIMING = {
   /** A return to the app syncs when the last sync is this old. */
   resyncAfterMs: 15 * 60_000,
 };
+
+/** Work that the screen does not need waits this long, so that the screen is painted first. */
+export const AFTER_PAINT_MS = 100;

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { decodeText, PATHS } from '../constants/routes';
 
 /** The parameters that `PATHS` put in the address, as text. */
@@ -13,6 +13,12 @@ export function useRouteText() {
 
 /** A page opened by a link or a reload has nothing behind it. */
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace(PATHS.grades));
+
+/** `goBack` in the render that the tap starts. The router's own waits for a second one. */
+export function useGoBackAtOnce() {
+  const navigation = useNavigation();
+  return () => (navigation.canGoBack() ? navigation.goBack() : goBack());
+}
 
 export const openPage = (path) => router.push(path);
 

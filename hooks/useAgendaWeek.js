@@ -18,14 +18,16 @@ export function useAgendaWeek() {
   const target = chosen?.year === year ? chosen : null;
   const day = target?.day ?? ((isPast && lastDay) || today);
   const monday = mondayOf(day);
+  // Moves are counted, so that a second tap on a day goes to it again.
+  const moveTo = (place) => setChosen((last) => ({ year, move: (last?.move ?? 0) + 1, ...place }));
   return {
     monday,
     today,
     day,
     target,
-    showDay: (next) => setChosen({ year, day: next }),
-    showToday: () => setChosen({ year, day: today }),
-    step: (weeks) => setChosen({ year, day: shiftDay(monday, weeks * 7), isWholeWeek: true }),
+    showDay: (next) => moveTo({ day: next }),
+    showToday: () => moveTo({ day: today }),
+    step: (weeks) => moveTo({ day: shiftDay(monday, weeks * 7), isWholeWeek: true }),
   };
 }
 

@@ -6,12 +6,14 @@ import { queryOf } from './queryCache';
 
 /**
  * What one of `data/reads` gives for the profile in scope, or undefined until it has.
- * `keepsPrevious` bridges a change of `params`, and never a change of profile.
+ * `keepsPrevious` bridges a change of `params`, and never a change of profile. A read that can
+ * work out the start of its answer `fromPrevious` shows that instead.
  */
 export function useRead(read, params, { keepsPrevious = false, ...options } = {}) {
   const { db } = useDiary();
   const { id } = useProfile();
-  const placeholderData = (previous, query) => (query?.queryKey[0] === id ? previous : undefined);
+  const placeholderData = (previous, query) =>
+    query?.queryKey[0] === id ? (read.fromPrevious?.(previous, params) ?? previous) : undefined;
   return useQuery({
     ...queryOf(db, read, id, params),
     ...options,

@@ -36,8 +36,8 @@ export function useReadOnLeaving(section) {
     }, [flag, id, section]),
   );
 
-  return useCallback(({ viewableItems }) => {
-    inView.current = viewableItems.map(({ item }) => item);
-    inView.current.forEach((item) => seen.current?.add(item));
+  return useCallback((items) => {
+    inView.current = items;
+    items.forEach((item) => seen.current?.add(item));
   }, []);
 }

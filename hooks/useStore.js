@@ -6,7 +6,7 @@ export function useStore(store, select = (value) => value) {
   return useSyncExternalStore(store.subscribe, () => select(store.get()));
 }
 
-export const useHousehold = () => useStore(useDiary().household.state);
+export const useHousehold = (select) => useStore(useDiary().household.state, select);
 
 export const useSetting = (name) => useStore(useDiary().preferences.settings, (all) => all[name]);
 

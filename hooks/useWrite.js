@@ -24,9 +24,11 @@ export function useWrite(change) {
 
 /**
  * A stored switch that flips at once, and flips back if `save` fails. Lists reuse their rows, so
- * `identity` says which item the pending value is for.
+ * `key` says which item the pending value is for.
  */
-export function useInstantToggle(identity, stored, save) {
+export function useInstantToggle(key, stored, save) {
+  // Siblings share keys.
+  const identity = `${useProfile().id} ${key}`;
   const [pending, setPending] = useState(null);
   const isPending = pending?.identity === identity;
   if (pending && (!isPending || (pending.isSaved && pending.value === stored))) setPending(null);

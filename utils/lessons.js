@@ -6,6 +6,12 @@ export const slotKey = ({ date, subjectKey }, hour) => `${date} ${hour} ${subjec
 
 const topicOf = (rows) => distinctSpellings(rows.map((row) => row.topic?.trim())).join('\n');
 
+const byTopicAndTeacher = ascending(
+  (row) => row.topic === null,
+  (row) => spellingKey(row.topic ?? ''),
+  (row) => row.teacher ?? '',
+);
+
 const bySubjectAndHour = ascending(
   (row) => row.date,
   (row) => row.subjectKey,
@@ -40,18 +46,11 @@ export function lessonOf(slots) {
  * exactly one lesson. Neighbouring slots with one topic join too.
  */
 export function mergeLessons(rows) {
-  const ordered = [...rows].sort(
-    ascending(
-      (row) => row.topic === null,
-      (row) => spellingKey(row.topic ?? ''),
-      (row) => row.teacher ?? '',
-    ),
-  );
-  const slots = [...groupBy(ordered, (row) => slotKey(row, row.hour)).values()].map((signed) => ({
-    ...signed[0],
-    topic: topicOf(signed),
-    teachers: signed.map((row) => row.teacher?.trim()),
-  }));
+  const slots = [...groupBy(rows, (row) => slotKey(row, row.hour)).values()].map((signed) => {
+    signed.sort(byTopicAndTeacher);
+    const teachers = signed.map((row) => row.teacher?.trim());
+    return { ...signed[0], topic: topicOf(signed), teachers };
+  });
   return neighbouringHours(slots, (slot) => spellingKey(slot.topic))
     .map((run) => ({
       ...lessonOf(run),

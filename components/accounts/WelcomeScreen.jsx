@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { ACCOUNTS } from '../../constants/labels/accounts';
 import { COMMON } from '../../constants/labels/common';
 import { PATHS } from '../../constants/routes';
@@ -7,6 +6,7 @@ import { openPage } from '../../hooks/navigation';
 import { RADIUS } from '../../theme/metrics';
 import { Centred } from '../shell/Centred';
 import { Button } from '../ui/Button';
+import { View } from '../ui/elements';
 import { Icon } from '../ui/Icon';
 import { Column } from '../ui/Layout';
 import { Notice } from '../ui/Notice';

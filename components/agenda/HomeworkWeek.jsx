@@ -6,8 +6,9 @@ import { mondayOf } from '../../utils/days';
 import { LinkRow } from '../ui/LinkRow';
 import { Spaced } from '../ui/List';
 import { Meta } from '../ui/Text';
+import { DayHeading, rowsByDay } from './dayRows';
 import { HomeworkCard } from './HomeworkCard';
-import { DayHeading, rowsByDay, WeekList } from './WeekList';
+import { WeekList } from './WeekList';
 
 const renderRow = (row) =>
   row.type === 'day' ? <DayHeading day={row.day} /> : <HomeworkCard homework={row} />;
@@ -36,10 +37,10 @@ export function HomeworkWeek({ week }) {
       week={week}
       marks={Object.fromEntries(items.map((item) => [item.dueOn, 'homework']))}
       rows={loaded && rowsByDay(items, (item) => item.dueOn)}
-      isCurrent={loaded?.monday === monday}
+      shownMonday={loaded?.monday}
       renderRow={renderRow}
       header={leadsWithNextWeek && nextWeek}
-      ListFooterComponent={
+      footer={
         <>
           {!leadsWithNextWeek && nextWeek}
           {isParent && items.length > 0 && (

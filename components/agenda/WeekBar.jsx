@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View as GestureView } from 'react-native';
 import Week from 'react-native-calendars/src/expandableCalendar/week';
 import { AGENDA } from '../../constants/labels/agenda';
 import { COMMON, spoken } from '../../constants/labels/common';
@@ -9,6 +9,7 @@ import { RADIUS, SPACE } from '../../theme/metrics';
 import { hasLargeText } from '../../theme/typography';
 import { daysOfWeek, shiftDay } from '../../utils/days';
 import { Button, GlyphButton } from '../ui/Button';
+import { View } from '../ui/elements';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';
 import { Tap } from '../ui/Tap';
@@ -69,7 +70,7 @@ export function WeekBar({ week, marks }) {
     ]),
   );
   return (
-    <View style={styles.bar} {...useSidewaysSwipe(week.step)}>
+    <GestureView style={styles.bar} {...useSidewaysSwipe(week.step)}>
       <Row gap="hair">
         <GlyphButton
           icon="chevron-left"
@@ -99,6 +100,6 @@ export function WeekBar({ week, marks }) {
         theme={CALENDAR_THEME}
         style={STRIP}
       />
-    </View>
+    </GestureView>
   );
 }

@@ -9,7 +9,7 @@ import { useRefresh } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
 import { descending } from '../../utils/lists';
 import { displayName, familyOf } from '../../utils/profiles';
-import { DayHeading, rowsByDay } from '../agenda/WeekList';
+import { DayHeading, rowsByDay } from '../agenda/dayRows';
 import { Page } from '../shell/Page';
 import { Pill } from '../ui/Accented';
 import { Button } from '../ui/Button';

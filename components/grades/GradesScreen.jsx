@@ -10,8 +10,6 @@ import { List, Spaced } from '../ui/List';
 import { PeriodFilter } from './PeriodFilter';
 import { SubjectAverageCard } from './SubjectAverageCard';
 
-const keyOf = (summary) => summary.subjectKey;
-
 export function GradesScreen() {
   useShownSection('grades');
   const [period, setPeriod] = useState(WHOLE_YEAR);
@@ -19,7 +17,7 @@ export function GradesScreen() {
   return (
     <List
       rows={summaries?.subjects}
-      keyExtractor={keyOf}
+      showing="subjects"
       renderRow={(summary) => <SubjectAverageCard summary={summary} period={period} />}
       header={
         <>

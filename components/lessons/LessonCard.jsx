@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { dotted, spoken } from '../../constants/labels/common';
 import { shortDay } from '../../constants/labels/dates';
 import { LESSONS } from '../../constants/labels/lessons';
@@ -9,6 +9,7 @@ import { subjectLook } from '../../theme/subjects';
 import { hasLargeText } from '../../theme/typography';
 import { Pill, useInkFills } from '../ui/Accented';
 import { Card } from '../ui/Card';
+import { View } from '../ui/elements';
 import { Column, Row } from '../ui/Layout';
 import { Highlighted } from '../ui/RichText';
 import { Meta, Text } from '../ui/Text';

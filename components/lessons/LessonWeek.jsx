@@ -8,7 +8,8 @@ import { openPage } from '../../hooks/navigation';
 import { useWeekRead } from '../../hooks/useAgendaWeek';
 import { useReadAhead } from '../../hooks/useRead';
 import { countHours } from '../../utils/lessons';
-import { DayHeading, rowsByDay, WeekList } from '../agenda/WeekList';
+import { DayHeading, rowsByDay } from '../agenda/dayRows';
+import { WeekList } from '../agenda/WeekList';
 import { Chip } from '../ui/Choices';
 import { Row } from '../ui/Layout';
 import { LessonCard } from './LessonCard';
@@ -56,7 +57,7 @@ export function LessonWeek({ week }) {
       week={week}
       marks={marks}
       rows={loaded && rowsByDay(loaded.lessons, (lesson) => lesson.date)}
-      isCurrent={loaded?.monday === week.monday}
+      shownMonday={loaded?.monday}
       renderRow={renderRow}
       shortcuts={<Shortcuts />}
     />

@@ -1,15 +1,16 @@
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
 import { MAX_SEARCH_LENGTH } from '../../config/limits';
 import { LESSONS } from '../../constants/labels/lessons';
 import { themedStyles, usePalette } from '../../context/appearance';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import { TYPE_SCALE } from '../../theme/typography';
 import { GlyphButton } from '../ui/Button';
+import { View } from '../ui/elements';
 import { useInputStyles } from '../ui/Field';
 import { Icon } from '../ui/Icon';
 
 const useSheet = themedStyles((palette) => ({
-  box: { justifyContent: 'center' },
+  box: { position: 'relative', justifyContent: 'center' },
   input: {
     fontSize: TYPE_SCALE.tight.style.fontSize,
     minHeight: TOUCH_TARGET,

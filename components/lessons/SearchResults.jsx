@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { LESSONS } from '../../constants/labels/lessons';
 import { subjectNames } from '../../data/reads/grades';
@@ -48,18 +48,13 @@ export function SearchResults({ words }) {
   // Another child may not have the subject that was chosen.
   const subjectKey = subjects?.some((each) => each.subjectKey === chosen) ? chosen : null;
   const [found, loadMore] = usePagedRead(lessonSearch, { words, subjectKey }, DAYS_PER_PAGE);
-  const list = useRef(null);
-  const answered = `${subjectKey} ${found?.lessons[0]?.words}`;
-  useEffect(() => {
-    list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [answered]);
+
   return (
     <>
       {subjects && <SubjectFilter subjects={subjects} value={subjectKey} onChange={setChosen} />}
       <List
-        ref={list}
         rows={found?.lessons}
-        refills
+        showing={`${found?.subjectKey} ${found?.words}`}
         renderRow={renderRow}
         onEndReached={loadMore}
         header={<SectionNotices section="topics" />}

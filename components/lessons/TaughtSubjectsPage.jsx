@@ -25,7 +25,7 @@ export function TaughtSubjectsPage() {
     <StudentPage title={LESSONS.bySubject} section="topics">
       <List
         rows={useRead(taughtSubjects)}
-        keyExtractor={(row) => row.subjectKey}
+        keyOf={(row) => row.subjectKey}
         renderRow={renderRow}
         header={<SectionNotices section="topics" />}
         empty={<NoLessons />}

@@ -50,7 +50,7 @@ function MenuTile({ destination: { name, title, icon, accent }, unreadCount }) {
 export function MoreScreen() {
   useShownSection(null);
   const unread = useUnreadCounts();
-  const showsFamily = hasFamily(useHousehold().profiles);
+  const showsFamily = useHousehold(({ profiles }) => hasFamily(profiles));
   return (
     <Scroll refreshes>
       <TileGrid>

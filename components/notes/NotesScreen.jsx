@@ -16,7 +16,6 @@ import { LinkedText } from '../ui/RichText';
 import { Meta } from '../ui/Text';
 
 const NOTES_PER_PAGE = 30;
-const VIEWABILITY = { viewAreaCoveragePercentThreshold: 10, minimumViewTime: 0 };
 
 function NoteCard({ note }) {
   return (
@@ -45,8 +44,7 @@ export function NotesScreen() {
       rows={page?.items}
       renderRow={renderRow}
       onEndReached={loadMore}
-      viewabilityConfig={VIEWABILITY}
-      onViewableItemsChanged={useReadOnLeaving('notes')}
+      onItemsInView={useReadOnLeaving('notes')}
       header={
         <>
           <SectionNotices section="notes" />

@@ -1,19 +1,26 @@
-import { Image, Platform, StyleSheet, Text, View } from 'react-native';
+import { Image, Platform, StyleSheet } from 'react-native';
 import { usePalette } from '../../context/appearance';
 import { usePhoto } from '../../hooks/usePhoto';
 import { TYPEFACE } from '../../theme/typography';
 import { displayName, initialsOf } from '../../utils/profiles';
+import { Text, View } from '../ui/elements';
 
 const SIZES = { small: 32, usual: 40, large: 100 };
 
 const styles = StyleSheet.create({
-  disc: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderWidth: 2 },
+  disc: {
+    position: 'relative',
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderWidth: 2,
+  },
   photo: { position: 'absolute', width: '100%', height: '100%' },
 });
 
 // In a browser the page's style draws the initials, so that they are no part of a button's words.
 const drawn = (initials) =>
-  Platform.OS === 'web' ? { dataSet: { initials } } : { children: initials };
+  Platform.OS === 'web' ? { 'data-initials': initials } : { children: initials };
 
 function Photo({ profile }) {
   const uri = usePhoto(profile);

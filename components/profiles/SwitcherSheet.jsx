@@ -7,7 +7,7 @@ import { PATHS } from '../../constants/routes';
 import { useDiary } from '../../context/diary';
 import { ProfileScope, useProfile } from '../../context/profile';
 
-import { goBack } from '../../hooks/navigation';
+import { goBack, useGoBackAtOnce } from '../../hooks/navigation';
 import { FIRST_SCREEN_READS } from '../../hooks/opening';
 import { useReadAhead } from '../../hooks/useRead';
 import { useHousehold } from '../../hooks/useStore';
@@ -36,9 +36,10 @@ function StudentChoice({ isActive }) {
     schoolName,
     !isListed && ACCOUNTS.unlisted,
   );
+  const close = useGoBackAtOnce();
   const choose = () => {
     household.activate(profile.id);
-    goBack();
+    close();
   };
   return (
     <LinkRow

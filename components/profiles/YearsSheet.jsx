@@ -4,7 +4,7 @@ import { dotted, SHELL, spoken } from '../../constants/labels/common';
 import { PROFILES } from '../../constants/labels/profiles';
 import { useDiary } from '../../context/diary';
 import { useProfile } from '../../context/profile';
-import { goBack } from '../../hooks/navigation';
+import { goBack, useGoBackAtOnce } from '../../hooks/navigation';
 import { useHousehold } from '../../hooks/useStore';
 import { yearsOf } from '../../utils/profiles';
 import { GlyphButton } from '../ui/Button';
@@ -21,9 +21,10 @@ function YearChoice({ year, isActive, onDelete }) {
   const { household } = useDiary();
   const title = titleOf(year);
   const meta = dotted(year.className, year.isPast ? PROFILES.past : PROFILES.current);
+  const close = useGoBackAtOnce();
   const choose = () => {
     household.activate(year.id);
-    goBack();
+    close();
   };
   return (
     <Row gap="xs">

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { View } from '../ui/elements';
 
 // In a browser `Animated` would render every frame.
 const styles = StyleSheet.create({

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { COMMON, SHELL, spoken } from '../../constants/labels/common';
 import { themedStyles } from '../../context/appearance';
 import { tapFeedback } from '../../data/device/haptics';
@@ -7,6 +6,7 @@ import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useUnreadCounts } from '../../hooks/useSyncStatus';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { CountBadge } from '../ui/Accented';
+import { View } from '../ui/elements';
 import { Icon } from '../ui/Icon';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
@@ -29,13 +29,20 @@ const useSheet = themedStyles((palette) => ({
     backgroundColor: palette.cardLow,
   },
   tab: {
+    position: 'relative',
     flexGrow: 1,
     flexBasis: 'auto',
     alignItems: 'center',
     gap: SPACE.xs,
     paddingVertical: SPACE.sm,
   },
-  icon: { width: 52, height: 32, alignItems: 'center', justifyContent: 'center' },
+  icon: {
+    position: 'relative',
+    width: 52,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   pill: {
     position: 'absolute',
     width: 64,
@@ -43,6 +50,7 @@ const useSheet = themedStyles((palette) => ({
     borderRadius: RADIUS.card,
     backgroundColor: palette.chosen,
   },
+  overPill: { position: 'relative' },
   badge: { position: 'absolute', top: SPACE.xs, left: '50%' },
 }));
 
@@ -66,7 +74,7 @@ function TabButton({ name, isChosen, count, navigation }) {
     >
       <View style={styles.icon}>
         {isChosen && <GrowingPill isStill={isStill} style={styles.pill} />}
-        <View>
+        <View style={styles.overPill}>
           <Icon name={icon} tone={isChosen ? 'onChosen' : 'secondary'} />
         </View>
       </View>

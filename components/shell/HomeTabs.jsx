@@ -1,9 +1,11 @@
 import { Tabs } from 'expo-router/js-tabs';
-import { useNavigationState } from 'expo-router/react-navigation';
-import { useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { createContext, useContext, useEffect, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { AFTER_PAINT_MS } from '../../config/timing';
 import { SHELL } from '../../constants/labels/common';
-import { useProfile } from '../../context/profile';
+import { useDiary } from '../../context/diary';
+import { ProfileScope, useProfile } from '../../context/profile';
+import { View } from '../ui/elements';
 import { CrashGuard } from './CrashGuard';
 import { HomeHeader } from './HomeHeader';
 import { HomeTabBar } from './HomeTabBar';
@@ -14,20 +16,33 @@ const styles = StyleSheet.create({
   behind: Platform.select({ web: { contentVisibility: 'hidden' }, default: {} }),
 });
 
-/** After a switch of child, a tab that is out of sight waits to be chosen before it draws again. */
+// The router's own hooks tell of a new tab only after the render that shows it.
+const ChosenTab = createContext(null);
+
+/** The tabs that are out of sight follow a switch of child once it is on screen. */
 function TabFrame({ name, children }) {
-  const isChosen = useNavigationState(({ routes, index }) => routes[index].name === name);
-  const { id } = useProfile();
-  const [drawnFor, setDrawnFor] = useState(id);
-  const shouldDraw = isChosen || drawnFor === id;
-  if (drawnFor !== (shouldDraw ? id : null)) setDrawnFor(shouldDraw ? id : null);
+  const isChosen = useContext(ChosenTab) === name;
+  const { household } = useDiary();
+  const profile = useProfile();
+  const [drawn, setDrawn] = useState(profile);
+  if (drawn !== profile && (isChosen || !household.find(drawn.id))) setDrawn(profile);
+  useEffect(() => {
+    if (drawn === profile) return undefined;
+    const timer = setTimeout(setDrawn, AFTER_PAINT_MS, profile);
+    return () => clearTimeout(timer);
+  }, [drawn, profile]);
   return (
     <View style={[styles.fills, !isChosen && styles.behind]}>
-      {shouldDraw && <CrashGuard>{children}</CrashGuard>}
+      <ProfileScope value={drawn}>
+        <CrashGuard profileId={drawn.id}>{children}</CrashGuard>
+      </ProfileScope>
     </View>
   );
 }
 
+const nameChosenTab = ({ state, children }) => (
+  <ChosenTab value={state.routes[state.index].name}>{children}</ChosenTab>
+);
 const frameTab = ({ route, children }) => <TabFrame name={route.name}>{children}</TabFrame>;
 const drawTabBar = (props) => <HomeTabBar {...props} />;
 const TAB_OPTIONS = { headerShown: false };
@@ -36,7 +51,12 @@ export function HomeTabs() {
   return (
     <View style={styles.fills}>
       <HomeHeader />
-      <Tabs screenOptions={TAB_OPTIONS} screenLayout={frameTab} tabBar={drawTabBar}>
+      <Tabs
+        screenOptions={TAB_OPTIONS}
+        layout={nameChosenTab}
+        screenLayout={frameTab}
+        tabBar={drawTabBar}
+      >
         {Object.keys(SHELL.tabs).map((name) => (
           <Tabs.Screen key={name} name={name} />
         ))}

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { useEffect } from 'react';
 import { useColorScheme } from 'react-native';
+import { AFTER_PAINT_MS } from '../../config/timing';
 import { usePalette } from '../../context/appearance';
 import { useDiary } from '../../context/diary';
 import { ProfileScope } from '../../context/profile';
@@ -8,7 +9,7 @@ import { SETTINGS } from '../../constants/labels/more';
 import { announce } from '../../context/toasts';
 import { keepAppOffline } from '../../data/device/offlineShell';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { useStore } from '../../hooks/useStore';
+import { useHousehold } from '../../hooks/useStore';
 import { CrashGuard } from './CrashGuard';
 
 const SHEETS = ['switcher', 'years'];
@@ -31,8 +32,7 @@ const STUDENT_PAGES = [
 const OPEN_PAGES = ['welcome', 'add-account', '+not-found'];
 
 function ScreenFrame({ name, children }) {
-  const { household } = useDiary();
-  const profile = useStore(household.state, household.active);
+  const profile = useHousehold(useDiary().household.active);
   if (!profile && !OPEN_PAGES.includes(name)) return null;
   return (
     <ProfileScope value={profile}>
@@ -47,8 +47,6 @@ const frameScreen = ({ route, children }) => (
 );
 
 /** The first screen needs no service, so it is painted before they start. */
-const FIRST_PAINT_MS = 100;
-
 function useDiaryServices() {
   const diary = useDiary();
   useEffect(() => {
@@ -57,7 +55,7 @@ function useDiaryServices() {
       diary.notifications.register();
       keepAppOffline();
     };
-    const timer = setTimeout(start, FIRST_PAINT_MS);
+    const timer = setTimeout(start, AFTER_PAINT_MS);
     const stopListening = diary.notifications.onMessage(() => announce(SETTINGS.testMessage));
     return () => {
       clearTimeout(timer);
@@ -68,7 +66,7 @@ function useDiaryServices() {
 
 export function Navigator() {
   useDiaryServices();
-  const hasProfile = useStore(useDiary().household.state, ({ profiles }) => profiles.length > 0);
+  const hasProfile = useHousehold(({ profiles }) => profiles.length > 0);
   const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const theme = { ...base, colors: { ...base.colors, background: usePalette().page } };
   const animation = useReducedMotion() ? 'none' : 'default';

@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COMMON, dotted } from '../../constants/labels/common';
 import { useProfile } from '../../context/profile';
@@ -8,6 +8,7 @@ import { hasLargeText } from '../../theme/typography';
 import { displayName } from '../../utils/profiles';
 import { Banners, useAgeText } from '../status/Banners';
 import { GlyphButton } from '../ui/Button';
+import { View } from '../ui/elements';
 import { Column } from '../ui/Layout';
 import { Heading, Meta } from '../ui/Text';
 import { HeaderBar } from './HeaderBar';

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../context/appearance';
 import { currentToast } from '../../context/toasts';
 import { useSpoken } from '../../hooks/useSpoken';
 import { useStore } from '../../hooks/useStore';
 import { RADIUS, SPACE } from '../../theme/metrics';
+import { View } from '../ui/elements';
 import { Text } from '../ui/Text';
 
 const SHOWN_FOR_MS = 4500;

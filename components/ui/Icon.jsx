@@ -1,6 +1,7 @@
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 import glyphs from '../../generated/icons.json';
 import { ICON_SIZE } from '../../theme/metrics';
+import { Text } from './elements';
 import { useToneStyles } from './Text';
 
 const styles = StyleSheet.create(

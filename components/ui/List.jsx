@@ -1,9 +1,10 @@
 import { memo, useState } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { usePalette } from '../../context/appearance';
 import { useProfile } from '../../context/profile';
 import { useRefresh } from '../../hooks/useSyncStatus';
 import { SPACE } from '../../theme/metrics';
+import { View } from './elements';
 import { Recycler } from './Recycler';
 
 const styles = StyleSheet.create({
@@ -14,16 +15,11 @@ const styles = StyleSheet.create({
 });
 
 const NO_ROWS = [];
-const keyOf = (row) => row.key;
-
+const ownKey = (row) => row.key;
 const keyByPlace = (_, index) => `${index}`;
 
-const ListRow = memo(function ListRow({ row, index, renderRow }) {
-  return (
-    <View dataSet={{ row: index }} style={styles.row}>
-      {renderRow(row)}
-    </View>
-  );
+const ListRow = memo(function ListRow({ row, renderRow }) {
+  return <View style={styles.row}>{renderRow(row)}</View>;
 });
 
 function PullToRefresh({ everyone, ...props }) {
@@ -48,23 +44,25 @@ function PullToRefresh({ everyone, ...props }) {
 
 /**
  * A virtualised list of `rows`, each with a `key`. They are undefined until they have been read.
- * A list whose rows are replaced all at once `refills` them, which is quicker than drawing new ones.
+ * A list whose rows are replaced all at once names what it is `showing`. When that or the child
+ * changes, it refills its rows, which is quicker than drawing new ones, and goes to `startRow`.
  */
-export function List({ rows, renderRow, header, empty, isForEveryone, ...props }) {
+export function List({ rows, renderRow, empty, showing, startRow = 0, isForEveryone, ...props }) {
   const { id } = useProfile();
+  const whose = isForEveryone ? 'everyone' : id;
+  const refills = showing !== undefined;
   return (
     <Recycler
       // Nothing of one child's list, its place included, carries over to the next.
-      key={isForEveryone || id}
-      data={rows ?? NO_ROWS}
-      keyExtractor={props.refills ? keyByPlace : keyOf}
-      renderItem={({ item, index }) => <ListRow row={item} index={index} renderRow={renderRow} />}
-      ListHeaderComponent={header}
-      ListEmptyComponent={rows && empty}
+      key={refills || whose}
+      showing={`${whose} ${showing}`}
+      startRow={startRow}
+      items={rows ?? NO_ROWS}
+      keyOf={refills ? keyByPlace : ownKey}
+      renderItem={(row) => <ListRow row={row} renderRow={renderRow} />}
+      empty={rows && empty}
       refreshControl={<PullToRefresh everyone={isForEveryone} />}
-      onEndReachedThreshold={1}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentStyle={styles.content}
       {...props}
     />
   );

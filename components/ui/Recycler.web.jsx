@@ -1,55 +1,103 @@
-import { useDeferredValue, useImperativeHandle, useRef } from 'react';
-import { FlatList } from 'react-native';
+import {
+  Fragment,
+  startTransition,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import { StyleSheet } from 'react-native';
+import { View } from './elements';
 
-const FIRST_ROWS = 6;
+const ROWS_AT_A_TIME = 3;
+const REFILLED_ROWS = 5;
+/** Rows are drawn this far below the view. */
+const LOOKAHEAD = '0% 0% 150% 0%';
+
+const styles = StyleSheet.create({
+  scroller: { flex: 1, overflowX: 'hidden', overflowY: 'auto' },
+  end: { height: 1 },
+});
+
+/** Reports the items that are in view, past the list's lowest tenth. */
+function useItemsInView(scroller, rows, items, onChange) {
+  useEffect(() => {
+    if (!onChange) return undefined;
+    const elements = [...rows.current.children];
+    const inView = new Set();
+    const observer = new IntersectionObserver(
+      (entries) => {
+        for (const { target, isIntersecting } of entries) {
+          inView[isIntersecting ? 'add' : 'delete'](items[elements.indexOf(target)]);
+        }
+        onChange([...inView]);
+      },
+      { root: scroller.current, rootMargin: '0% 0% -10% 0%' },
+    );
+    elements.forEach((element) => observer.observe(element));
+    return () => observer.disconnect();
+  });
+}
 
 /**
  * FlashList reuses rows out of order, and in a browser the keyboard and screen readers follow that.
- * `drawsUpTo` is a row that is about to be scrolled to.
+ * So here the rows stay in order: those in view are drawn first, and the rest as they come near.
  */
-export function Recycler({ ref, data, refills, drawsUpTo = 0, ...props }) {
-  const rowsInView = drawsUpTo + FIRST_ROWS;
-  // New rows reach the screen first, and the part below it in a render that can be interrupted.
-  const settled = useDeferredValue(data);
-  const isStaged = refills && settled !== data && data.length > rowsInView;
-  const shown = isStaged ? [...data.slice(0, rowsInView), ...settled.slice(rowsInView)] : data;
-  const list = useRef(null);
-  // Rows are drawn a few at a time, so a jump is repeated as they come, until the user takes over.
-  const soughtIndex = useRef(null);
-  const stopSeeking = () => (soughtIndex.current = null);
+export function Recycler(props) {
+  const { items, renderItem, header, empty, footer, showing, startRow, contentStyle } = props;
+  const scroller = useRef(null);
+  const rows = useRef(null);
+  const end = useRef(null);
+  const [grown, setGrown] = useState({ showing, count: startRow + ROWS_AT_A_TIME });
+  if (grown.showing !== showing) setGrown({ showing, count: startRow + REFILLED_ROWS });
+  const hasUndrawn = grown.count < items.length;
+  const drawMore = () =>
+    setGrown((now) => (now === grown ? { showing, count: now.count + ROWS_AT_A_TIME } : now));
 
-  function seek() {
-    if (soughtIndex.current === null) return;
-    const scroller = list.current.getScrollableNode();
-    const row = scroller.querySelector(`[data-row="${soughtIndex.current}"]`);
-    const distance = row && row.getBoundingClientRect().top - scroller.getBoundingClientRect().top;
-    scroller.scrollTop = row ? scroller.scrollTop + distance : scroller.scrollHeight;
-  }
+  const placedFor = useRef(null);
+  /** Goes to the start row, once there are enough rows under it to fill the view. */
+  const place = useEffectEvent(() => {
+    const view = scroller.current;
+    if (placedFor.current === showing || !items.length || !view.clientHeight) return;
+    const topOf = (element) => element.getBoundingClientRect().top;
+    const start = startRow && topOf(rows.current.children[startRow]) - topOf(view.firstChild);
+    view.scrollTop = start;
+    if (hasUndrawn && view.firstChild.offsetHeight < start + view.clientHeight) drawMore();
+    else placedFor.current = showing;
+  });
+  useLayoutEffect(() => place(), [grown, items]);
 
-  useImperativeHandle(ref, () => ({
-    scrollToIndex({ index }) {
-      soughtIndex.current = index;
-      seek();
-    },
-    scrollToOffset({ offset }) {
-      stopSeeking();
-      list.current.getScrollableNode().scrollTop = offset;
-    },
-  }));
+  const onNearEnd = useEffectEvent(() => {
+    // A list that was out of sight could not be placed before now.
+    place();
+    if (hasUndrawn) startTransition(drawMore);
+    else props.onEndReached?.();
+  });
+  useEffect(() => {
+    const observer = new IntersectionObserver(
+      (entries) => entries.at(-1).isIntersecting && onNearEnd(),
+      { root: scroller.current, rootMargin: LOOKAHEAD },
+    );
+    observer.observe(end.current);
+    return () => observer.disconnect();
+  }, [grown, items]);
+
+  useItemsInView(scroller, rows, items, props.onItemsInView);
 
   return (
-    <FlatList
-      ref={list}
-      tabIndex={0}
-      data={shown}
-      initialNumToRender={rowsInView}
-      maxToRenderPerBatch={4}
-      windowSize={9}
-      onContentSizeChange={seek}
-      onWheel={stopSeeking}
-      onPointerDown={stopSeeking}
-      onFocus={stopSeeking}
-      {...props}
-    />
+    <View ref={scroller} tabIndex={0} style={styles.scroller}>
+      <View style={contentStyle}>
+        {header}
+        <View ref={rows}>
+          {items.slice(0, grown.count).map((item, index) => (
+            <Fragment key={props.keyOf(item, index)}>{renderItem(item)}</Fragment>
+          ))}
+        </View>
+        {!items.length && empty}
+        {!hasUndrawn && footer}
+        <View ref={end} style={styles.end} />
+      </View>
+    </View>
   );
 }

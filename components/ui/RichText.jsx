@@ -1,7 +1,8 @@
-import { Linking, Platform, Text as NativeText } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { themedStyles } from '../../context/appearance';
 import { splitByLinks } from '../../utils/links';
 import { splitByMatches } from '../../utils/search';
+import { TextPart } from './elements';
 import { Text } from './Text';
 
 const useSheet = themedStyles(({ primary, text, accents }) => ({
@@ -11,7 +12,7 @@ const useSheet = themedStyles(({ primary, text, accents }) => ({
 
 const linkProps = (href) =>
   Platform.OS === 'web'
-    ? { href, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } }
+    ? { href, target: '_blank', rel: 'noopener noreferrer' }
     : { role: 'link', onPress: () => Linking.openURL(href).catch(() => {}) };
 
 /** A teacher's text, exactly as written: selectable, with its https links tappable. */
@@ -21,9 +22,9 @@ export function LinkedText({ children, ...props }) {
     <Text selectable {...props}>
       {splitByLinks(children).map(({ text, isLink }, index) =>
         isLink ? (
-          <NativeText key={index} style={styles.link} {...linkProps(text)}>
+          <TextPart key={index} style={styles.link} {...linkProps(text)}>
             {text}
-          </NativeText>
+          </TextPart>
         ) : (
           text
         ),
@@ -37,9 +38,9 @@ export function Highlighted({ words, children, ...props }) {
   const styles = useSheet();
   const mark = ({ text, isMatch }, index) =>
     isMatch ? (
-      <NativeText key={index} testID="match" style={styles.match}>
+      <TextPart key={index} testID="match" style={styles.match}>
         {text}
-      </NativeText>
+      </TextPart>
     ) : (
       text
     );

@@ -1,6 +1,6 @@
-import { Text as NativeText } from 'react-native';
 import { themedStyles } from '../../context/appearance';
 import { TYPE_SCALE } from '../../theme/typography';
+import { Text as PlainText } from './elements';
 
 const TONES = [
   'text',
@@ -30,7 +30,7 @@ export function Text({ variant = 'body', tone = 'text', centred, fills, style, .
   const styles = useVariantStyles();
   const tones = useToneStyles();
   return (
-    <NativeText
+    <PlainText
       maxFontSizeMultiplier={TYPE_SCALE[variant].maxScale}
       style={[
         styles[variant],

@@ -1,9 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spoken } from '../../constants/labels/common';
 import { SPACE } from '../../theme/metrics';
 import { hasLargeText } from '../../theme/typography';
 import { Pill } from './Accented';
 import { Card } from './Card';
+import { View } from './elements';
 import { Row } from './Layout';
 import { Meta, Text } from './Text';
 

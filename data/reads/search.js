@@ -25,19 +25,34 @@ function candidateDays(sql, profileId, { words, subjectKey, limit }) {
   );
 }
 
+const matching = (lessons, words) =>
+  lessons
+    .filter(({ topic, subject, teachers, note }) =>
+      holdsEveryWord([topic, subject, ...teachers, note], words),
+    )
+    .map((lesson) => ({ ...lesson, words }));
+
 async function findLessons(sql, profileId, query) {
   const { words, subjectKey, limit } = query;
   const days = await candidateDays(sql, profileId, query);
   const { withOrphans } = await loadLessonDays(sql, profileId, days, subjectKey);
-  const lessons = withOrphans.filter(({ topic, subject, teachers, note }) =>
-    holdsEveryWord([topic, subject, ...teachers, note], words),
-  );
+  const lessons = matching(withOrphans, words).reverse();
   const hasMore = days.length === limit;
   // On these days the words were spread over different lessons.
   if (hasMore && !lessons.length)
     return findLessons(sql, profileId, { ...query, limit: limit * 4 });
-  return { lessons: lessons.reverse().map((lesson) => ({ ...lesson, words })), hasMore };
+  return { words, subjectKey, lessons, hasMore };
+}
+
+const SCREENFUL = 5;
+
+/** More letters only take matches away, so the newest of them are among those already read. */
+function narrowed(previous, { words, subjectKey }) {
+  const isKept = (before) => words.some((word) => word.includes(before));
+  if (previous.subjectKey !== subjectKey || !previous.words.every(isKept)) return null;
+  const lessons = matching(previous.lessons, words);
+  return previous.hasMore && lessons.length < SCREENFUL ? null : { ...previous, words, lessons };
 }
 
 /** `limit` counts days. */
-export const lessonSearch = { tables: LESSON_TABLES, load: findLessons };
+export const lessonSearch = { tables: LESSON_TABLES, load: findLessons, fromPrevious: narrowed };
