@@ -6,10 +6,13 @@ import { inList, withSubjectName } from '../db/fragments';
 
 export const LESSON_TABLES = ['topics', 'subjects', 'annotations', 'attendance', 'homework'];
 
-/** Events with their day's last recorded hour, from which an early exit counts back. */
+/**
+ * Events with their day's last recorded hour, from which an early exit counts back.
+ * Left to choose, SQLite would read the whole year's lessons for each event.
+ */
 export const selectEventsWithLastHour = (sql, condition, parameters) =>
   sql.all(
-    `SELECT date, type, hours, (SELECT max(hour) FROM topics
+    `SELECT date, type, hours, (SELECT max(hour) FROM topics INDEXED BY topicsByDate
        WHERE topics.profileId = attendance.profileId AND topics.date = attendance.date) AS lastHour
      FROM attendance WHERE ${condition}`,
     parameters,

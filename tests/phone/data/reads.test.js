@@ -121,6 +121,51 @@ test('search folds accents, takes signs literally, reads notes and stays with on
   expect([await found('100', 'history'), await found('Marco')]).toEqual([[], []]);
 });
 
+test('what more letters show at once is the start of what the search then finds', async () => {
+  await controls.reset();
+  diary = await signedIn(PARENT);
+  const asked = (query, subjectKey = null) => ({ words: searchWords(query), subjectKey, limit: 8 });
+  async function shownAtOnce(before, query) {
+    const shown = lessonSearch.fromPrevious(await diary.read(lessonSearch, before), query);
+    const { lessons } = await diary.read(lessonSearch, query);
+    if (shown) expect(shown.lessons).toEqual(lessons.slice(0, shown.lessons.length));
+    return shown?.lessons.length;
+  }
+  expect(await shownAtOnce(asked('mat'), asked('MATH'))).toBeGreaterThan(4);
+  expect(await shownAtOnce(asked('maths'), asked('e maths'))).toBeGreaterThan(4);
+  expect(await shownAtOnce(asked('zzz'), asked('zzzz'))).toBe(0);
+  // Too few of the newest lessons to fill the screen, fewer letters, and another subject.
+  expect(await shownAtOnce(asked('e'), asked('ezzz'))).toBeUndefined();
+  expect(await shownAtOnce(asked('maths'), asked('ma'))).toBeUndefined();
+  expect(await shownAtOnce(asked('e', 'maths'), asked('e'))).toBeUndefined();
+});
+
+test('no read goes through all of a child’s rows once for each row of its own', async () => {
+  await synced({ topics: [taught(2, 1, 'Limits')], attendance: [absence(1, { date: march(2) })] });
+  const params = { monday: march(2), today: march(2), words: ['l'], subjectKey: 'maths', limit: 9 };
+  const reads = [
+    lessonWeek,
+    missedSpells,
+    subjectOverview,
+    lessonSearch,
+    revisionList,
+    childDigest,
+  ];
+  const repeated = [];
+  await diary.db.read(async (sql) => {
+    const explaining = (method) => async (source, parameters) => {
+      const plan = await sql.all(`EXPLAIN QUERY PLAN ${source}`, parameters);
+      const perRow = plan.filter((step) => /^CORRELATED/.test(step.detail)).map(({ id }) => id);
+      repeated.push(...plan.filter((step) => perRow.includes(step.parent)));
+      return sql[method](source, parameters);
+    };
+    const watched = { all: explaining('all'), column: explaining('column') };
+    for (const read of reads) await read.load(watched, diary.household.active().id, params);
+  });
+  expect(repeated.length).toBeGreaterThan(0);
+  expect(repeated.filter((step) => !step.detail.includes('profileId=? AND'))).toEqual([]);
+});
+
 test('the Family digest holds what needs attention, and marks nothing as read', async () => {
   const dated = (make, ...days) => days.map((day) => make(day, { date: march(day) }));
   const late = (day) => new Date(2026, 2, day, 23, 30).toISOString();
