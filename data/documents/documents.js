@@ -72,10 +72,12 @@ export function createDocuments({ db, api, household, sessions, shelf, connectio
   }
 
   async function cacheIfSmall(profile, document) {
-    const copy = await findCopy(profile, document);
     const describe = (response) => ({ version: versionOf(response), size: declaredSize(response) });
-    // Some hosts refuse HEAD. The record alone then says whether the document changed.
-    const { version, size } = await request(profile, document, 'HEAD', describe).catch(() => ({}));
+    const [copy, { version, size }] = await Promise.all([
+      findCopy(profile, document),
+      // Some hosts refuse HEAD. The record alone then says whether the document changed.
+      request(profile, document, 'HEAD', describe).catch(() => ({})),
+    ]);
     if (copy.isCurrent && (version ?? copy.version) === copy.version) return;
     const oversizedVersion = `${sourceOf(document)} ${version}`;
     const isKnownOversized = version

@@ -1,8 +1,24 @@
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { MAX_REPLY_RECORDS } from '../../contract/limits';
 import { parseReply } from '../api/register';
 import { Failure } from '../Failure';
 
 const SLICE_MS = 8;
+const LONG_TEXT = 200_000;
+
+const pause = () => new Promise((resolve) => setTimeout(resolve));
+
+/** Work on a whole reply cannot be sliced, so for a long one it gets a turn of its own. */
+async function inOwnTurn(text, work) {
+  if (text.length < LONG_TEXT) return work(text);
+  await pause();
+  const result = await work(text);
+  await pause();
+  return result;
+}
+
+export const hashOf = (text) =>
+  inOwnTurn(text, (whole) => digestStringAsync(CryptoDigestAlgorithm.SHA256, whole));
 
 /** Pauses every few milliseconds, so that a large section does not hold up a scroll or a tap. */
 async function forEachInSlices(items, visit) {
@@ -10,14 +26,14 @@ async function forEachInSlices(items, visit) {
   for (const item of items) {
     visit(item);
     if (performance.now() < sliceEnd) continue;
-    await new Promise((resolve) => setTimeout(resolve));
+    await pause();
     sliceEnd = performance.now() + SLICE_MS;
   }
 }
 
 /** A section's reply as rows, and the number of records that could not be read. */
 export async function readReply(section, text) {
-  const records = parseReply(text);
+  const records = await inOwnTurn(text, parseReply);
   if (!Array.isArray(records)) throw new Failure('unreadable');
   if (records.length > MAX_REPLY_RECORDS) throw new Failure('tooLarge');
   const distinctRows = new Map();

@@ -1,11 +1,10 @@
-import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { canSync, isServed, profilesOfAccount } from '../../utils/profiles';
 import { createStore } from '../../utils/store';
 import { withRetries } from '../api/retry';
 import { readSyncStates, recordFailure } from '../db/syncStates';
 import { failureCode } from '../Failure';
 import { SECTIONS } from '../sections';
-import { readReply } from './readReply';
+import { hashOf, readReply } from './readReply';
 import { IN_BACKGROUND, storeReply, writeIfServed } from './storeReply';
 import { holdsBothWitnesses, judgeYear, WITNESS_SECTIONS } from './yearEnd';
 
@@ -31,8 +30,7 @@ export function createSync({ db, api, household, sessions, documents, connection
         }),
       );
     const { text, etag } = await withRetries(attempt, timing, signal);
-    const hash =
-      text === null ? known.hash : await digestStringAsync(CryptoDigestAlgorithm.SHA256, text);
+    const hash = text === null ? known.hash : await hashOf(text);
     return { etag, hash, ...(hash !== known?.hash && (await readReply(section, text))) };
   }
 
