@@ -2,8 +2,7 @@ import { SECTION_TITLES } from '../constants/labels/common';
 import { STATUS } from '../constants/labels/status';
 import { useDiary } from '../context/diary';
 import { useProfile } from '../context/profile';
-import { announce } from '../context/toasts';
-
+import { announce, currentToast } from '../context/toasts';
 import { sectionStates, unreadCounts } from '../data/reads/status';
 import { jobKey } from '../data/sync/sync';
 import { isServed } from '../utils/profiles';
@@ -69,6 +68,8 @@ export function useRefresh({ everyone = false } = {}) {
   const profile = useProfile();
   const readStates = useReadOnce(sectionStates);
   return async () => {
+    // It may tell of the last try's failure.
+    currentToast.set(null);
     if (connection.isOffline.get()) return announce(STATUS.offlineToast);
     if (everyone) return sync.syncEveryone();
     if (!isServed(profile)) return announce(STATUS.notSynced);

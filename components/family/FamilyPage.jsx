@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { COMMON } from '../../constants/labels/common';
 import { FAMILY } from '../../constants/labels/profiles';
 import { useDiary } from '../../context/diary';
 import { ProfileScope } from '../../context/profile';
@@ -86,7 +87,7 @@ function FamilyControls({ family }) {
           <Button
             variant="plain"
             icon={isOrdering ? 'check' : 'swap-vert'}
-            title={isOrdering ? FAMILY.doneReordering : FAMILY.reorder}
+            title={isOrdering ? COMMON.done : FAMILY.reorder}
             onPress={() => setOrdering(!isOrdering)}
           />
         )}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ACCOUNTS, ROLE_NAMES } from '../../constants/labels/accounts';
+import { COMMON } from '../../constants/labels/common';
 import { PROFILES } from '../../constants/labels/profiles';
 import { useProfile } from '../../context/profile';
 import { SPACE } from '../../theme/metrics';
@@ -32,8 +33,8 @@ export function Identity() {
         <Button
           variant="plain"
           icon={isEditing ? 'check' : 'palette'}
-          title={PROFILES.personalise}
-          aria-expanded={isEditing}
+          title={isEditing ? COMMON.done : PROFILES.personalise}
+
           onPress={() => setEditing(!isEditing)}
         />
       </Column>

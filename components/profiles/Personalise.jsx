@@ -17,7 +17,14 @@ import { Tap } from '../ui/Tap';
 import { Meta } from '../ui/Text';
 
 const styles = StyleSheet.create({
-  swatch: { borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
+  // Four to a row.
+  swatch: {
+    flexGrow: 1,
+    flexBasis: '20%',
+    borderRadius: RADIUS.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });
 
 function ColourChoice({ value, onChange }) {

@@ -5,7 +5,6 @@ import { useSubjectSummaries } from '../../hooks/useGrades';
 import { useRead } from '../../hooks/useRead';
 import { useSectionHealth } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
-
 import { WHOLE_YEAR } from '../../utils/subjects';
 import { SubjectAverageCard } from '../grades/SubjectAverageCard';
 import { StudentPage } from '../shell/Page';
@@ -15,7 +14,6 @@ import { Scroll } from '../ui/List';
 import { Meta } from '../ui/Text';
 import { Identity } from './Identity';
 import { OverviewTiles } from './OverviewTiles';
-
 import { SectionAges } from './SectionAges';
 
 const NO_MARKS = { average: null, markCount: 0, newCount: 0, latestMarks: [] };

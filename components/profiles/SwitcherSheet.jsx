@@ -6,7 +6,6 @@ import { FAMILY, PROFILES } from '../../constants/labels/profiles';
 import { PATHS } from '../../constants/routes';
 import { useDiary } from '../../context/diary';
 import { ProfileScope, useProfile } from '../../context/profile';
-
 import { goBack, useGoBackAtOnce } from '../../hooks/navigation';
 import { FIRST_SCREEN_READS } from '../../hooks/opening';
 import { useReadAhead } from '../../hooks/useRead';

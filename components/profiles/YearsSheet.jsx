@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { ACCOUNTS } from '../../constants/labels/accounts';
 import { dotted, SHELL, spoken } from '../../constants/labels/common';
 import { PROFILES } from '../../constants/labels/profiles';
@@ -6,6 +7,7 @@ import { useDiary } from '../../context/diary';
 import { useProfile } from '../../context/profile';
 import { goBack, useGoBackAtOnce } from '../../hooks/navigation';
 import { useHousehold } from '../../hooks/useStore';
+import { TOUCH_TARGET } from '../../theme/metrics';
 import { yearsOf } from '../../utils/profiles';
 import { GlyphButton } from '../ui/Button';
 import { Confirmation } from '../ui/Confirmation';
@@ -14,6 +16,9 @@ import { Column, Row } from '../ui/Layout';
 import { LinkRow } from '../ui/LinkRow';
 import { Sheet } from '../ui/Sheet';
 import { Meta } from '../ui/Text';
+
+// As wide as the delete button, so that the two line up.
+const styles = StyleSheet.create({ check: { width: TOUCH_TARGET } });
 
 const titleOf = (year) => year.schoolYear ?? PROFILES.unnamedYear;
 
@@ -36,7 +41,11 @@ function YearChoice({ year, isActive, onDelete }) {
           title={title}
           meta={meta}
           label={spoken(title, meta, isActive && PROFILES.active)}
-          trailing={isActive && <Icon name="check-circle" tone="primary" />}
+          trailing={
+            <Column centred style={styles.check}>
+              {isActive && <Icon name="check-circle" tone="primary" />}
+            </Column>
+          }
           onPress={choose}
         />
       </Column>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { COMMON, SHELL, spoken } from '../../constants/labels/common';
 import { themedStyles } from '../../context/appearance';
 import { tapFeedback } from '../../data/device/haptics';
@@ -54,7 +54,7 @@ const useSheet = themedStyles((palette) => ({
   badge: { position: 'absolute', top: SPACE.xs, left: '50%' },
 }));
 
-function TabButton({ name, isChosen, count, navigation }) {
+const TabButton = memo(function TabButton({ name, isChosen, count, navigation }) {
   const styles = useSheet();
   const { icon, describe } = TABS[name];
   const [wasTapped, setTapped] = useState(false);
@@ -84,7 +84,7 @@ function TabButton({ name, isChosen, count, navigation }) {
       <CountBadge count={count} style={styles.badge} />
     </Tap>
   );
-}
+});
 
 export function HomeTabBar({ state, navigation, insets }) {
   const unread = useUnreadCounts();

@@ -1,6 +1,5 @@
 import { STATUS } from '../../constants/labels/status';
 import { useProfile } from '../../context/profile';
-
 import { useIsSyncing, useRefresh, useSectionHealth } from '../../hooks/useSyncStatus';
 import { canSync, isServed } from '../../utils/profiles';
 import { Placeholder } from '../ui/Placeholder';

@@ -17,6 +17,7 @@ export const useInkFills = backgrounds('ink');
 
 const useSheet = themedStyles((palette) => ({
   pill: {
+    flexShrink: 0,
     maxWidth: '100%',
     borderRadius: RADIUS.chip,
     paddingHorizontal: SPACE.sm,

@@ -1,9 +1,10 @@
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, ScrollView } from 'react-native';
 import { COMMON } from '../../constants/labels/common';
 import { themedStyles } from '../../context/appearance';
 import { announceFailure } from '../../context/toasts';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { Button } from './Button';
+import { View } from './elements';
 import { Row } from './Layout';
 import { Heading, Text } from './Text';
 
@@ -17,18 +18,21 @@ const useSheet = themedStyles((palette) => ({
     backgroundColor: palette.scrim,
   },
   dialog: {
-    flexGrow: 0,
+    flexShrink: 1,
     width: '100%',
     maxWidth: 420,
+    gap: SPACE.gutter,
+    padding: SPACE.section,
     borderRadius: RADIUS.sheet,
     backgroundColor: palette.cardHigh,
   },
-  content: { padding: SPACE.section, gap: SPACE.gutter },
+  words: { flexGrow: 0 },
+  content: { gap: SPACE.gutter },
   actions: { justifyContent: 'flex-end' },
 }));
 
 /** Asks before something that cannot be undone. `Alert` does nothing in a browser. */
-export function Confirmation({ title, message, confirmTitle, onConfirm, onClose, children }) {
+export function Confirmation({ title, message, confirmTitle, onConfirm, onClose }) {
   const styles = useSheet();
   const confirm = () => {
     onClose();
@@ -37,15 +41,16 @@ export function Confirmation({ title, message, confirmTitle, onConfirm, onClose,
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
       <View style={styles.scrim}>
-        <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
-          <Heading variant="title">{title}</Heading>
-          <Text tone="secondary">{message}</Text>
-          {children}
+        <View style={styles.dialog}>
+          <ScrollView tabIndex={0} style={styles.words} contentContainerStyle={styles.content}>
+            <Heading variant="title">{title}</Heading>
+            <Text tone="secondary">{message}</Text>
+          </ScrollView>
           <Row wraps gap="sm" style={styles.actions}>
             <Button variant="plain" title={COMMON.cancel} onPress={onClose} />
             <Button variant="danger" title={confirmTitle} onPress={confirm} />
           </Row>
-        </ScrollView>
+        </View>
       </View>
     </Modal>
   );

@@ -11,7 +11,8 @@ import { StyleSheet } from 'react-native';
 import { View } from './elements';
 
 const ROWS_AT_A_TIME = 3;
-const REFILLED_ROWS = 5;
+/** About a phone's screenful. The rows after these are dropped, so that no old one stays. */
+const REFILLED_ROWS = 6;
 /** Rows are drawn this far below the view. */
 const LOOKAHEAD = '0% 0% 150% 0%';
 
@@ -49,9 +50,10 @@ export function Recycler(props) {
   const scroller = useRef(null);
   const rows = useRef(null);
   const end = useRef(null);
-  const [grown, setGrown] = useState({ showing, count: startRow + ROWS_AT_A_TIME });
-  if (grown.showing !== showing) setGrown({ showing, count: startRow + REFILLED_ROWS });
-  const hasUndrawn = grown.count < items.length;
+  const [grown, setGrown] = useState({ showing, count: ROWS_AT_A_TIME });
+  if (grown.showing !== showing) setGrown({ showing, count: REFILLED_ROWS });
+  const drawn = items.slice(0, startRow + grown.count);
+  const hasUndrawn = drawn.length < items.length;
   const drawMore = () =>
     setGrown((now) => (now === grown ? { showing, count: now.count + ROWS_AT_A_TIME } : now));
 
@@ -90,7 +92,7 @@ export function Recycler(props) {
       <View style={contentStyle}>
         {header}
         <View ref={rows}>
-          {items.slice(0, grown.count).map((item, index) => (
+          {drawn.map((item, index) => (
             <Fragment key={props.keyOf(item, index)}>{renderItem(item)}</Fragment>
           ))}
         </View>

@@ -11,6 +11,7 @@ export const COMMON = {
   back: 'Back',
   close: 'Close',
   cancel: 'Cancel',
+  done: 'Done',
   share: 'Share',
   copied: 'Copied to the clipboard',
   today: 'Today',

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { answered, tick } from './support/actions.js';
 import { OTHER_SCHOOL, PARENT, STUDENT } from './support/App.js';
 import { GIULIA, mark } from './support/records.js';
+import { breakQueries } from './support/storage.js';
 import { appTest } from './support/suite.js';
 
 const AS_PARENT = { accounts: [PARENT] };
@@ -42,6 +43,35 @@ appTest('P1, P3: no frame and no tick crosses between siblings', AS_PARENT, asyn
 
   await app.open();
   await app.shows('Marco Conti', 'Spanish');
+});
+
+appTest(
+  'P1: a tab chosen in the instant after a switch is the new child’s',
+  AS_PARENT,
+  async (app) => {
+    await app.choose('Notes');
+    await app.shows('Forgot the lab coat');
+    await app.choose('Grades');
+    await app.press('Switch profile');
+    await app.page.evaluate(recordFrames);
+    await app.button('Marco Conti').evaluate(async (choice) => {
+      choice.click();
+      await Promise.resolve();
+      document.querySelector('[role=tab][aria-label^=Notes]').click();
+    });
+    await app.shows('No notes');
+    const frames = await app.page.evaluate(() => window.frameTexts);
+    for (const [, text] of frames) assert.doesNotMatch(text, /lab coat/);
+  },
+);
+
+appTest('a tab that crashed for one child is tried again for the next', AS_PARENT, async (app) => {
+  await breakQueries(app, 'FROM attendance');
+  await app.choose('Attendance');
+  await app.shows('ran into a problem');
+  await app.page.evaluate(() => void (Worker.prototype.postMessage = window.send));
+  await app.switchTo('Marco Conti');
+  await app.shows('Late entry');
 });
 
 appTest('P2: a switch during a sync, and Back after it, mix nothing', AS_PARENT, async (app) => {

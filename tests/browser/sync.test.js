@@ -120,6 +120,15 @@ appTest('a sync that brings nothing new redraws no list', async (app) => {
   assert.notDeepEqual(await redraws(), []);
 });
 
+appTest('a refresh that works takes back the word of the last one’s failure', async (app) => {
+  await app.controls.fail('notes', { status: 404 });
+  await app.refresh();
+  await app.shows('Could not update: Notes');
+  await app.controls.clearFaults();
+  await app.press('Refresh');
+  assert.doesNotMatch(await app.text(), /Could not update/);
+});
+
 appTest('a failed refresh is told on any screen, and going offline ends the wait', async (app) => {
   await app.controls.fail('notes', { status: 404 });
   await app.refresh();

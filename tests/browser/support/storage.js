@@ -37,3 +37,18 @@ export async function storageOf(app) {
   const files = Object.keys(storage.cached).filter((path) => path.startsWith('/stored-files/'));
   return { ...storage, files };
 }
+
+/** Runs in the page. Spoils each statement that holds `part` on its way to SQLite's worker. */
+function spoilStatements(part) {
+  window.send ??= Worker.prototype.postMessage;
+  Worker.prototype.postMessage = function (message, ...rest) {
+    if (part && message.data?.source?.includes(part)) message.data.source = 'not SQL';
+    window.send.call(this, message, ...rest);
+  };
+}
+
+/** Relaunches the app with the statements that hold `part` failing, or with null none. */
+export async function breakQueries(app, part) {
+  await app.page.addInitScript(spoilStatements, part);
+  await app.open();
+}

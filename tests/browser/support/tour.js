@@ -13,6 +13,7 @@ import {
   notice,
   reportCard,
 } from './records.js';
+import { breakQueries } from './storage.js';
 
 export const LONG_SUBJECT = 'TECNOLOGIE E TECNICHE DI RAPPRESENTAZIONE GRAFICA APPLICATA';
 const STUDENT = 'Maria Antonietta Giuseppina Castiglioni-Montefeltro';
@@ -163,6 +164,12 @@ export async function walkEveryScreen(app, inspect) {
   await visit('Manage accounts', 'Delete profile');
   await ask('Remove', 'Remove this account?');
   await app.setOffline(false);
+  await breakQueries(app, 'FROM grades');
+  await at('A crashed screen', 'ran into a problem');
+  await breakQueries(app, 'user_version');
+  await at('A diary that does not open', 'could not be opened');
+  await ask('Start over', 'Erase everything on this device?');
+  await breakQueries(app, null);
   await app.open('/no/such/page');
   await at('An unknown address', 'There is no such page');
 
