@@ -21,7 +21,7 @@ const styles = StyleSheet.create({
   end: { height: 1 },
 });
 
-/** Reports the items that are in view, past the list's lowest tenth. */
+/** Reports the items that are in view, but for those that have only entered its lowest tenth. */
 function useItemsInView(scroller, rows, items, onChange) {
   useEffect(() => {
     if (!onChange) return undefined;
@@ -51,29 +51,34 @@ export function Recycler(props) {
   const rows = useRef(null);
   const end = useRef(null);
   const [grown, setGrown] = useState({ showing, count: ROWS_AT_A_TIME });
-  if (grown.showing !== showing) setGrown({ showing, count: REFILLED_ROWS });
-  const drawn = items.slice(0, startRow + grown.count);
+  const count = grown.showing === showing ? grown.count : REFILLED_ROWS;
+  const drawn = items.slice(0, startRow + count);
   const hasUndrawn = drawn.length < items.length;
-  const drawMore = () =>
-    setGrown((now) => (now === grown ? { showing, count: now.count + ROWS_AT_A_TIME } : now));
+  const drawMore = (rowCount) => setGrown({ showing, count: count + rowCount });
 
   const placedFor = useRef(null);
   /** Goes to the start row, once there are enough rows under it to fill the view. */
   const place = useEffectEvent(() => {
     const view = scroller.current;
-    if (placedFor.current === showing || !items.length || !view.clientHeight) return;
+    if (placedFor.current === showing) return;
+    placedFor.current = null;
+    if (!items.length || !view.clientHeight) return;
     const topOf = (element) => element.getBoundingClientRect().top;
     const start = startRow && topOf(rows.current.children[startRow]) - topOf(view.firstChild);
     view.scrollTop = start;
-    if (hasUndrawn && view.firstChild.offsetHeight < start + view.clientHeight) drawMore();
+    if (hasUndrawn && view.firstChild.offsetHeight < start + view.clientHeight) drawMore(count);
     else placedFor.current = showing;
   });
-  useLayoutEffect(() => place(), [grown, items]);
+  useLayoutEffect(() => place(), [showing, count, items]);
+  // A list that changed under another page has no size until it is back in sight.
+  useEffect(() => {
+    const observer = new ResizeObserver(() => place());
+    observer.observe(scroller.current);
+    return () => observer.disconnect();
+  }, []);
 
   const onNearEnd = useEffectEvent(() => {
-    // A list that was out of sight could not be placed before now.
-    place();
-    if (hasUndrawn) startTransition(drawMore);
+    if (hasUndrawn) startTransition(() => drawMore(ROWS_AT_A_TIME));
     else props.onEndReached?.();
   });
   useEffect(() => {
@@ -83,7 +88,7 @@ export function Recycler(props) {
     );
     observer.observe(end.current);
     return () => observer.disconnect();
-  }, [grown, items]);
+  }, [showing, count, items]);
 
   useItemsInView(scroller, rows, items, props.onItemsInView);
 

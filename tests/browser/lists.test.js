@@ -61,6 +61,30 @@ appTest(
 );
 
 appTest(
+  'weeks stepped while rows are still being drawn end on the right one',
+  { demoYear: true, viewport: { width: 390, height: 1200 } },
+  async (app) => {
+    await app.choose('Agenda', 'Lesson topics');
+    await app.shows('Monday 16 November');
+    await app.page.evaluate(() => {
+      const Observer = IntersectionObserver;
+      const steps = ['Previous', 'Next', 'Previous', 'Next', 'Previous'];
+      // Each step lands between a list's asking for more rows and its drawing them.
+      window.IntersectionObserver = class extends Observer {
+        constructor(onChange, options) {
+          super((entries) => {
+            onChange(entries);
+            document.querySelector(`[aria-label="${steps.shift()} week"]`)?.click();
+          }, options);
+        }
+      };
+    });
+    await app.press('Previous week');
+    await app.shows('2 Nov – 8 Nov', 'Monday 2 November', 'Wednesday 4 November');
+  },
+);
+
+appTest(
   'lessons that come late still open at today',
   { accounts: [], demoYear: true },
   async (app) => {
