@@ -1,22 +1,32 @@
-/** Runs tasks one at a time, in order. A background task lets all other waiting ones pass. */
+/**
+ * Runs tasks in order, each alone unless it and its neighbours are `isShared`. A background task
+ * lets all other waiting ones pass.
+ */
 export function createQueue() {
   const waiting = [];
-  let isRunning = false;
+  const running = new Set();
+  const mayStart = (entry) => [...running].every((other) => other.isShared && entry.isShared);
 
-  async function drain() {
-    isRunning = true;
-    while (waiting.length) {
-      const next = waiting.findIndex((entry) => !entry.isBackground);
-      const [{ task, resolve, reject }] = waiting.splice(Math.max(next, 0), 1);
-      await Promise.resolve().then(task).then(resolve, reject);
-    }
-    isRunning = false;
+  async function run(entry) {
+    running.add(entry);
+    await Promise.resolve().then(entry.task).then(entry.resolve, entry.reject);
+    running.delete(entry);
+    advance();
   }
 
-  return (task, { isBackground = false } = {}) =>
+  function advance() {
+    while (waiting.length) {
+      const next = waiting.find((entry) => !entry.isBackground) ?? waiting[0];
+      if (!mayStart(next)) return;
+      waiting.splice(waiting.indexOf(next), 1);
+      run(next);
+    }
+  }
+
+  return (task, options) =>
     new Promise((resolve, reject) => {
-      waiting.push({ task, isBackground, resolve, reject });
-      if (!isRunning) drain();
+      waiting.push({ ...options, task, resolve, reject });
+      advance();
     });
 }
 

@@ -102,7 +102,7 @@ export async function openDatabase() {
     }, options);
 
   return {
-    read: (work, options) => enqueue(() => work(sql), options),
+    read: (work, options) => enqueue(() => work(sql), { ...options, isShared: true }),
     write,
     onChange: changes.subscribe,
     /** Gives the free pages back. They hold no text already, so a lack of room for this is no harm. */

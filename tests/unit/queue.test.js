@@ -27,6 +27,22 @@ test("tasks never overlap, and the user's pass the waiting background ones", asy
   assert.equal(log.join(''), 'aaCCEEbbdd');
 });
 
+test('shared tasks run side by side, but never beside or ahead of another', async () => {
+  const enqueue = createQueue();
+  let log = '';
+  const add = (name) =>
+    enqueue(
+      async () => {
+        log += name;
+        await setImmediate();
+        log += name;
+      },
+      { isShared: name !== 'W' },
+    );
+  await Promise.all([...'abWcd'].map(add));
+  assert.equal(log, 'ababWWcdcd');
+});
+
 test('a task that fails, even at once, fails alone', async () => {
   const enqueue = createQueue();
   const tasks = [() => assert.fail(), async () => assert.fail(), () => 'fine'];
