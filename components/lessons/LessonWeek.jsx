@@ -2,6 +2,7 @@ import { longDay } from '../../constants/labels/dates';
 import { LESSONS, MISSED } from '../../constants/labels/lessons';
 import { dayText } from '../../constants/labels/sharedText';
 import { PATHS } from '../../constants/routes';
+import { subjectNames } from '../../data/reads/grades';
 import { lessonWeek } from '../../data/reads/lessons';
 import { taughtSubjects } from '../../data/reads/subjectLessons';
 import { openPage } from '../../hooks/navigation';
@@ -46,7 +47,7 @@ const renderRow = (row) =>
 
 export function LessonWeek({ week }) {
   const loaded = useWeekRead(lessonWeek, week.monday);
-  useReadAhead(loaded ? [taughtSubjects] : []);
+  useReadAhead(loaded ? [taughtSubjects, subjectNames] : []);
   const marks = Object.fromEntries([
     ...(loaded?.lessons ?? []).map((lesson) => [lesson.date, 'lessons']),
     ...(loaded?.absentDays ?? []).map((day) => [day, 'absent']),

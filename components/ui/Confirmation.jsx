@@ -32,7 +32,7 @@ const useSheet = themedStyles((palette) => ({
 }));
 
 /** Asks before something that cannot be undone. `Alert` does nothing in a browser. */
-export function Confirmation({ title, message, confirmTitle, onConfirm, onClose }) {
+export function Confirmation({ title, message, confirmTitle, onConfirm, onClose, children }) {
   const styles = useSheet();
   const confirm = () => {
     onClose();
@@ -45,6 +45,7 @@ export function Confirmation({ title, message, confirmTitle, onConfirm, onClose 
           <ScrollView tabIndex={0} style={styles.words} contentContainerStyle={styles.content}>
             <Heading variant="title">{title}</Heading>
             <Text tone="secondary">{message}</Text>
+            {children}
           </ScrollView>
           <Row wraps gap="sm" style={styles.actions}>
             <Button variant="plain" title={COMMON.cancel} onPress={onClose} />

@@ -1,5 +1,6 @@
 // What the kit is made of. react-native-web's own elements each set up gestures, measuring and
-// locale, which was most of the cost of drawing a card. The resets are in `public/index.html`.
+// locale, which a card has no use for. These have none of that, and a view that holds an
+// absolute child must say `position: 'relative'`. Their resets are in `public/index.html`.
 import { StyleSheet } from 'react-native';
 
 const styles = StyleSheet.create({
@@ -7,6 +8,7 @@ const styles = StyleSheet.create({
   clamped: { display: '-webkit-box', overflow: 'clip', WebkitBoxOrient: 'vertical' },
 });
 
+/** Called as a function, `StyleSheet` resolves styles as it does for the library's own elements. */
 function styled(reset, style) {
   const [className, inline] = StyleSheet([style]);
   return { className: `${reset} ${className}`, style: inline };

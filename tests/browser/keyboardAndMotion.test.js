@@ -84,6 +84,21 @@ appTest('a sheet or dialog keeps the focus, closes on Escape and gives it back',
   await opensAndCloses(app.button('Clear cache'));
 });
 
+appTest('a control dims while it is held, and a swipe on the days steps the week', async (app) => {
+  const { mouse } = app.page;
+  await app.choose('Agenda');
+  const friday = app.button('Fri 20 Nov');
+  const opacity = () => friday.evaluate((each) => getComputedStyle(each).opacity);
+  await friday.hover();
+  assert.equal(await opacity(), '1');
+  await mouse.down();
+  assert.equal(await opacity(), '0.6');
+  const { x, y } = await friday.boundingBox();
+  await mouse.move(x - 150, y + 20, { steps: 5 });
+  await mouse.up();
+  await app.shows('23 Nov – 29 Nov');
+});
+
 /** Runs in the page. Records each size or place that a script animates something through. */
 function recordMotion() {
   window.motion = [];
