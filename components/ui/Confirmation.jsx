@@ -44,8 +44,8 @@ export function Confirmation({ title, message, confirmTitle, onConfirm, onClose,
         <View style={styles.dialog}>
           <ScrollView tabIndex={0} style={styles.words} contentContainerStyle={styles.content}>
             <Heading variant="title">{title}</Heading>
-            <Text tone="secondary">{message}</Text>
             {children}
+            <Text tone="secondary">{message}</Text>
           </ScrollView>
           <Row wraps gap="sm" style={styles.actions}>
             <Button variant="plain" title={COMMON.cancel} onPress={onClose} />

@@ -1,43 +1,5 @@
 import { spellingRank } from '../../utils/folding';
-import { ascending, groupBy } from '../../utils/lists';
 import { inList } from './fragments';
-
-const contentOf = ({ columns }, row) =>
-  JSON.stringify(columns.filter((column) => column !== 'search').map((column) => row[column]));
-
-/**
- * Gives each row its key: the id and a counter. Where records share an id, one that is stored
- * already keeps its key, so a tick never moves to its twin.
- */
-export async function assignKeys(sql, profileId, section, rows) {
-  const byId = groupBy(rows, (row) => row.id);
-  const sharedIds = [...byId.keys()].filter((id) => byId.get(id).length > 1);
-  const stored = await sql.all(
-    `SELECT * FROM ${section.name} WHERE profileId = $profileId AND (${inList('id', 'sharedIds')}
-       OR id IN (SELECT id FROM ${section.name} WHERE profileId = $profileId AND key NOT LIKE '%#0'))`,
-    { profileId, sharedIds },
-  );
-  const storedByContent = groupBy(stored, (row) => row.id + contentOf(section, row));
-  const storedById = groupBy(stored, (row) => row.id);
-  for (const [id, twins] of byId) {
-    const kept = new Set();
-    for (const row of storedById.has(id) ? twins : []) {
-      const equal = storedByContent.get(id + contentOf(section, row))?.pop();
-      if (equal) kept.add((row.key = equal.key));
-    }
-    const unkeyed = twins.filter((row) => !row.key);
-    // An edited record takes a key in use, and not that of a twin which went earlier.
-    const vacated = (storedById.get(id) ?? [])
-      .map(({ key }) => key)
-      .filter((key) => !kept.has(key));
-    vacated.sort();
-    let counter = 0;
-    for (const row of unkeyed.sort(ascending((each) => contentOf(section, each)))) {
-      while (kept.has(`${id}#${counter}`)) counter++;
-      kept.add((row.key = vacated.shift() ?? `${id}#${counter}`));
-    }
-  }
-}
 
 const absentFrom = (section) =>
   `FROM ${section.name} WHERE profileId = $profileId AND NOT ${inList('key', 'keys')}`;

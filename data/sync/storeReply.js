@@ -1,5 +1,6 @@
 import { findServedProfile, setYearClosed } from '../db/household';
-import { assignKeys, removeAbsentRows, storeRows, wouldRemoveRows } from '../db/records';
+import { assignKeys } from '../db/recordKeys';
+import { removeAbsentRows, storeRows, wouldRemoveRows } from '../db/records';
 import { recordSuccess, recordUnchanged } from '../db/syncStates';
 import { Failure } from '../Failure';
 import { holdsBothWitnesses, WITNESS_SECTIONS } from './yearEnd';

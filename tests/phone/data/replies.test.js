@@ -132,12 +132,25 @@ test('an exact repeat counts once, and two records with one id both show', async
   expect(await average()).toBe(5.5);
 });
 
+const twins = (...texts) =>
+  stored(
+    'homework',
+    texts.map((text) => homework(5, { text })),
+  );
+
+test.each([
+  [['A', 'B', 'C'], ['B']],
+  [['C'], []],
+])('a tick stays on its twin through Clear cache, among %j', async (present, expected) => {
+  await tick((await twins('B'))[0].key);
+  await twins('A', 'B', 'C');
+  await twins(...present);
+  await diary.clearCache();
+  await twins(...present);
+  expect(await ticked()).toEqual(expected);
+});
+
 test('a tick stays on its record when a twin with the same id comes, goes or is edited', async () => {
-  const twins = (...texts) =>
-    stored(
-      'homework',
-      texts.map((text) => homework(5, { text })),
-    );
   await tick((await twins('B'))[0].key);
   await twins('A', 'B');
   expect(await ticked()).toEqual(['B']);
