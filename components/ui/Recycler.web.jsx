@@ -66,7 +66,9 @@ export function Recycler(props) {
     const topOf = (element) => element.getBoundingClientRect().top;
     const start = startRow && topOf(rows.current.children[startRow]) - topOf(view.firstChild);
     view.scrollTop = start;
-    if (hasUndrawn && view.firstChild.offsetHeight < start + view.clientHeight) drawMore(count);
+    const unfilled = start + view.clientHeight - view.firstChild.offsetHeight;
+    const rowHeight = rows.current.offsetHeight / drawn.length;
+    if (hasUndrawn && unfilled > 0) drawMore(Math.ceil(unfilled / rowHeight));
     else placedFor.current = showing;
   });
   useLayoutEffect(() => place(), [showing, count, items]);
