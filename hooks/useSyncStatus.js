@@ -5,7 +5,7 @@ import { useProfile } from '../context/profile';
 import { announce, currentToast } from '../context/toasts';
 import { sectionStates, unreadCounts } from '../data/reads/status';
 import { jobKey } from '../data/sync/sync';
-import { isServed } from '../utils/profiles';
+import { canSync, isServed } from '../utils/profiles';
 import { useRead, useReadOnce } from './useRead';
 import { useIsOffline, useStore } from './useStore';
 
@@ -64,7 +64,7 @@ export function useUnreadCounts() {
 
 /** Syncs the profile in scope, or with `everyone` all of them, or says why it cannot. */
 export function useRefresh({ everyone = false } = {}) {
-  const { sync, connection } = useDiary();
+  const { sync, connection, household } = useDiary();
   const profile = useProfile();
   const readStates = useReadOnce(sectionStates);
   return async () => {
@@ -75,6 +75,9 @@ export function useRefresh({ everyone = false } = {}) {
     if (!isServed(profile)) return announce(STATUS.notSynced);
     if (profile.account.lastAuthError) return announce(STATUS.signInNeeded);
     await sync.syncProfile(profile.id);
+    // A sync that met a new year or a rejected password left only older failures on record.
+    const synced = household.find(profile.id);
+    if (!synced || !canSync(synced)) return undefined;
     // A section's own notice may be scrolled away, or on another screen.
     const states = await readStates().catch(() => []);
     const failed = states.filter((state) => state.errorCode);

@@ -129,6 +129,17 @@ appTest('a refresh that works takes back the word of the last one’s failure', 
   assert.doesNotMatch(await app.text(), /Could not update/);
 });
 
+appTest('a refresh that finds a new year does not repeat the old year’s failure', async (app) => {
+  await app.controls.fail('notes', { status: 404 });
+  await app.refresh();
+  await app.shows('Could not update: Notes');
+  await app.controls.clearFaults();
+  await app.controls.startNewYear(GIULIA);
+  await app.refresh();
+  await app.shows('2027/28', 'No grades recorded yet');
+  assert.doesNotMatch(await app.text(), /Could not update/);
+});
+
 appTest('a failed refresh is told on any screen, and going offline ends the wait', async (app) => {
   await app.controls.fail('notes', { status: 404 });
   await app.refresh();
