@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { decodeText, PATHS } from '../constants/routes';
+import { useDiary } from '../context/diary';
 
 /** The parameters that `PATHS` put in the address, as text. */
 export function useRouteText() {
@@ -14,10 +15,15 @@ export function useRouteText() {
 /** A page opened by a link or a reload has nothing behind it. */
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace(PATHS.grades));
 
-/** `goBack` in the render that the tap starts. The router's own waits for a second one. */
-export function useGoBackAtOnce() {
+/** Switches to a profile and closes the sheet in one render. `goBack` would wait for a second. */
+export function useChooseProfile(profileId) {
+  const { household } = useDiary();
   const navigation = useNavigation();
-  return () => (navigation.canGoBack() ? navigation.goBack() : goBack());
+  return () => {
+    household.activate(profileId);
+    if (navigation.canGoBack()) navigation.goBack();
+    else goBack();
+  };
 }
 
 export const openPage = (path) => router.push(path);

@@ -34,7 +34,6 @@ export function Identity() {
           variant="plain"
           icon={isEditing ? 'check' : 'palette'}
           title={isEditing ? COMMON.done : PROFILES.personalise}
-
           onPress={() => setEditing(!isEditing)}
         />
       </Column>

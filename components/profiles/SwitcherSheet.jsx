@@ -4,9 +4,8 @@ import { COMMON, dotted, SHELL, spoken } from '../../constants/labels/common';
 import { MORE } from '../../constants/labels/more';
 import { FAMILY, PROFILES } from '../../constants/labels/profiles';
 import { PATHS } from '../../constants/routes';
-import { useDiary } from '../../context/diary';
 import { ProfileScope, useProfile } from '../../context/profile';
-import { goBack, useGoBackAtOnce } from '../../hooks/navigation';
+import { goBack, useChooseProfile } from '../../hooks/navigation';
 import { FIRST_SCREEN_READS } from '../../hooks/opening';
 import { useReadAhead } from '../../hooks/useRead';
 import { useHousehold } from '../../hooks/useStore';
@@ -23,7 +22,6 @@ import { Meta } from '../ui/Text';
 import { Avatar } from './Avatar';
 
 function StudentChoice({ isActive }) {
-  const { household } = useDiary();
   const profile = useProfile();
   useReadAhead(FIRST_SCREEN_READS);
   const newCount = sumOf(Object.values(useUnreadCounts()), Number);
@@ -35,11 +33,7 @@ function StudentChoice({ isActive }) {
     schoolName,
     !isListed && ACCOUNTS.unlisted,
   );
-  const close = useGoBackAtOnce();
-  const choose = () => {
-    household.activate(profile.id);
-    close();
-  };
+  const choose = useChooseProfile(profile.id);
   return (
     <LinkRow
       isBare

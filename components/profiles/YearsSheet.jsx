@@ -5,7 +5,7 @@ import { dotted, SHELL, spoken } from '../../constants/labels/common';
 import { PROFILES } from '../../constants/labels/profiles';
 import { useDiary } from '../../context/diary';
 import { useProfile } from '../../context/profile';
-import { goBack, useGoBackAtOnce } from '../../hooks/navigation';
+import { goBack, useChooseProfile } from '../../hooks/navigation';
 import { useHousehold } from '../../hooks/useStore';
 import { TOUCH_TARGET } from '../../theme/metrics';
 import { yearsOf } from '../../utils/profiles';
@@ -23,14 +23,9 @@ const styles = StyleSheet.create({ check: { width: TOUCH_TARGET } });
 const titleOf = (year) => year.schoolYear ?? PROFILES.unnamedYear;
 
 function YearChoice({ year, isActive, onDelete }) {
-  const { household } = useDiary();
   const title = titleOf(year);
   const meta = dotted(year.className, year.isPast ? PROFILES.past : PROFILES.current);
-  const close = useGoBackAtOnce();
-  const choose = () => {
-    household.activate(year.id);
-    close();
-  };
+  const choose = useChooseProfile(year.id);
   return (
     <Row gap="xs">
       <Column fills>

@@ -43,7 +43,7 @@ function PullToRefresh({ everyone, ...props }) {
 }
 
 /**
- * A virtualised list of `rows`, each with a `key`. They are undefined until they have been read.
+ * A list that draws its `rows`, each with a `key`, as they come near. They are undefined until read.
  * A list whose rows are replaced all at once names what it is `showing`. When that or the child
  * changes, it refills its rows, which is quicker than drawing new ones, and goes to `startRow`.
  */

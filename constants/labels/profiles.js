@@ -55,7 +55,6 @@ export const FAMILY = {
   offline: 'Offline – showing what each child’s last update brought',
   refreshAll: 'Refresh all',
   reorder: 'Reorder',
-
   moveUp: (name) => `Move ${name} up`,
   moveDown: (name) => `Move ${name} down`,
   absences: (count) => counted(count, 'unjustified absence'),

@@ -2,6 +2,8 @@ import { ascending, groupBy } from '../../utils/lists';
 import { setFlags } from './flags';
 import { inList, isFlagged } from './fragments';
 
+const keyOf = (id, counter) => `${id}#${counter}`;
+
 const contentOf = ({ columns }, row) =>
   JSON.stringify(columns.filter((column) => column !== 'search').map((column) => row[column]));
 
@@ -40,8 +42,8 @@ export async function assignKeys(sql, profileId, section, rows) {
     vacated.sort();
     let counter = 0;
     for (const row of unkeyed.sort(byContent(section))) {
-      while (kept.has(`${id}#${counter}`)) counter++;
-      kept.add((row.key = vacated.shift() ?? `${id}#${counter}`));
+      while (kept.has(keyOf(id, counter))) counter++;
+      kept.add((row.key = vacated.shift() ?? keyOf(id, counter)));
     }
   }
 }
@@ -53,7 +55,7 @@ export async function assignKeys(sql, profileId, section, rows) {
 export async function moveFlagsToFreshKeys(sql, profileId, section) {
   const stored = await selectTwins(sql, profileId, section, []);
   const moves = [...groupBy(stored, (row) => row.id)].flatMap(([id, twins]) =>
-    twins.sort(byContent(section)).map((row, counter) => ({ ...row, fresh: `${id}#${counter}` })),
+    twins.sort(byContent(section)).map((row, counter) => ({ ...row, fresh: keyOf(id, counter) })),
   );
   const flag = (keys, isOn) => setFlags(sql, profileId, { section: section.name, keys, isOn });
   if (!moves.length) return;

@@ -1,6 +1,6 @@
 // What did we do: the week, a lesson's page, a subject's year and the search.
 import assert from 'node:assert/strict';
-import { share, tick } from './support/actions.js';
+import { isInReach, share, tick } from './support/actions.js';
 import { eventually } from './support/eventually.js';
 import { event, homework, lesson, mark } from './support/records.js';
 import { appTest } from './support/suite.js';
@@ -49,16 +49,6 @@ appTest(
     await app.shows('Copied to the clipboard');
   },
 );
-
-const isInReach = (heading) =>
-  eventually(async () => {
-    const isOnTop = (each) => {
-      const { x, y, height } = each.getBoundingClientRect();
-      return each.contains(document.elementFromPoint(x + 2, y + height / 2));
-    };
-    assert.equal(await heading.count(), 1);
-    assert.ok(await heading.evaluate(isOnTop), `${heading} is not on screen`);
-  });
 
 appTest(
   'on a full year the strip jumps to a day, and Today comes back',

@@ -1,5 +1,6 @@
 // A list draws the rows in view first, and refills them for another week, search or child.
 import assert from 'node:assert/strict';
+import { isInReach } from './support/actions.js';
 import { PARENT, STUDENT } from './support/App.js';
 import { eventually } from './support/eventually.js';
 import { appTest } from './support/suite.js';
@@ -12,12 +13,6 @@ const scrollerAround = (control) =>
     let list = inside;
     while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
     return { top: list.scrollTop, isFull: list.scrollHeight > list.clientHeight };
-  });
-
-const isInView = (control) =>
-  control.evaluate((each) => {
-    const { x, y, height } = each.getBoundingClientRect();
-    return each.contains(document.elementFromPoint(x + 1, y + height / 2));
   });
 
 async function scrollSubjects(app) {
@@ -95,8 +90,7 @@ appTest(
     await app.choose('Agenda', 'Lesson topics');
     await app.shows('Downloading');
     await app.controls.release();
-    const today = app.control('heading', 'Wednesday 18 November');
-    await eventually(async () => assert.ok(await isInView(today)));
+    await isInReach(app.control('heading', 'Wednesday 18 November'));
   },
 );
 

@@ -61,3 +61,14 @@ export const statusesOf = async (app, ending, method) =>
 /** Waits until the stand-in has given exactly these answers at paths with this ending. */
 export const answered = (app, ending, statuses) =>
   eventually(async () => assert.deepEqual(await statusesOf(app, ending), statuses));
+
+/** Waits until a heading is scrolled into view, with nothing over it. */
+export const isInReach = (heading) =>
+  eventually(async () => {
+    const isOnTop = (each) => {
+      const { x, y, height } = each.getBoundingClientRect();
+      return each.contains(document.elementFromPoint(x + 2, y + height / 2));
+    };
+    assert.equal(await heading.count(), 1);
+    assert.ok(await heading.evaluate(isOnTop), `${heading} is not on screen`);
+  });
