@@ -18,7 +18,7 @@ export function themedStyles(describe) {
     if (!sheets.has(palette)) sheets.set(palette, StyleSheet.create(describe(palette)));
     return sheets.get(palette);
   };
-  return function useSheet() {
+  return function useStyles() {
     return sheetFor(usePalette());
   };
 }

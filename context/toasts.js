@@ -4,8 +4,8 @@ import { createStore } from '../utils/store';
 
 export const currentToast = createStore(null);
 
-export const announce = (message) => currentToast.set({ message });
+export const showToast = (message) => currentToast.set({ message });
 
 export const failureMessage = (error) => FAILURES[failureCode(error)];
 
-export const announceFailure = (error) => announce(failureMessage(error));
+export const showFailure = (error) => showToast(failureMessage(error));

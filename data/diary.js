@@ -11,7 +11,7 @@ import { createNotificationChannel } from './device/NotificationChannel';
 import { discardPickersCopies } from './device/photos';
 import { loadPreferences } from './device/preferences';
 import { createDocuments } from './documents/documents';
-import { createShelf } from './documents/shelf';
+import { createFileStore } from './documents/fileStore';
 import { startAutoSync } from './sync/autoSync';
 import { createSync } from './sync/sync';
 
@@ -24,14 +24,14 @@ export async function openDiary({ timing = TIMING } = {}) {
     throw error;
   });
   parts.connection = await watchConnection();
-  parts.shelf = createShelf(parts);
+  parts.fileStore = createFileStore(parts);
   parts.sessions = createSessions({
     ...parts,
     onNewProfiles: (profileIds) => profileIds.forEach(parts.sync.syncProfile),
   });
   parts.documents = createDocuments(parts);
   parts.sync = createSync(parts);
-  const { household, connection, shelf, sessions, documents, sync } = parts;
+  const { household, connection, fileStore, sessions, documents, sync } = parts;
   const accounts = createAccounts(parts);
   let stopAutoSync;
 
@@ -49,12 +49,12 @@ export async function openDiary({ timing = TIMING } = {}) {
     async start() {
       stopAutoSync ??= startAutoSync(parts);
       // A locked keychain or a full disk only puts this off until the next launch.
-      await Promise.allSettled([accounts.tidyUp(), shelf.sweep(), discardPickersCopies()]);
+      await Promise.allSettled([accounts.tidyUp(), fileStore.sweep(), discardPickersCopies()]);
     },
 
     async clearCache() {
       await db.write(clearDownloads);
-      await Promise.all([shelf.sweep(), db.compact()]);
+      await Promise.all([fileStore.sweep(), db.compact()]);
     },
 
     async close() {

@@ -1,13 +1,13 @@
 import { COMMON } from '../constants/labels/common';
-import { announce, announceFailure } from '../context/toasts';
+import { showToast, showFailure } from '../context/toasts';
 import { shareText } from '../data/device/sharing';
 
 /** Shares text, or the promise of it, and tells the user what became of it. */
 export async function shareList(text) {
   try {
     const { isCopied } = await shareText(await text);
-    if (isCopied) announce(COMMON.copied);
+    if (isCopied) showToast(COMMON.copied);
   } catch (error) {
-    announceFailure(error);
+    showFailure(error);
   }
 }

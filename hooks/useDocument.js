@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { DOCUMENTS } from '../constants/labels/messages';
 import { useDiary } from '../context/diary';
 import { useProfile } from '../context/profile';
-import { announce } from '../context/toasts';
+import { showToast } from '../context/toasts';
 import { shareFile } from '../data/device/sharing';
 import { viewFile } from '../data/device/viewer';
 import { transferKey } from '../data/documents/documents';
@@ -23,7 +23,7 @@ export function useDocument(document) {
     setFailed(null);
     try {
       const file = await documents.obtain(id, document);
-      if (file.isOutdated) announce(DOCUMENTS.olderCopy);
+      if (file.isOutdated) showToast(DOCUMENTS.olderCopy);
       await recipient(file);
     } catch (error) {
       setFailed({ errorCode: failureCode(error), recipient });

@@ -2,7 +2,7 @@ import { SECTION_TITLES } from '../constants/labels/common';
 import { STATUS } from '../constants/labels/status';
 import { useDiary } from '../context/diary';
 import { useProfile } from '../context/profile';
-import { announce, currentToast } from '../context/toasts';
+import { showToast, currentToast } from '../context/toasts';
 import { sectionStates, unreadCounts } from '../data/reads/status';
 import { jobKey } from '../data/sync/sync';
 import { canSync, isServed } from '../utils/profiles';
@@ -70,10 +70,10 @@ export function useRefresh({ everyone = false } = {}) {
   return async () => {
     // It may tell of the last try's failure.
     currentToast.set(null);
-    if (connection.isOffline.get()) return announce(STATUS.offlineToast);
+    if (connection.isOffline.get()) return showToast(STATUS.offlineToast);
     if (everyone) return sync.syncEveryone();
-    if (!isServed(profile)) return announce(STATUS.notSynced);
-    if (profile.account.lastAuthError) return announce(STATUS.signInNeeded);
+    if (!isServed(profile)) return showToast(STATUS.notSynced);
+    if (profile.account.lastAuthError) return showToast(STATUS.signInNeeded);
     await sync.syncProfile(profile.id);
     // A sync that met a new year or a rejected password left only older failures on record.
     const synced = household.find(profile.id);
@@ -82,7 +82,7 @@ export function useRefresh({ everyone = false } = {}) {
     const states = await readStates().catch(() => []);
     const failed = states.filter((state) => state.errorCode);
     return (
-      failed.length > 0 && announce(STATUS.refreshFailed(failed.map((state) => state.section)))
+      failed.length > 0 && showToast(STATUS.refreshFailed(failed.map((state) => state.section)))
     );
   };
 }

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useDiary } from '../context/diary';
 import { useProfile } from '../context/profile';
-import { announceFailure } from '../context/toasts';
+import { showFailure } from '../context/toasts';
 
 /** Runs one of `data/db`'s changes for the profile in scope. Shows a failure, and says if it saved. */
 export function useWrite(change) {
@@ -14,7 +14,7 @@ export function useWrite(change) {
         .then(
           () => true,
           (error) => {
-            announceFailure(error);
+            showFailure(error);
             return false;
           },
         ),

@@ -1,5 +1,5 @@
 import { ACCOUNTS } from '../../constants/labels/accounts';
-import { dotted, spoken } from '../../constants/labels/common';
+import { metaLine, accessibleName } from '../../constants/labels/common';
 import { PATHS } from '../../constants/routes';
 import { useDiary } from '../../context/diary';
 import { openPage } from '../../hooks/navigation';
@@ -24,14 +24,16 @@ function StudentLine({ profile, pastYears }) {
       <Avatar profile={profile} />
       <Column fills>
         <Text variant="strong">{profile.studentName}</Text>
-        <Meta>{dotted(profile.className, profile.schoolYear, ACCOUNTS.pastYears(pastYears))}</Meta>
+        <Meta>
+          {metaLine(profile.className, profile.schoolYear, ACCOUNTS.pastYears(pastYears))}
+        </Meta>
         {!profile.isListed && (
           <Row wraps gap="xs">
             <Pill accent="gold">{ACCOUNTS.unlisted}</Pill>
             <GuardedButton
               variant="plain"
               title={ACCOUNTS.deleteProfile}
-              label={spoken(ACCOUNTS.deleteProfile, profile.studentName)}
+              label={accessibleName(ACCOUNTS.deleteProfile, profile.studentName)}
               asks={{
                 title: ACCOUNTS.deleteProfileTitle(profile.studentName),
                 message: ACCOUNTS.deleteMessage,
@@ -54,7 +56,7 @@ function AccountCard({ account, profiles }) {
     <Card>
       <Column>
         <Heading>{schoolOf(profiles, account)}</Heading>
-        <Meta>{dotted(ACCOUNTS.describe(account), account.schoolCode)}</Meta>
+        <Meta>{metaLine(ACCOUNTS.describe(account), account.schoolCode)}</Meta>
       </Column>
       <Row>
         <Pill accent={isSignedOut ? 'bad' : 'good'}>
@@ -77,7 +79,7 @@ function AccountCard({ account, profiles }) {
           variant="danger"
           icon="delete"
           title={ACCOUNTS.remove}
-          label={spoken(ACCOUNTS.remove, account.userCode, account.schoolCode)}
+          label={accessibleName(ACCOUNTS.remove, account.userCode, account.schoolCode)}
           asks={{
             title: ACCOUNTS.removeTitle,
             message: ACCOUNTS.removeMessage(own.map((profile) => profile.studentName)),

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { ACCOUNTS } from '../../constants/labels/accounts';
 import { COMMON } from '../../constants/labels/common';
 import { PATHS } from '../../constants/routes';
@@ -6,13 +7,12 @@ import { openPage } from '../../hooks/navigation';
 import { RADIUS } from '../../theme/metrics';
 import { Centred } from '../shell/Centred';
 import { Button } from '../ui/Button';
-import { View } from '../ui/elements';
 import { Icon } from '../ui/Icon';
 import { Column } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { Heading, Text } from '../ui/Text';
 
-const useSheet = themedStyles((palette) => ({
+const useStyles = themedStyles((palette) => ({
   emblem: {
     width: 88,
     height: 88,
@@ -27,7 +27,7 @@ export function WelcomeScreen() {
   return (
     <Centred>
       <Column centred gap="gutter">
-        <View style={useSheet().emblem}>
+        <View style={useStyles().emblem}>
           <Icon name="auto-stories" size="hero" tone="onPrimary" />
         </View>
         <Heading level={1} variant="title" centred>

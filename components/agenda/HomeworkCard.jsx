@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { AGENDA } from '../../constants/labels/agenda';
-import { dotted, spoken } from '../../constants/labels/common';
+import { metaLine, accessibleName } from '../../constants/labels/common';
 import { useProfile } from '../../context/profile';
 import { setFlags } from '../../data/db/flags';
 import { useInstantToggle, useWrite } from '../../hooks/useWrite';
@@ -29,7 +29,7 @@ export function HomeworkCard({ homework, showsDueDay, remark }) {
   return (
     <Card row style={styles.card}>
       <Tick
-        label={spoken(text, subject, AGENDA.due(dueOn))}
+        label={accessibleName(text, subject, AGENDA.due(dueOn))}
         isChecked={isDone}
         onToggle={toggle}
         disabled={isPast}
@@ -42,7 +42,10 @@ export function HomeworkCard({ homework, showsDueDay, remark }) {
           {text}
         </LinkedText>
         <Meta>
-          {dotted(showsDueDay ? AGENDA.due(dueOn) : assignedOn && AGENDA.setOn(assignedOn), remark)}
+          {metaLine(
+            showsDueDay ? AGENDA.due(dueOn) : assignedOn && AGENDA.setOn(assignedOn),
+            remark,
+          )}
         </Meta>
       </Column>
     </Card>

@@ -1,7 +1,7 @@
-import { View as GestureView } from 'react-native';
+import { View, View as GestureView } from 'react-native';
 import Week from 'react-native-calendars/src/expandableCalendar/week';
 import { AGENDA } from '../../constants/labels/agenda';
-import { COMMON, spoken } from '../../constants/labels/common';
+import { COMMON, accessibleName } from '../../constants/labels/common';
 import { shortDay, weekdayOf, weekSpan } from '../../constants/labels/dates';
 import { themedStyles } from '../../context/appearance';
 import { useSidewaysSwipe } from '../../hooks/useSidewaysSwipe';
@@ -9,7 +9,6 @@ import { RADIUS, SPACE } from '../../theme/metrics';
 import { hasLargeText } from '../../theme/typography';
 import { daysOfWeek, shiftDay } from '../../utils/days';
 import { Button, GlyphButton } from '../ui/Button';
-import { View } from '../ui/elements';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';
 import { Tap } from '../ui/Tap';
@@ -18,7 +17,7 @@ import { Text } from '../ui/Text';
 const CALENDAR_THEME = { calendarBackground: 'transparent' };
 const STRIP = { marginTop: 0, marginBottom: SPACE.xs, paddingLeft: 0, paddingRight: 0 };
 
-const useSheet = themedStyles((palette) => ({
+const useStyles = themedStyles((palette) => ({
   // The days reach into the gutter, to stay a thumb wide on the narrowest phones.
   bar: { marginHorizontal: -SPACE.md },
   day: { alignItems: 'center', paddingTop: SPACE.xs, borderRadius: RADIUS.chip },
@@ -30,10 +29,10 @@ const useSheet = themedStyles((palette) => ({
 }));
 
 function StripDay({ marking: { day, mark, isToday, isChosen }, onPress }) {
-  const styles = useSheet();
+  const styles = useStyles();
   return (
     <Tap
-      label={spoken(shortDay(day), isToday && AGENDA.currentDay, AGENDA.dayMarks[mark])}
+      label={accessibleName(shortDay(day), isToday && AGENDA.currentDay, AGENDA.dayMarks[mark])}
       onPress={() => onPress(day)}
       style={[styles.day, isChosen && styles.chosen, isToday && styles.today]}
     >
@@ -56,7 +55,7 @@ function StripDay({ marking: { day, mark, isToday, isChosen }, onPress }) {
 
 /** The week's days and the ways to another week. `marks` maps a day to a key of `AGENDA.dayMarks`. */
 export function WeekBar({ week, marks }) {
-  const styles = useSheet();
+  const styles = useStyles();
   const { monday, today, target } = week;
   const markedDates = Object.fromEntries(
     daysOfWeek(monday).map((day) => [

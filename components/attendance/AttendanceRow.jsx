@@ -1,5 +1,5 @@
 import { ATTENDANCE } from '../../constants/labels/attendance';
-import { dotted, spoken } from '../../constants/labels/common';
+import { metaLine, accessibleName } from '../../constants/labels/common';
 import { shortDay } from '../../constants/labels/dates';
 import { PATHS } from '../../constants/routes';
 import { openPage } from '../../hooks/navigation';
@@ -17,7 +17,7 @@ export const EVENT_LOOKS = {
 /** An event, which leads to the lessons that it missed. */
 export function AttendanceRow({ event }) {
   const title = ATTENDANCE.types[event.type];
-  const meta = dotted(shortDay(event.date), ATTENDANCE.hours(event));
+  const meta = metaLine(shortDay(event.date), ATTENDANCE.hours(event));
   const status = ATTENDANCE.status(event.justified);
   const justification = ATTENDANCE.justification(event);
   return (
@@ -25,7 +25,7 @@ export function AttendanceRow({ event }) {
       {...EVENT_LOOKS[event.type]}
       title={title}
       meta={meta}
-      label={spoken(title, meta, status, justification)}
+      label={accessibleName(title, meta, status, justification)}
       onPress={() => openPage(PATHS.missed(event.date))}
     >
       <Row>

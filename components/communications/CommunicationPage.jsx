@@ -1,4 +1,4 @@
-import { dotted } from '../../constants/labels/common';
+import { metaLine } from '../../constants/labels/common';
 import { momentText } from '../../constants/labels/dates';
 import { COMMUNICATIONS, DOCUMENTS } from '../../constants/labels/messages';
 import { oneCommunication } from '../../data/reads/messages';
@@ -23,7 +23,7 @@ function Letter({ notice: { key, title, date, sender, body, attachments } }) {
         <Heading variant="title" selectable>
           {title || COMMUNICATIONS.untitled}
         </Heading>
-        <Meta>{dotted(sender, momentText(date, useToday()))}</Meta>
+        <Meta>{metaLine(sender, momentText(date, useToday()))}</Meta>
       </Column>
       {body && <LinkedText variant="large">{body}</LinkedText>}
       {attachments.length > 0 && <GroupHeading title={COMMUNICATIONS.attachments} />}

@@ -1,4 +1,4 @@
-import { COMMON, dotted, SECTION_TITLES, spoken } from '../../constants/labels/common';
+import { COMMON, metaLine, SECTION_TITLES, accessibleName } from '../../constants/labels/common';
 import { shortDay } from '../../constants/labels/dates';
 import { COMMUNICATIONS } from '../../constants/labels/messages';
 import { PATHS } from '../../constants/routes';
@@ -17,7 +17,7 @@ const NOTICES_PER_PAGE = 40;
 
 function CommunicationRow({ notice: { key, title, date, sender, isUnread, hasAttachments } }) {
   const shownTitle = title || COMMUNICATIONS.untitled;
-  const meta = dotted(shortDay(date), sender, hasAttachments && COMMUNICATIONS.hasAttachments);
+  const meta = metaLine(shortDay(date), sender, hasAttachments && COMMUNICATIONS.hasAttachments);
   return (
     <LinkRow
       icon={hasAttachments ? 'attach-file' : 'campaign'}
@@ -25,7 +25,7 @@ function CommunicationRow({ notice: { key, title, date, sender, isUnread, hasAtt
       title={shownTitle}
       titleVariant={isUnread ? 'strong' : 'body'}
       meta={meta}
-      label={spoken(shownTitle, meta, isUnread && COMMON.unread)}
+      label={accessibleName(shownTitle, meta, isUnread && COMMON.unread)}
       trailing={isUnread ? <UnreadDot /> : undefined}
       onPress={() => openPage(PATHS.communication(key))}
     />

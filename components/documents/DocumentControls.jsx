@@ -1,4 +1,4 @@
-import { COMMON, spoken } from '../../constants/labels/common';
+import { COMMON, accessibleName } from '../../constants/labels/common';
 import { FAILURES } from '../../constants/labels/failures';
 import { DOCUMENTS } from '../../constants/labels/messages';
 import { STATUS } from '../../constants/labels/status';
@@ -19,7 +19,7 @@ function stateText({ progress, isStored, isOversized }) {
 export function DocumentControls({ document, openTitle }) {
   const file = useDocument(document);
   const { progress, errorCode } = file;
-  const named = (title) => ({ title, label: spoken(title, document.name) });
+  const named = (title) => ({ title, label: accessibleName(title, document.name) });
   return (
     <>
       <Row wraps gap="sm">

@@ -2,7 +2,7 @@ import { Modal } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { COMMON } from '../../constants/labels/common';
 import { usePalette } from '../../context/appearance';
-import { announceFailure } from '../../context/toasts';
+import { showFailure } from '../../context/toasts';
 import { shareFile } from '../../data/device/sharing';
 import { previewedFile } from '../../data/device/viewer';
 import { useStore } from '../../hooks/useStore';
@@ -16,7 +16,7 @@ export function FilePreview() {
   const file = useStore(previewedFile);
   const { page } = usePalette();
   if (!file) return null;
-  const share = () => shareFile(file).catch(announceFailure);
+  const share = () => shareFile(file).catch(showFailure);
   return (
     <Modal backdropColor={page} onRequestClose={close}>
       <Page

@@ -1,4 +1,4 @@
-import { dotted } from '../../constants/labels/common';
+import { metaLine } from '../../constants/labels/common';
 import { FAMILY } from '../../constants/labels/profiles';
 import { STATUS } from '../../constants/labels/status';
 import { PATHS } from '../../constants/routes';
@@ -50,14 +50,14 @@ export function ChildCard({ digest }) {
   const child = useProfile();
   const lines = digest ? attentionLines(digest) : [];
   const age = useAgeText();
-  const meta = dotted(child.className, child.schoolName);
+  const meta = metaLine(child.className, child.schoolName);
   return (
     <Card role="group" aria-label={displayName(child)}>
       <ChildLine
         isBare
         child={child}
         line={{ title: displayName(child), meta, page: PATHS.profile }}
-        label={dotted(displayName(child), meta, age)}
+        label={metaLine(displayName(child), meta, age)}
         titleVariant="heading"
         leading={<Avatar profile={child} />}
       >

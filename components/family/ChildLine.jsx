@@ -1,4 +1,4 @@
-import { spoken } from '../../constants/labels/common';
+import { accessibleName } from '../../constants/labels/common';
 import { useDiary } from '../../context/diary';
 import { openPage, openTab } from '../../hooks/navigation';
 import { displayName } from '../../utils/profiles';
@@ -15,7 +15,7 @@ export function ChildLine({ child, line: { tab, page, ...line }, ...props }) {
   return (
     <LinkRow
       titleVariant="strong"
-      label={spoken(line.title, line.meta, displayName(child))}
+      label={accessibleName(line.title, line.meta, displayName(child))}
       onPress={open}
       {...line}
       {...props}

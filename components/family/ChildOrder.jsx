@@ -1,6 +1,6 @@
 import { FAMILY } from '../../constants/labels/profiles';
 import { useDiary } from '../../context/diary';
-import { announceFailure } from '../../context/toasts';
+import { showFailure } from '../../context/toasts';
 import { hasLargeText } from '../../theme/typography';
 import { displayName } from '../../utils/profiles';
 import { Avatar } from '../profiles/Avatar';
@@ -14,7 +14,7 @@ export function ChildOrder({ family }) {
   function move(from, to) {
     const order = family.map((child) => child.studentId);
     order.splice(to, 0, ...order.splice(from, 1));
-    students.reorder(order).catch(announceFailure);
+    students.reorder(order).catch(showFailure);
   }
   return (
     <Card>

@@ -1,6 +1,6 @@
 // What Family says about a child, as lines that each lead to a `tab` or a `page` of that child.
 import { ATTENDANCE } from '../../constants/labels/attendance';
-import { dotted } from '../../constants/labels/common';
+import { metaLine } from '../../constants/labels/common';
 import { shortDay } from '../../constants/labels/dates';
 import { COMMUNICATIONS, NOTES } from '../../constants/labels/messages';
 import { FAMILY } from '../../constants/labels/profiles';
@@ -34,7 +34,7 @@ export function attentionLines(digest) {
     ...lineFor(unreadNotes, (count) => ({
       ...NOTE_LOOK,
       title: NOTES.unreadCount(count),
-      meta: dotted(...distinct(unreadNotes.map((note) => NOTES.kind(note.kind)))),
+      meta: metaLine(...distinct(unreadNotes.map((note) => NOTES.kind(note.kind)))),
       tab: PATHS.notes,
     })),
     ...newMarks.slice(0, MARKS_SHOWN).map((mark) => ({
@@ -73,13 +73,13 @@ const FEED_LINES = {
   notes: (note) => ({
     ...NOTE_LOOK,
     title: note.text,
-    meta: dotted(FAMILY.note, NOTES.kind(note.kind)),
+    meta: metaLine(FAMILY.note, NOTES.kind(note.kind)),
     tab: PATHS.notes,
   }),
   attendance: (event) => ({
     ...EVENT_LOOKS[event.type],
     title: ATTENDANCE.types[event.type],
-    meta: dotted(ATTENDANCE.hours(event), ATTENDANCE.status(event.justified)),
+    meta: metaLine(ATTENDANCE.hours(event), ATTENDANCE.status(event.justified)),
     tab: PATHS.attendance,
   }),
   communications: ({ title, key }) => ({

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
+import { View } from 'react-native';
 import { useStore } from '../../hooks/useStore';
 import { createStore } from '../../utils/store';
-import { View } from '../ui/elements';
 
 // An eighth of the app's script, which a browser should not parse at launch. Suspense would hold
 // the chart back for 300 ms.

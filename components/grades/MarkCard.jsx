@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { dotted } from '../../constants/labels/common';
+import { metaLine } from '../../constants/labels/common';
 import { shortDay } from '../../constants/labels/dates';
 import { GRADES } from '../../constants/labels/grades';
 import { useSetting } from '../../hooks/useStore';
@@ -39,7 +39,7 @@ export function MarkCard({ mark, isNew }) {
         </Text>
         <Column fills>
           <Row wraps gap="sm">
-            <Text variant="strong">{dotted(GRADES.kinds[mark.kind], shortDay(mark.date))}</Text>
+            <Text variant="strong">{metaLine(GRADES.kinds[mark.kind], shortDay(mark.date))}</Text>
             {isNew && <Pill accent="violet">{GRADES.isNew}</Pill>}
           </Row>
           <Meta>
@@ -47,7 +47,7 @@ export function MarkCard({ mark, isNew }) {
               ? GRADES.exclusions[exclusion]
               : GRADES.countsAs(mark.value, countedWeight(mark, method))}
           </Meta>
-          <Meta>{dotted(mark.teacher, !mark.period && GRADES.wholeYearOnly)}</Meta>
+          <Meta>{metaLine(mark.teacher, !mark.period && GRADES.wholeYearOnly)}</Meta>
         </Column>
       </Row>
       {mark.comment && <LinkedText>{mark.comment}</LinkedText>}

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { COMMON, dotted, spoken } from '../../constants/labels/common';
+import { COMMON, metaLine, accessibleName } from '../../constants/labels/common';
 import { GRADES } from '../../constants/labels/grades';
 import { PATHS } from '../../constants/routes';
 import { openPage } from '../../hooks/navigation';
@@ -25,12 +25,18 @@ const styles = StyleSheet.create({
 export function SubjectAverageCard({ summary, period, details = [] }) {
   const { subjectKey, subject, average, markCount, newCount, latestMarks } = summary;
   const look = subjectLook(subjectKey);
-  const marks = dotted(GRADES.markCount(markCount), GRADES.latest(latestMarks));
+  const marks = metaLine(GRADES.markCount(markCount), GRADES.latest(latestMarks));
   const news = newCount > 0 && COMMON.newCount(newCount);
   const isStacked = hasLargeText();
   return (
     <Card
-      label={spoken(subject, `${GRADES.average} ${averageText(average)}`, news, marks, ...details)}
+      label={accessibleName(
+        subject,
+        `${GRADES.average} ${averageText(average)}`,
+        news,
+        marks,
+        ...details,
+      )}
       onPress={() => openPage(PATHS.subject(subjectKey, period))}
     >
       <Row top>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { dotted, SECTION_TITLES } from '../../constants/labels/common';
+import { metaLine, SECTION_TITLES } from '../../constants/labels/common';
 import { GRADES } from '../../constants/labels/grades';
 import { REVISION } from '../../constants/labels/lessons';
 import { PATHS } from '../../constants/routes';
@@ -34,7 +34,7 @@ function AverageFigure({ marks }) {
           {averageText(roundAverage(averageOf(marks, method)))}
         </Text>
         <Text tone="onPrimaryContainer" centred>
-          {dotted(
+          {metaLine(
             GRADES.methods[method],
             marks.length > 0 && GRADES.countedMarks(counted, marks.length),
           )}

@@ -32,7 +32,7 @@ export function TrendChart({ marks, accent }) {
       </Heading>
       <LineChart
         testID="trend-chart"
-        accessibilityLabel={GRADES.trendSpoken(points.map((point) => point.value))}
+        accessibilityLabel={GRADES.trendName(points.map((point) => point.value))}
         data={points}
         xKey="place"
         yKey="value"

@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
-import { dotted, spoken } from '../../constants/labels/common';
+import { StyleSheet, View } from 'react-native';
+import { metaLine, accessibleName } from '../../constants/labels/common';
 import { shortDay } from '../../constants/labels/dates';
 import { LESSONS } from '../../constants/labels/lessons';
 import { PATHS } from '../../constants/routes';
@@ -9,7 +9,6 @@ import { subjectLook } from '../../theme/subjects';
 import { hasLargeText } from '../../theme/typography';
 import { Pill, useInkFills } from '../ui/Accented';
 import { Card } from '../ui/Card';
-import { View } from '../ui/elements';
 import { Column, Row } from '../ui/Layout';
 import { Highlighted } from '../ui/RichText';
 import { Meta, Text } from '../ui/Text';
@@ -57,7 +56,7 @@ export const topicText = (lesson) =>
 export function LessonCard({ lesson, leadsWithDate, showsDate, showsNote, hasTick, words }) {
   const { date, hours, subject, subjectKey, note } = lesson;
   const title = leadsWithDate ? shortDay(date) : subject;
-  const meta = dotted(showsDate && shortDay(date), lesson.teachers.join(', '));
+  const meta = metaLine(showsDate && shortDay(date), lesson.teachers.join(', '));
   const tags = tagsOf(lesson, { showsNote, hasTick });
   const ownNote = showsNote && note && `${LESSONS.myNote}: ${note}`;
   const isStacked = hasLargeText();
@@ -65,7 +64,7 @@ export function LessonCard({ lesson, leadsWithDate, showsDate, showsNote, hasTic
   return (
     <Card
       row
-      label={spoken(
+      label={accessibleName(
         LESSONS.hours(hours),
         title,
         topicText(lesson),

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { Fragment, useState } from 'react';
-import { dotted } from '../../constants/labels/common';
+import { metaLine } from '../../constants/labels/common';
 import { longDay } from '../../constants/labels/dates';
 import { LESSONS } from '../../constants/labels/lessons';
 import { PATHS } from '../../constants/routes';
@@ -33,7 +33,7 @@ function TopicCard({ lesson }) {
         <IconSquare {...subjectLook(lesson.subjectKey)} />
         <Column fills>
           <Text variant="heading">{longDay(lesson.date)}</Text>
-          <Meta>{dotted(LESSONS.hours(lesson.hours), lesson.teachers.join(', '))}</Meta>
+          <Meta>{metaLine(LESSONS.hours(lesson.hours), lesson.teachers.join(', '))}</Meta>
         </Column>
       </Row>
       <LinkedText variant="large" tone={lesson.topic ? 'text' : 'secondary'}>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { spoken } from '../../constants/labels/common';
+import { accessibleName } from '../../constants/labels/common';
 import { shortDay } from '../../constants/labels/dates';
 import { LESSONS, MISSED } from '../../constants/labels/lessons';
 import { missedSpells } from '../../data/reads/missed';
@@ -43,7 +43,7 @@ function rowsOfSpell(spell) {
 
 function MissedLesson({ lesson }) {
   const { subject, date, hours } = lesson;
-  const label = spoken(LESSONS.caughtUp, subject, shortDay(date), LESSONS.hours(hours));
+  const label = accessibleName(LESSONS.caughtUp, subject, shortDay(date), LESSONS.hours(hours));
   return (
     <Row gap="xs">
       <AnnotationTick lessons={[lesson]} field="isCaughtUp" label={label} />

@@ -1,4 +1,4 @@
-import { dotted } from '../../constants/labels/common';
+import { metaLine } from '../../constants/labels/common';
 import { REVISION } from '../../constants/labels/lessons';
 import { revisionText } from '../../constants/labels/sharedText';
 import { rememberRevisionRange } from '../../data/db/annotations';
@@ -28,7 +28,7 @@ export function RevisionPage({ subjectKey = '' }) {
     revisionText(subject, await readWhole({ subjectKey, limit: NO_LIMIT }));
   return (
     <StudentPage
-      title={dotted(REVISION.title, subject)}
+      title={metaLine(REVISION.title, subject)}
       section="topics"
       actions={revision?.lessons.length > 0 && <ShareButton compose={compose} />}
     >

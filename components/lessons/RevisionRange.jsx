@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { dotted } from '../../constants/labels/common';
+import { metaLine } from '../../constants/labels/common';
 import { shortDay } from '../../constants/labels/dates';
 import { GRADES } from '../../constants/labels/grades';
 import { REVISION } from '../../constants/labels/lessons';
@@ -18,7 +18,10 @@ function markOptions(marks, chosenDay) {
   const byDay = groupBy(marks, (mark) => mark.date);
   if (!byDay.has(chosenDay)) byDay.set(chosenDay, []);
   const describe = (mark) => `${mark.valueText} (${GRADES.kinds[mark.kind]})`;
-  return [...byDay].map(([day, own]) => [day, dotted(shortDay(day), own.map(describe).join(', '))]);
+  return [...byDay].map(([day, own]) => [
+    day,
+    metaLine(shortDay(day), own.map(describe).join(', ')),
+  ]);
 }
 
 export function RevisionRange({ revision, remember }) {

@@ -1,15 +1,14 @@
-import { TextInput } from 'react-native';
+import { TextInput, View } from 'react-native';
 import { MAX_SEARCH_LENGTH } from '../../config/limits';
 import { LESSONS } from '../../constants/labels/lessons';
 import { themedStyles, usePalette } from '../../context/appearance';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import { TYPE_SCALE } from '../../theme/typography';
 import { GlyphButton } from '../ui/Button';
-import { View } from '../ui/elements';
 import { useInputStyles } from '../ui/Field';
 import { Icon } from '../ui/Icon';
 
-const useSheet = themedStyles((palette) => ({
+const useStyles = themedStyles((palette) => ({
   box: { position: 'relative', justifyContent: 'center' },
   input: {
     fontSize: TYPE_SCALE.tight.style.fontSize,
@@ -23,7 +22,7 @@ const useSheet = themedStyles((palette) => ({
 }));
 
 export function SearchField({ value, onChange }) {
-  const styles = useSheet();
+  const styles = useStyles();
   return (
     <View style={styles.box}>
       <TextInput

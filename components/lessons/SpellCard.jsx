@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { ATTENDANCE } from '../../constants/labels/attendance';
-import { dotted, spoken } from '../../constants/labels/common';
+import { metaLine, accessibleName } from '../../constants/labels/common';
 import { daySpan } from '../../constants/labels/dates';
 import { MISSED } from '../../constants/labels/lessons';
 import { catchUpText } from '../../constants/labels/sharedText';
@@ -17,7 +17,7 @@ import { ShareButton } from './ShareButton';
 
 const styles = StyleSheet.create({ card: { marginTop: SPACE.sm, gap: SPACE.sm } });
 
-const describeEvent = (event) => dotted(ATTENDANCE.types[event.type], ATTENDANCE.hours(event));
+const describeEvent = (event) => metaLine(ATTENDANCE.types[event.type], ATTENDANCE.hours(event));
 
 function Progress({ lessons, span }) {
   const left = lessons.filter((lesson) => !lesson.isCaughtUp).length;
@@ -29,7 +29,7 @@ function Progress({ lessons, span }) {
         lessons={lessons}
         field="isCaughtUp"
         title={MISSED.wholeSpell}
-        label={spoken(MISSED.wholeSpell, span)}
+        label={accessibleName(MISSED.wholeSpell, span)}
       />
     </>
   );

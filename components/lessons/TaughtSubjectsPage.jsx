@@ -1,4 +1,4 @@
-import { dotted } from '../../constants/labels/common';
+import { metaLine } from '../../constants/labels/common';
 import { LESSONS } from '../../constants/labels/lessons';
 import { PATHS } from '../../constants/routes';
 import { taughtSubjects } from '../../data/reads/subjectLessons';
@@ -15,7 +15,7 @@ const renderRow = ({ subjectKey, subject, hours, teachers }) => (
   <LinkRow
     {...subjectLook(subjectKey)}
     title={subject}
-    meta={dotted(LESSONS.hoursTaught(hours), teachers.join(', '))}
+    meta={metaLine(LESSONS.hoursTaught(hours), teachers.join(', '))}
     onPress={() => openPage(PATHS.subjectYear(subjectKey))}
   />
 );

@@ -1,5 +1,5 @@
 import { ACCOUNTS } from '../../constants/labels/accounts';
-import { COMMON, SECTION_TITLES, spoken } from '../../constants/labels/common';
+import { COMMON, SECTION_TITLES, accessibleName } from '../../constants/labels/common';
 import { MORE, SETTINGS } from '../../constants/labels/more';
 import { FAMILY, PROFILES } from '../../constants/labels/profiles';
 import { PATHS } from '../../constants/routes';
@@ -32,7 +32,7 @@ function MenuTile({ destination: { name, title, icon, accent }, unreadCount }) {
   const unread = unreadCount > 0 && COMMON.unreadCount(unreadCount);
   const hint = MORE.hints[name];
   return (
-    <Tile label={spoken(title, unread, hint)} onPress={() => openPage(PATHS[name])}>
+    <Tile label={accessibleName(title, unread, hint)} onPress={() => openPage(PATHS[name])}>
       <IconSquare icon={icon} accent={accent} />
       <Column>
         <Text variant="heading">{title}</Text>

@@ -1,6 +1,6 @@
 import { SETTINGS } from '../../constants/labels/more';
 import { useDiary } from '../../context/diary';
-import { announce, announceFailure } from '../../context/toasts';
+import { showToast, showFailure } from '../../context/toasts';
 import { appVersion } from '../../data/device/appVersion';
 import { useIsOffline, useSetting } from '../../hooks/useStore';
 import { AVERAGE_METHODS } from '../../utils/averages';
@@ -32,7 +32,7 @@ function ClearCacheButton() {
         message: SETTINGS.clearMessage,
         children: warning,
         confirmTitle: SETTINGS.clearConfirm,
-        onConfirm: () => clearCache().then(() => announce(SETTINGS.cleared)),
+        onConfirm: () => clearCache().then(() => showToast(SETTINGS.cleared)),
       }}
     />
   );
@@ -40,7 +40,7 @@ function ClearCacheButton() {
 
 export function SettingsPage() {
   const { preferences, notifications } = useDiary();
-  const change = (setting) => preferences.changeSettings(setting).catch(announceFailure);
+  const change = (setting) => preferences.changeSettings(setting).catch(showFailure);
   return (
     <Page title={SETTINGS.title}>
       <Scroll>

@@ -1,4 +1,4 @@
-import { dotted } from '../../constants/labels/common';
+import { metaLine } from '../../constants/labels/common';
 import { shortDay } from '../../constants/labels/dates';
 import { NOTES } from '../../constants/labels/messages';
 import { notesPage } from '../../data/reads/messages';
@@ -29,7 +29,7 @@ function NoteCard({ note }) {
         {note.isUnread && <UnreadDot />}
       </Row>
       <LinkedText variant={note.isUnread ? 'strong' : 'body'}>{note.text}</LinkedText>
-      <Meta>{dotted(shortDay(note.date), note.teacher)}</Meta>
+      <Meta>{metaLine(shortDay(note.date), note.teacher)}</Meta>
     </Card>
   );
 }

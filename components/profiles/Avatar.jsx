@@ -1,9 +1,8 @@
-import { Image, Platform, StyleSheet } from 'react-native';
+import { Image, Platform, StyleSheet, Text, View } from 'react-native';
 import { usePalette } from '../../context/appearance';
 import { usePhoto } from '../../hooks/usePhoto';
 import { TYPEFACE } from '../../theme/typography';
 import { displayName, initialsOf } from '../../utils/profiles';
-import { Text, View } from '../ui/elements';
 
 const SIZES = { small: 32, usual: 40, large: 100 };
 

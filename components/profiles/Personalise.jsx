@@ -5,7 +5,7 @@ import { STUDENT_COLOURS } from '../../constants/colours';
 import { PROFILES } from '../../constants/labels/profiles';
 import { useDiary } from '../../context/diary';
 import { useProfile } from '../../context/profile';
-import { announceFailure } from '../../context/toasts';
+import { showFailure } from '../../context/toasts';
 import { RADIUS } from '../../theme/metrics';
 import { useInkFills } from '../ui/Accented';
 import { Button } from '../ui/Button';
@@ -55,7 +55,7 @@ export function Personalise() {
   const [typed, setTyped] = useState(nickname ?? '');
   const rename = (text) => {
     setTyped(text);
-    students.setNickname(studentId, text).catch(announceFailure);
+    students.setNickname(studentId, text).catch(showFailure);
   };
   return (
     <Card>
@@ -69,19 +69,19 @@ export function Personalise() {
       />
       <ColourChoice
         value={colour}
-        onChange={(next) => students.setColour(studentId, next).catch(announceFailure)}
+        onChange={(next) => students.setColour(studentId, next).catch(showFailure)}
       />
       <Row wraps gap="sm">
         <Button
           icon="photo-camera"
           title={PROFILES.choosePhoto}
-          onPress={() => students.choosePhoto(studentId).catch(announceFailure)}
+          onPress={() => students.choosePhoto(studentId).catch(showFailure)}
         />
         {photoPath && (
           <Button
             variant="plain"
             title={PROFILES.removePhoto}
-            onPress={() => students.removePhoto(studentId).catch(announceFailure)}
+            onPress={() => students.removePhoto(studentId).catch(showFailure)}
           />
         )}
       </Row>

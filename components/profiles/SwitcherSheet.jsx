@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { ACCOUNTS } from '../../constants/labels/accounts';
-import { COMMON, dotted, SHELL, spoken } from '../../constants/labels/common';
+import { COMMON, metaLine, SHELL, accessibleName } from '../../constants/labels/common';
 import { MORE } from '../../constants/labels/more';
 import { FAMILY, PROFILES } from '../../constants/labels/profiles';
 import { PATHS } from '../../constants/routes';
@@ -27,7 +27,7 @@ function StudentChoice({ isActive }) {
   const newCount = sumOf(Object.values(useUnreadCounts()), Number);
   const news = newCount > 0 && COMMON.newCount(newCount);
   const { studentName, nickname, className, schoolName, isListed } = profile;
-  const meta = dotted(
+  const meta = metaLine(
     nickname && `“${nickname}”`,
     className,
     schoolName,
@@ -41,7 +41,7 @@ function StudentChoice({ isActive }) {
       leading={<Avatar profile={profile} />}
       title={studentName}
       meta={meta}
-      label={spoken(
+      label={accessibleName(
         studentName,
         meta,
         news,
@@ -74,7 +74,7 @@ export function SwitcherSheet() {
       {accounts.map((account) => (
         <Column key={account.id} gap="xs">
           <Meta variant="label">
-            {dotted(
+            {metaLine(
               ACCOUNTS.describe(account),
               account.schoolCode,
               account.lastAuthError && ACCOUNTS.signedOut,

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ACCOUNTS } from '../../constants/labels/accounts';
-import { dotted, SHELL, spoken } from '../../constants/labels/common';
+import { metaLine, SHELL, accessibleName } from '../../constants/labels/common';
 import { PROFILES } from '../../constants/labels/profiles';
 import { useDiary } from '../../context/diary';
 import { useProfile } from '../../context/profile';
@@ -24,7 +24,7 @@ const titleOf = (year) => year.schoolYear ?? PROFILES.unnamedYear;
 
 function YearChoice({ year, isActive, onDelete }) {
   const title = titleOf(year);
-  const meta = dotted(year.className, year.isPast ? PROFILES.past : PROFILES.current);
+  const meta = metaLine(year.className, year.isPast ? PROFILES.past : PROFILES.current);
   const choose = useChooseProfile(year.id);
   return (
     <Row gap="xs">
@@ -35,7 +35,7 @@ function YearChoice({ year, isActive, onDelete }) {
           accent={year.isPast ? 'gold' : year.colour}
           title={title}
           meta={meta}
-          label={spoken(title, meta, isActive && PROFILES.active)}
+          label={accessibleName(title, meta, isActive && PROFILES.active)}
           trailing={
             <Column centred style={styles.check}>
               {isActive && <Icon name="check-circle" tone="primary" />}

@@ -1,26 +1,26 @@
 import { SplashScreen } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { View } from 'react-native';
 import { AppearanceProvider, themedStyles } from '../../context/appearance';
 import { DiaryProvider } from '../../context/diary';
 import { useOpenedDiary } from '../../hooks/useOpenedDiary';
 import { useTypefaces } from '../../hooks/useTypefaces';
 import { COLUMN_WIDTH } from '../../theme/metrics';
 import { FilePreview } from '../documents/FilePreview';
-import { View } from '../ui/elements';
 import { Navigator } from './Navigator';
 import { OpeningProblem } from './OpeningProblem';
 import { Toasts } from './Toasts';
 
 SplashScreen.preventAutoHideAsync();
 
-const useSheet = themedStyles((palette) => ({
+const useStyles = themedStyles((palette) => ({
   page: { flex: 1, alignItems: 'center', backgroundColor: palette.page },
   column: { position: 'relative', flex: 1, width: '100%', maxWidth: COLUMN_WIDTH },
 }));
 
 function Frame() {
-  const styles = useSheet();
+  const styles = useStyles();
   const opened = useOpenedDiary();
   const { diary, queries, errorCode, isInOtherTab } = opened;
   const isReady = useTypefaces() && Boolean(diary || errorCode || isInOtherTab);

@@ -1,5 +1,4 @@
-import { StyleSheet } from 'react-native';
-import { View } from '../ui/elements';
+import { StyleSheet, View } from 'react-native';
 
 // In a browser `Animated` would render every frame.
 const styles = StyleSheet.create({

@@ -1,8 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '../../theme/metrics';
 import { useInkFills } from '../ui/Accented';
-import { View } from '../ui/elements';
 import { Row } from '../ui/Layout';
 
 const styles = StyleSheet.create({

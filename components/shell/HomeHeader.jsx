@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { SHELL, spoken } from '../../constants/labels/common';
+import { SHELL, accessibleName } from '../../constants/labels/common';
 import { PROFILES } from '../../constants/labels/profiles';
 import { PATHS } from '../../constants/routes';
 import { useProfile } from '../../context/profile';
@@ -45,7 +45,7 @@ function StudentButton({ section }) {
   const age = useAgeText(section);
   return (
     <Tap
-      label={spoken(SHELL.switchProfile, name, age)}
+      label={accessibleName(SHELL.switchProfile, name, age)}
       onPress={() => openPage(PATHS.switcher)}
       style={styles.student}
     >
@@ -69,7 +69,7 @@ function YearButton() {
   const fill = useTintFills()[accent];
   return (
     <Tap
-      label={spoken(SHELL.schoolYear, schoolYear, isPast && PROFILES.past)}
+      label={accessibleName(SHELL.schoolYear, schoolYear, isPast && PROFILES.past)}
       onPress={() => openPage(PATHS.years)}
       style={styles.year}
     >

@@ -1,12 +1,12 @@
 import { memo, useState } from 'react';
-import { COMMON, SHELL, spoken } from '../../constants/labels/common';
+import { View } from 'react-native';
+import { COMMON, SHELL, accessibleName } from '../../constants/labels/common';
 import { themedStyles } from '../../context/appearance';
 import { tapFeedback } from '../../data/device/haptics';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useUnreadCounts } from '../../hooks/useSyncStatus';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { CountBadge } from '../ui/Accented';
-import { View } from '../ui/elements';
 import { Icon } from '../ui/Icon';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
@@ -20,7 +20,7 @@ const TABS = {
   more: { icon: 'grid-view', counts: 'communications', describe: COMMON.unreadCount },
 };
 
-const useSheet = themedStyles((palette) => ({
+const useStyles = themedStyles((palette) => ({
   bar: {
     flexDirection: 'row',
     paddingHorizontal: SPACE.sm,
@@ -55,7 +55,7 @@ const useSheet = themedStyles((palette) => ({
 }));
 
 const TabButton = memo(function TabButton({ name, isChosen, count, navigation }) {
-  const styles = useSheet();
+  const styles = useStyles();
   const { icon, describe } = TABS[name];
   const [wasTapped, setTapped] = useState(false);
   const isStill = useReducedMotion() || !wasTapped;
@@ -67,7 +67,7 @@ const TabButton = memo(function TabButton({ name, isChosen, count, navigation })
   return (
     <Tap
       role="tab"
-      label={spoken(SHELL.tabs[name], count > 0 && describe(COMMON.badge(count)))}
+      label={accessibleName(SHELL.tabs[name], count > 0 && describe(COMMON.badge(count)))}
       aria-selected={isChosen}
       onPress={choose}
       style={styles.tab}
@@ -89,7 +89,7 @@ const TabButton = memo(function TabButton({ name, isChosen, count, navigation })
 export function HomeTabBar({ state, navigation, insets }) {
   const unread = useUnreadCounts();
   return (
-    <View role="tablist" style={[useSheet().bar, { paddingBottom: insets.bottom }]}>
+    <View role="tablist" style={[useStyles().bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ name }, index) => (
         <TabButton
           key={name}

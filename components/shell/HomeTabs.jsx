@@ -1,11 +1,10 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { createContext, useContext, useEffect, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AFTER_PAINT_MS } from '../../config/timing';
 import { SHELL } from '../../constants/labels/common';
 import { useDiary } from '../../context/diary';
 import { ProfileScope, useProfile } from '../../context/profile';
-import { View } from '../ui/elements';
 import { CrashGuard } from './CrashGuard';
 import { HomeHeader } from './HomeHeader';
 import { HomeTabBar } from './HomeTabBar';

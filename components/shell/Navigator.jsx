@@ -6,7 +6,7 @@ import { usePalette } from '../../context/appearance';
 import { useDiary } from '../../context/diary';
 import { ProfileScope } from '../../context/profile';
 import { SETTINGS } from '../../constants/labels/more';
-import { announce } from '../../context/toasts';
+import { showToast } from '../../context/toasts';
 import { keepAppOffline } from '../../data/device/offlineShell';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useHousehold } from '../../hooks/useStore';
@@ -56,7 +56,7 @@ function useDiaryServices() {
       keepAppOffline();
     };
     const timer = setTimeout(start, AFTER_PAINT_MS);
-    const stopListening = diary.notifications.onMessage(() => announce(SETTINGS.testMessage));
+    const stopListening = diary.notifications.onMessage(() => showToast(SETTINGS.testMessage));
     return () => {
       clearTimeout(timer);
       stopListening();

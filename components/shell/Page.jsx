@@ -1,6 +1,6 @@
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COMMON, dotted } from '../../constants/labels/common';
+import { COMMON, metaLine } from '../../constants/labels/common';
 import { useProfile } from '../../context/profile';
 import { goBack } from '../../hooks/navigation';
 import { usePageFocus } from '../../hooks/usePageFocus';
@@ -8,7 +8,6 @@ import { hasLargeText } from '../../theme/typography';
 import { displayName } from '../../utils/profiles';
 import { Banners, useAgeText } from '../status/Banners';
 import { GlyphButton } from '../ui/Button';
-import { View } from '../ui/elements';
 import { Column } from '../ui/Layout';
 import { Heading, Meta } from '../ui/Text';
 import { HeaderBar } from './HeaderBar';
@@ -42,7 +41,7 @@ export function Page({ title, subtitle, colour, actions, onBack = goBack, childr
 }
 
 function WhoseData({ section }) {
-  return <Meta variant="compact">{dotted(displayName(useProfile()), useAgeText(section))}</Meta>;
+  return <Meta variant="compact">{metaLine(displayName(useProfile()), useAgeText(section))}</Meta>;
 }
 
 /** A page of one student's data, which says whose it is and how old. */

@@ -1,26 +1,26 @@
 import { useEffect } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../context/appearance';
 import { currentToast } from '../../context/toasts';
-import { useSpoken } from '../../hooks/useSpoken';
+import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import { useStore } from '../../hooks/useStore';
 import { RADIUS, SPACE } from '../../theme/metrics';
-import { View } from '../ui/elements';
 import { Text } from '../ui/Text';
 
 const SHOWN_FOR_MS = 4500;
 const ABOVE_TAB_BAR = 88;
 
-const useSheet = themedStyles((palette) => ({
+const useStyles = themedStyles((palette) => ({
   place: { position: 'absolute', left: SPACE.gutter, right: SPACE.gutter, pointerEvents: 'none' },
   toast: { padding: SPACE.gutter, borderRadius: RADIUS.chip, backgroundColor: palette.text },
 }));
 
 export function Toasts() {
-  const styles = useSheet();
+  const styles = useStyles();
   const toast = useStore(currentToast);
   const bottom = useSafeAreaInsets().bottom + ABOVE_TAB_BAR;
-  useSpoken(toast?.message);
+  useScreenReaderMessage(toast?.message);
   useEffect(() => {
     if (!toast) return undefined;
 

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { STATUS } from '../../constants/labels/status';
 import { PATHS } from '../../constants/routes';
 import { useDiary } from '../../context/diary';
@@ -9,7 +9,6 @@ import { useLastSynced } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
 import { SPACE } from '../../theme/metrics';
 import { yearsOf } from '../../utils/profiles';
-import { View } from '../ui/elements';
 import { Notice } from '../ui/Notice';
 import { Meta } from '../ui/Text';
 

@@ -1,4 +1,4 @@
-import { SECTION_TITLES, spoken } from '../../constants/labels/common';
+import { SECTION_TITLES, accessibleName } from '../../constants/labels/common';
 import { FAILURES } from '../../constants/labels/failures';
 import { STATUS } from '../../constants/labels/status';
 import { useProfile } from '../../context/profile';
@@ -7,7 +7,7 @@ import { Spaced } from '../ui/List';
 import { Notice } from '../ui/Notice';
 
 export function useRetryAction(section) {
-  const label = section ? spoken(STATUS.retry, SECTION_TITLES[section]) : STATUS.retry;
+  const label = section ? accessibleName(STATUS.retry, SECTION_TITLES[section]) : STATUS.retry;
   return { title: STATUS.retry, label, isBusy: useIsSyncing(section), onPress: useRefresh() };
 }
 

@@ -15,7 +15,7 @@ const backgrounds = (shade) =>
 export const useTintFills = backgrounds('tint');
 export const useInkFills = backgrounds('ink');
 
-const useSheet = themedStyles((palette) => ({
+const useStyles = themedStyles((palette) => ({
   pill: {
     flexShrink: 0,
     maxWidth: '100%',
@@ -38,7 +38,7 @@ const useSheet = themedStyles((palette) => ({
 
 /** A status, always as a word. */
 export function Pill({ accent = 'neutral', children }) {
-  const style = [useSheet().pill, useTintFills()[accent]];
+  const style = [useStyles().pill, useTintFills()[accent]];
   return (
     <Text variant="label" tone={accent} style={style}>
       {children}
@@ -48,19 +48,19 @@ export function Pill({ accent = 'neutral', children }) {
 
 export function IconSquare({ icon, accent = 'violet' }) {
   return (
-    <View style={[useSheet().square, useTintFills()[accent]]}>
+    <View style={[useStyles().square, useTintFills()[accent]]}>
       <Icon name={icon} tone={accent} />
     </View>
   );
 }
 
 export function UnreadDot() {
-  return <View accessible role="img" aria-label={COMMON.unread} style={useSheet().dot} />;
+  return <View accessible role="img" aria-label={COMMON.unread} style={useStyles().dot} />;
 }
 
 /** A count on an icon. The control that it sits on says it to screen readers. */
 export function CountBadge({ count, style }) {
-  const look = [useSheet().badge, useInkFills().bad, style];
+  const look = [useStyles().badge, useInkFills().bad, style];
   if (!count) return null;
   return (
     <Text aria-hidden variant="compactBold" tone="page" centred numberOfLines={1} style={look}>
@@ -70,7 +70,7 @@ export function CountBadge({ count, style }) {
 }
 
 export function ThinBar({ fraction, accent = 'violet' }) {
-  const styles = useSheet();
+  const styles = useStyles();
   return (
     <View style={styles.track}>
       <View style={[styles.bar, useInkFills()[accent], { width: `${fraction * 100}%` }]} />

@@ -7,7 +7,7 @@ import { Text } from './Text';
 
 const TONES = { filled: 'onPrimary', tonal: 'onChosen', plain: 'primary', danger: 'bad' };
 
-const useSheet = themedStyles((palette) => ({
+const useStyles = themedStyles((palette) => ({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -36,7 +36,7 @@ export function Button({
   style,
   ...props
 }) {
-  const styles = useSheet();
+  const styles = useStyles();
   const palette = usePalette();
   const tone = TONES[variant];
   return (
@@ -57,7 +57,7 @@ export function Button({
 
 /** A button that is only an icon, so `label` is all that a screen reader has. */
 export function GlyphButton({ icon, tone = 'text', isBusy, ...props }) {
-  const styles = useSheet();
+  const styles = useStyles();
   const { primary } = usePalette();
   return (
     <Tap aria-busy={isBusy} style={styles.glyph} {...props}>

@@ -3,7 +3,7 @@ import { RADIUS, SPACE } from '../../theme/metrics';
 import { View } from './elements';
 import { Tap } from './Tap';
 
-const useSheet = themedStyles((palette) => ({
+const useStyles = themedStyles((palette) => ({
   card: { borderRadius: RADIUS.card, padding: SPACE.gutter, gap: SPACE.md },
   usual: { backgroundColor: palette.card },
   low: { backgroundColor: palette.cardLow },
@@ -12,7 +12,7 @@ const useSheet = themedStyles((palette) => ({
 }));
 
 export function Card({ variant = 'usual', row, style, ...props }) {
-  const styles = useSheet();
+  const styles = useStyles();
   const Surface = props.onPress ? Tap : View;
   return <Surface style={[styles.card, styles[variant], row && styles.row, style]} {...props} />;
 }

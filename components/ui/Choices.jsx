@@ -5,7 +5,7 @@ import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
-const useSheet = themedStyles((palette) => ({
+const useStyles = themedStyles((palette) => ({
   segments: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -36,7 +36,7 @@ const useSheet = themedStyles((palette) => ({
 
 /** One of a few `options`, which maps each value to its label. As tabs, or as radios in a form. */
 export function Segments({ label, options, value, onChange, role = 'tab' }) {
-  const styles = useSheet();
+  const styles = useStyles();
   const state = role === 'tab' ? 'aria-selected' : 'aria-checked';
   return (
     <View
@@ -64,7 +64,7 @@ export function Segments({ label, options, value, onChange, role = 'tab' }) {
 
 /** A small button or, with `isChosen`, one of a group of radios. */
 export function Chip({ title, icon, isChosen, ...props }) {
-  const styles = useSheet();
+  const styles = useStyles();
   return (
     <Tap
       label={title}

@@ -1,14 +1,14 @@
 import { Modal, ScrollView } from 'react-native';
 import { COMMON } from '../../constants/labels/common';
 import { themedStyles } from '../../context/appearance';
-import { announceFailure } from '../../context/toasts';
+import { showFailure } from '../../context/toasts';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { Button } from './Button';
 import { View } from './elements';
 import { Row } from './Layout';
 import { Heading, Text } from './Text';
 
-const useSheet = themedStyles((palette) => ({
+const useStyles = themedStyles((palette) => ({
   scrim: {
     flex: 1,
     alignItems: 'center',
@@ -33,10 +33,10 @@ const useSheet = themedStyles((palette) => ({
 
 /** Asks before something that cannot be undone. `Alert` does nothing in a browser. */
 export function Confirmation({ title, message, confirmTitle, onConfirm, onClose, children }) {
-  const styles = useSheet();
+  const styles = useStyles();
   const confirm = () => {
     onClose();
-    Promise.resolve(onConfirm()).catch(announceFailure);
+    Promise.resolve(onConfirm()).catch(showFailure);
   };
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>

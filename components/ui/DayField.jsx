@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { parseISO } from 'date-fns/parseISO';
 import { Platform } from 'react-native';
-import { spoken } from '../../constants/labels/common';
+import { accessibleName } from '../../constants/labels/common';
 import { shortDay } from '../../constants/labels/dates';
 import { dayOf } from '../../utils/days';
 import { Button } from './Button';
@@ -17,7 +17,7 @@ export function DayField({ label, value, onChange }) {
       ) : (
         <Button
           title={shortDay(value)}
-          label={spoken(label, shortDay(value))}
+          label={accessibleName(label, shortDay(value))}
           onPress={() => DateTimePickerAndroid.open(picker)}
         />
       )}

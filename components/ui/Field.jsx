@@ -1,6 +1,6 @@
 import { TextInput } from 'react-native';
 import { themedStyles, usePalette } from '../../context/appearance';
-import { useSpoken } from '../../hooks/useSpoken';
+import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { TYPE_SCALE } from '../../theme/typography';
 import { Column, Row } from './Layout';
@@ -28,7 +28,7 @@ export const useInputStyles = themedStyles((palette) => ({
 }));
 
 export function Labelled({ label, hint, error, children }) {
-  useSpoken(error);
+  useScreenReaderMessage(error);
   return (
     <Column gap="xs">
       <Text variant="strong">{label}</Text>

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { spoken } from '../../constants/labels/common';
+import { accessibleName } from '../../constants/labels/common';
 import { SPACE } from '../../theme/metrics';
 import { hasLargeText } from '../../theme/typography';
 import { IconSquare } from './Accented';
@@ -29,7 +29,7 @@ export function LinkRow({
   const { titleVariant = isBare ? 'strong' : 'heading', ...rest } = props;
   return (
     <Surface
-      label={spoken(title, meta)}
+      label={accessibleName(title, meta)}
       {...(isBare ? { style: styles.bare } : { row: true })}
       {...rest}
     >

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { useSpoken } from '../../hooks/useSpoken';
+import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { textScale } from '../../theme/typography';
 import { useTintFills } from './Accented';
@@ -30,7 +30,7 @@ export function Notice({
   isNews = accent === 'bad',
   children,
 }) {
-  useSpoken(isNews && children);
+  useScreenReaderMessage(isNews && children);
   return (
     <Row wraps gap="xs" style={[styles.notice, useTintFills()[accent]]}>
       <Row

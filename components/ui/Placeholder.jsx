@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { Column } from './Layout';
 import { Heading, Text } from './Text';
 
-const useSheet = themedStyles((palette) => ({
+const useStyles = themedStyles((palette) => ({
   room: { paddingVertical: SPACE.section * 2, paddingHorizontal: SPACE.gutter },
   circle: {
     width: 80,
@@ -20,7 +20,7 @@ const useSheet = themedStyles((palette) => ({
 
 /** The one shape of every empty, loading and error state. */
 export function Placeholder({ icon, title, hint, action, children }) {
-  const styles = useSheet();
+  const styles = useStyles();
   return (
     <Column centred gap="md" style={styles.room}>
       <View style={styles.circle}>

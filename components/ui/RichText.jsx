@@ -5,7 +5,7 @@ import { splitByMatches } from '../../utils/search';
 import { TextPart } from './elements';
 import { Text } from './Text';
 
-const useSheet = themedStyles(({ primary, text, accents }) => ({
+const useStyles = themedStyles(({ primary, text, accents }) => ({
   link: { color: primary, textDecorationLine: 'underline' },
   match: { color: text, backgroundColor: accents.gold.tint, textDecorationLine: 'underline' },
 }));
@@ -17,7 +17,7 @@ const linkProps = (href) =>
 
 /** A teacher's text, exactly as written: selectable, with its https links tappable. */
 export function LinkedText({ children, ...props }) {
-  const styles = useSheet();
+  const styles = useStyles();
   return (
     <Text selectable {...props}>
       {splitByLinks(children).map(({ text, isLink }, index) =>
@@ -35,7 +35,7 @@ export function LinkedText({ children, ...props }) {
 
 /** Text with the search's `words` marked, if there are any. */
 export function Highlighted({ words, children, ...props }) {
-  const styles = useSheet();
+  const styles = useStyles();
   const mark = ({ text, isMatch }, index) =>
     isMatch ? (
       <TextPart key={index} testID="match" style={styles.match}>

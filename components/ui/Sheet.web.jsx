@@ -3,7 +3,7 @@ import { themedStyles } from '../../context/appearance';
 import { COLUMN_WIDTH, RADIUS, SPACE } from '../../theme/metrics';
 import { SheetBody } from './SheetBody';
 
-const useSheet = themedStyles((palette) => ({
+const useStyles = themedStyles((palette) => ({
   scrim: { ...StyleSheet.absoluteFillObject, backgroundColor: palette.scrim },
   sheet: {
     flexGrow: 0,
@@ -21,7 +21,7 @@ const useSheet = themedStyles((palette) => ({
 
 // A modal keeps the focus and closes on Escape, and spares the browser the gesture libraries.
 export function Sheet(props) {
-  const styles = useSheet();
+  const styles = useStyles();
   return (
     <Modal transparent aria-label={props.title} onRequestClose={props.onClose}>
       <View onClick={props.onClose} style={styles.scrim} />

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { spoken } from '../../constants/labels/common';
+import { accessibleName } from '../../constants/labels/common';
 import { SPACE } from '../../theme/metrics';
 import { hasLargeText } from '../../theme/typography';
 import { Pill } from './Accented';
@@ -31,7 +31,7 @@ export function FigureTile({
   tone = 'primary',
   ...props
 }) {
-  const label = spoken(`${title}: ${figure}`, detail);
+  const label = accessibleName(`${title}: ${figure}`, detail);
   return (
     <Tile
       style={styles.figure}

@@ -5,7 +5,7 @@ import { Column } from './Layout';
 import { Tap } from './Tap';
 import { Meta, Text } from './Text';
 
-const useSheet = themedStyles((palette) => ({
+const useStyles = themedStyles((palette) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   track: {
     width: 52,
@@ -19,7 +19,7 @@ const useSheet = themedStyles((palette) => ({
 
 /** A switch whose whole row is the target: the system's own is smaller than a thumb. */
 export function Toggle({ label, hint, isOn, onChange }) {
-  const styles = useSheet();
+  const styles = useStyles();
   return (
     <Tap
       role="switch"

@@ -1,4 +1,4 @@
-import { counted, dotted } from './common';
+import { counted, metaLine } from './common';
 import { shortDay } from './dates';
 
 export const ATTENDANCE = {
@@ -9,7 +9,7 @@ export const ATTENDANCE = {
   },
   status: (justified) => (justified ? 'Justified' : 'To justify'),
   justification: ({ justifiedOn, justifiedBy, reason }) =>
-    dotted(
+    metaLine(
       reason,
       justifiedOn && `on ${shortDay(justifiedOn)}`,
       justifiedBy && `by ${justifiedBy}`,
@@ -18,7 +18,7 @@ export const ATTENDANCE = {
   lateEntries: 'Late entries',
   toJustify: 'Still to justify',
   otherTotals: ({ earlyExits, hoursAbsent }) =>
-    dotted(
+    metaLine(
       earlyExits > 0 && counted(earlyExits, 'early exit'),
       hoursAbsent > 0 && `${counted(hoursAbsent, 'hour')} of part-day absence`,
     ),

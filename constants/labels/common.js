@@ -1,10 +1,10 @@
 export const counted = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
 
 /** Parts of one line of small print. Missing parts leave no gap. */
-export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
+export const metaLine = (...parts) => parts.filter(Boolean).join(' · ');
 
 /** Parts of a control's name, for screen readers. */
-export const spoken = (...parts) => parts.filter(Boolean).join(', ');
+export const accessibleName = (...parts) => parts.filter(Boolean).join(', ');
 
 export const COMMON = {
   appName: 'School Grade Diary',

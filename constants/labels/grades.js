@@ -28,5 +28,5 @@ export const GRADES = {
   wholeYearOnly: 'Whole year only',
   trend: 'Trend',
   trendOfLatest: (count) => `Trend of the last ${count} marks`,
-  trendSpoken: (values) => `Trend chart, oldest mark first: ${values.join(', ')}`,
+  trendName: (values) => `Trend chart, oldest mark first: ${values.join(', ')}`,
 };

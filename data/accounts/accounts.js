@@ -29,7 +29,7 @@ function findSameAccount({ accounts, profiles }, credentials, students) {
   );
 }
 
-export function createAccounts({ db, api, household, sessions, sync, shelf, connection }) {
+export function createAccounts({ db, api, household, sessions, sync, fileStore, connection }) {
   const dropStraySecrets = () => keepOnlySecretsOf(household.state.get().accounts);
 
   /** Adds an account, or updates the password of a known one. Syncs in the background after. */
@@ -55,7 +55,7 @@ export function createAccounts({ db, api, household, sessions, sync, shelf, conn
 
   async function erase(work, chooseActive) {
     await household.change(work, chooseActive);
-    await Promise.all([dropStraySecrets(), shelf.sweep(), db.compact()]);
+    await Promise.all([dropStraySecrets(), fileStore.sweep(), db.compact()]);
   }
 
   /** Finishes what a crash cut short, and notices secrets that a restored backup lacks. */

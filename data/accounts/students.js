@@ -4,7 +4,7 @@ import { pickPhoto } from '../device/photos';
 import { Failure } from '../Failure';
 
 /** What the user sets for a student. It stays on the device, and carries over the years. */
-export function createStudents({ household, shelf }) {
+export function createStudents({ household, fileStore }) {
   const personalise = (studentId, change) =>
     household.change((sql) => personaliseStudent(sql, studentId, change));
 
@@ -12,7 +12,7 @@ export function createStudents({ household, shelf }) {
     const photo = await pickPhoto();
     if (!photo) return;
     if (photo.bytes.length > MAX_PHOTO_BYTES) throw new Failure('photoTooLarge');
-    await shelf.add(
+    await fileStore.add(
       { owner: studentId, name: 'photo', type: photo.type },
       (append) => append(photo.bytes),
       (photoPath) => personalise(studentId, { photoPath }),
@@ -25,7 +25,7 @@ export function createStudents({ household, shelf }) {
     choosePhoto,
     async removePhoto(studentId) {
       await personalise(studentId, { photoPath: null });
-      await shelf.sweep();
+      await fileStore.sweep();
     },
     reorder: (studentIds) => household.change((sql) => orderStudents(sql, studentIds)),
   };

@@ -13,7 +13,7 @@ export const transferKey = (profileId, { section, recordKey, slot }) =>
   JSON.stringify([profileId, section, recordKey, slot]);
 
 /** Report cards' documents and communications' attachments, downloaded and kept for offline use. */
-export function createDocuments({ db, api, household, sessions, shelf, connection, timing }) {
+export function createDocuments({ db, api, household, sessions, fileStore, connection, timing }) {
   /** By `transferKey`: `{ received, size }` while downloading, and `{ errorCode }` after a failure. */
   const transfers = createStore({});
   const shareRun = createSharedRuns();
@@ -52,7 +52,7 @@ export function createDocuments({ db, api, household, sessions, shelf, connectio
         if (!(await store(profile, document, fields))) throw new Failure('missing');
       };
       const fill = (append) => copyDocument(response, { name, limit, append, onProgress });
-      return { type, path: await shelf.add({ owner: profile.id, name, type }, fill, record) };
+      return { type, path: await fileStore.add({ owner: profile.id, name, type }, fill, record) };
     }
 
     function attempt() {
@@ -98,7 +98,7 @@ export function createDocuments({ db, api, household, sessions, shelf, connectio
 
   /** Deletes the files of records that went, and caches the report cards' documents. */
   async function afterSync(profileId, section) {
-    await shelf.sweep();
+    await fileStore.sweep();
     const profile = household.find(profileId);
     if (section.name !== 'reportCards' || !profile) return;
     const cards = await db.read((sql) =>

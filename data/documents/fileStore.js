@@ -9,7 +9,7 @@ const folderOf = (path) => path.slice(0, path.lastIndexOf('/'));
  * Stored files, each at `owner/random/name`. A file counts once the database names it, and that
  * happens only when it is whole. `sweep` deletes all the others, whatever left them behind.
  */
-export function createShelf({ db }) {
+export function createFileStore({ db }) {
   const beingWritten = new Set();
 
   async function sweep() {
