@@ -1,6 +1,5 @@
 import { counted } from './common';
-
-const number = (value) => `${Number(value.toFixed(9))}`;
+import { decimal } from './numbers';
 
 export const GRADES = {
   periods: { T1: 'First term', T2: 'Second term', year: 'Whole year' },
@@ -18,7 +17,7 @@ export const GRADES = {
   countedMarks: (count, total) => `${count} of ${counted(total, 'mark')} averaged`,
   kinds: { written: 'Written', oral: 'Oral', practical: 'Practical', other: 'Other' },
   blankMark: '–',
-  countsAs: (value, weight) => `Counts as ${number(value)} · weight ${number(weight)}`,
+  countsAs: (value, weight) => `Counts as ${decimal(value)} · weight ${decimal(weight)}`,
   exclusions: {
     noValue: 'Not averaged',
     zeroWeight: 'Not averaged: its weight is 0',
