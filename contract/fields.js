@@ -13,13 +13,18 @@ export const text = z.preprocess(
 );
 export const identifier = text.refine(isFilled);
 export const trimmedText = identifier.transform((value) => value.trim());
-export const optionalText = text
-  .nullish()
-  .transform((value) => (value && isFilled(value) ? value : null));
 
-/** A field that may be null or missing. A form leaves such a field as an empty string. */
-export const optional = (schema) =>
-  z.preprocess((value) => (value === '' ? null : (value ?? null)), schema.nullable());
+/** Null where the field is missing or cannot be read: one odd field never drops its record. */
+export const optional = (schema) => schema.nullable().catch(null);
+
+export const optionalText = optional(identifier);
+
+/** The items that can be read, of a list that may be missing. */
+export const optionalList = (item) =>
+  z
+    .array(optional(item))
+    .catch([])
+    .transform((items) => items.filter(Boolean));
 
 /** The day as written: a time or an offset after it never moves it. */
 export const day = z
@@ -29,10 +34,12 @@ export const day = z
   .transform((value) => value.slice(0, 10))
   .refine(isCalendarDay);
 
-export const wholeNumber = (min, max) =>
+/** A number within `schema`, also as text with a decimal point or comma. */
+export const numeric = (schema) =>
   z.preprocess(
-    (value) => (typeof value === 'string' && isFilled(value) ? Number(value) : value),
-    z.number().int().min(min).max(max),
+    (value) =>
+      typeof value === 'string' && isFilled(value) ? Number(value.replace(',', '.')) : value,
+    schema,
   );
 
 const looseSpelling = (value) => value.toLowerCase().replace(/[\s_-]/g, '');

@@ -3,14 +3,19 @@ import { z } from 'zod/v3';
 import {
   day,
   identifier,
+  numeric,
   oneOf,
   optional,
+  optionalList,
   optionalText,
   text,
   trimmedText,
-  wholeNumber,
   yesOrNo,
 } from './fields.js';
+
+export { SECTION_NAMES } from './sections.js';
+
+const HOURS_IN_A_DAY = 24;
 
 const instant = z
   .string()
@@ -20,73 +25,72 @@ const instant = z
   .pipe(z.date())
   .transform((date) => date.toISOString());
 
-const grade = z.object({
-  id: identifier,
+/** `T1`, `Q1` and `1` are one term. */
+const term = text
+  .pipe(z.string().regex(/^\s*[tq]?\s*[123]\s*$/i))
+  .transform((value) => `T${value.trim().at(-1)}`);
+
+const record = (fields) => z.object({ id: identifier, expires: yesOrNo.catch(false), ...fields });
+
+const grade = record({
   subject: trimmedText,
   date: day,
   valueText: text,
-  period: oneOf(['T1', 'T2']).nullable().catch(null),
-  valueNumeric: optionalText.catch(null),
-  // Kept as text: a mark whose weight cannot be read is still listed.
-  weight: optionalText.catch('?'),
+  period: optional(term),
+  valueNumeric: optionalText,
+  // Kept as text: a mark whose weight cannot be read is listed, and left out of the weighted average.
+  weight: text.nullable().default(null).catch('?'),
+  counts: yesOrNo.catch(true),
   kind: oneOf(['written', 'oral', 'practical', 'other']).catch('other'),
   comment: optionalText,
   teacher: optionalText,
 });
 
-const homework = z.object({
-  id: identifier,
-  dueOn: day,
+const homework = record({
   text,
+  dueOn: optional(day),
+  assignedOn: optional(day),
   subject: optionalText,
-  assignedOn: optional(day).catch(null),
-});
+}).refine(({ dueOn, assignedOn }) => dueOn ?? assignedOn, { path: ['dueOn'] });
 
-const topic = z.object({
-  id: identifier,
-  subject: trimmedText,
+const topic = record({
   date: day,
-  hour: wholeNumber(1, 10),
+  subject: optionalText,
+  hour: optional(numeric(z.number().int().min(0).max(HOURS_IN_A_DAY))),
   topic: optionalText,
   teacher: optionalText,
 });
 
-const attendanceEvent = z.object({
-  id: identifier,
+const attendanceEvent = record({
   date: day,
   type: oneOf(['absence', 'late', 'earlyExit']),
-  justified: yesOrNo,
-  hours: optional(wholeNumber(0, 24)),
+  justified: optional(yesOrNo),
+  hours: optional(numeric(z.number().min(0).max(HOURS_IN_A_DAY))),
   justification: optional(
-    z.object({ date: optional(day).catch(null), reason: optionalText, justifiedBy: optionalText }),
-  ).catch(null),
+    z.object({ date: optional(day), reason: optionalText, justifiedBy: optionalText }),
+  ),
 });
 
-const note = z.object({
-  id: identifier,
+const note = record({
   date: day,
   text,
-  kind: oneOf(['class', 'individual']).nullable().catch(null),
+  kind: optional(oneOf(['class', 'individual'])),
   teacher: optionalText,
 });
 
-const reportCard = z.object({
-  id: identifier,
+const reportCard = record({
   period: trimmedText,
   publishedOn: day,
-  marks: z.array(z.object({ subject: trimmedText, mark: optionalText })),
+  marks: optionalList(z.object({ subject: trimmedText, mark: optionalText })),
   documentUrl: optionalText,
 });
 
-const communication = z.object({
-  id: identifier,
+const communication = record({
   title: text,
   date: instant,
   body: optionalText,
   sender: optionalText,
-  attachments: optional(z.array(z.object({ name: text, url: trimmedText }))).transform(
-    (attachments) => attachments ?? [],
-  ),
+  attachments: optionalList(z.object({ name: text.catch(''), url: trimmedText })),
 });
 
 /** One record of each section of `GET /students/{id}/{section}`. */
@@ -100,4 +104,8 @@ export const recordSchemas = {
   communications: communication,
 };
 
-export const SECTION_NAMES = Object.keys(recordSchemas);
+/** Gives the `record` as read, or the `field` that makes it unreadable: `record` for no object at all. */
+export function readRecord(section, sent) {
+  const { data, error } = recordSchemas[section].safeParse(sent);
+  return data ? { record: data } : { field: error.issues[0].path[0] ?? 'record' };
+}

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { recordSchemas, SECTION_NAMES } from '../../contract/records.js';
+import { readRecord } from '../../contract/records.js';
+import { SECTION_NAMES } from '../../contract/sections.js';
 import { credentialsSchema, sessionSchema } from '../../contract/signIn.js';
 import { anyText, forAll, textOf } from './helpers.js';
 
@@ -9,14 +10,13 @@ const date = '2026-03-02';
 const LEAST = {
   grades: { id: 1, subject: 'Maths', date, valueText: '7' },
   homework: { id: 1, dueOn: date, text: 'Read' },
-  topics: { id: 1, subject: 'Maths', date, hour: 1 },
-  attendance: { id: 1, date, type: 'absence', justified: false },
+  topics: { id: 1, date },
+  attendance: { id: 1, date, type: 'absence' },
   notes: { id: 1, date, text: 'Late' },
-  reportCards: { id: 1, period: 'First term', publishedOn: date, marks: [] },
+  reportCards: { id: 1, period: 'First term', publishedOn: date },
   communications: { id: 1, title: 'Trip', date: `${date}T08:00:00Z` },
 };
-const read = (section, changes) =>
-  recordSchemas[section].safeParse({ ...LEAST[section], ...changes }).data;
+const read = (section, changes) => readRecord(section, { ...LEAST[section], ...changes }).record;
 
 const anyValue = fc.oneof(
   fc.jsonValue(),
@@ -25,23 +25,29 @@ const anyValue = fc.oneof(
 );
 
 for (const section of SECTION_NAMES) {
-  const schema = recordSchemas[section];
+  const fields = Object.keys(read(section));
 
   test(`${section}: a record needs its required fields, and no others`, () => {
     assert.equal(read(section, { unknown: 1 }).id, '1');
     assert.deepEqual(read(section, { unknown: 1 }), read(section));
     for (const field of Object.keys(LEAST[section])) {
-      assert.equal(read(section, { [field]: null }), undefined, field);
+      assert.deepEqual(readRecord(section, { ...LEAST[section], [field]: null }), { field });
     }
   });
 
+  test(`${section}: an odd optional field never drops its record`, () => {
+    const optional = fields.filter((field) => !(field in LEAST[section]));
+    forAll(fc.dictionary(fc.constantFrom(...optional), anyValue), (changes) => {
+      assert.equal(read(section, changes).id, '1');
+    });
+  });
+
   test(`${section}: any JSON is refused, or read into values that can be stored`, () => {
-    const fields = Object.keys(schema.shape);
     const changes = fc.dictionary(fc.constantFrom(...fields), anyValue, { maxKeys: 2 });
     const spoilt = changes.map((change) => ({ ...LEAST[section], ...change }));
     forAll(fc.oneof({ arbitrary: spoilt, weight: 9 }, anyValue), (record) => {
-      const { success, data } = schema.safeParse(record);
-      if (!success) return;
+      const data = readRecord(section, record).record;
+      if (!data) return;
       assert.deepEqual(Object.keys(data).sort(), fields.toSorted());
       assert.match(data.id, /\S/);
       for (const value of Object.values(data)) {
@@ -56,17 +62,30 @@ test('fields are read as registers really send them', () => {
     ['grades', 'valueText', 7.5, '7.5'],
     ['grades', 'kind', 'Oral', 'oral'],
     ['grades', 'kind', 'project', 'other'],
-    ['grades', 'period', 'T3', null],
+    ['grades', 'period', 'T3', 'T3'],
+    ['grades', 'period', 1, 'T1'],
+    ['grades', 'period', ' q2', 'T2'],
+    ['grades', 'period', 'recovery', null],
+    ['grades', 'counts', 'false', false],
+    ['grades', 'counts', null, true],
     ['grades', 'date', '2026-02-30', undefined],
     ['grades', 'date', '02/03/2026', undefined],
     ['homework', 'text', ' x < 3 e <b>y</b> > 2', ' x < 3 e <b>y</b> > 2'],
     ['homework', 'assignedOn', '', null],
     ['topics', 'hour', '3', 3],
-    ['topics', 'hour', 11, undefined],
+    ['topics', 'hour', 11, 11],
+    ['topics', 'hour', 0, 0],
+    ['topics', 'hour', 'first', null],
     ['attendance', 'type', 'EARLY_EXIT', 'earlyExit'],
     ['attendance', 'justified', 'false', false],
     ['attendance', 'justified', 1, true],
+    ['attendance', 'justified', undefined, null],
     ['attendance', 'hours', '', null],
+    ['attendance', 'hours', 'n/a', null],
+    ['attendance', 'hours', '0,25', 0.25],
+    ['reportCards', 'marks', null, []],
+    ['reportCards', 'marks', [{}, { subject: 'Art', mark: 8 }], [{ subject: 'Art', mark: '8' }]],
+    ['communications', 'attachments', [{ name: null, url: '/a' }, null], [{ name: '', url: '/a' }]],
     ['communications', 'date', '2026-03-02T00:30:00+01:00', '2026-03-01T23:30:00.000Z'],
     ['communications', 'attachments', null, []],
   ];
