@@ -17,6 +17,7 @@ const light = {
   // Each accent is an ink, and a tint that the ink can be read on.
   accents: {
     good: { ink: '#146C2E', tint: '#D5EFD9' },
+    warning: { ink: '#7A4B00', tint: '#FFE2A8' },
     bad: { ink: '#B3261E', tint: '#F9DEDC' },
     neutral: { ink: '#49454F', tint: '#E6E0E9' },
     violet: { ink: '#4F378B', tint: '#EADDFF' },
@@ -48,6 +49,7 @@ const dark = {
   scrim: '#000000A6',
   accents: {
     good: { ink: '#6DD58C', tint: '#173823' },
+    warning: { ink: '#FFC95C', tint: '#46320A' },
     bad: { ink: '#F2B8B5', tint: '#4F1F1C' },
     neutral: { ink: '#CAC4D0', tint: '#36343B' },
     violet: { ink: '#D0BCFF', tint: '#3A2C5E' },
@@ -62,3 +64,7 @@ const dark = {
 };
 
 export const PALETTES = { light, dark };
+
+/** A solid card is deep in both modes: the dark palette's pale inks would glare at that size. */
+export const solidFill = (accent) => light.accents[accent].ink;
+export const ON_SOLID = '#FFFFFF';

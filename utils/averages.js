@@ -5,7 +5,8 @@ const SCALE = 1e9;
 const scaled = (number) => BigInt(Math.round(number * SCALE));
 
 /** Why a mark is left out of the average, or null when it counts. */
-export function exclusionOf({ value, weight }, method) {
+export function exclusionOf({ value, weight, isCounted = true }, method) {
+  if (!isCounted) return 'notCounted';
   if (value === null) return 'noValue';
   if (method === 'simple' || weight > 0) return null;
   if (weight === null) return 'unreadableWeight';

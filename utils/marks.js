@@ -1,9 +1,17 @@
 export const HIGHEST_MARK = 10;
-const PASS_MARK = 6;
+export const PASS_MARK = 6;
+const NEAR_PASS_MARK = 5;
 const HIGHEST_WEIGHT = 1_000_000;
 const SUFFIXES = { '+': 0.25, '-': -0.25, '¼': 0.25, '½': 0.5, '¾': 0.75 };
 
 export const isFailing = (value) => value !== null && value < PASS_MARK;
+
+/** How a mark or an average stands, as an accent's name. Give an average as it is shown, rounded. */
+export function levelOf(value) {
+  if (value === null) return 'neutral';
+  if (value < NEAR_PASS_MARK) return 'bad';
+  return isFailing(value) ? 'warning' : 'good';
+}
 
 const plainSigns = (text) => text.trim().replace(/[\u2010-\u2015\u2212\ufe58\ufe63\uff0d]/g, '-');
 
@@ -27,13 +35,13 @@ function readMarkText(valueText) {
 }
 
 /**
- * The number a mark counts with, or null. The register's own number stands in only for a text
- * with a digit that cannot be read: registers send 0 or -1 for a judgement.
+ * The number a mark counts with, or null. The register's own number stands in for a text that
+ * cannot be read, but never 0 or -1, which registers send for a judgement without a number.
  */
 export function markValue(valueText, valueNumeric) {
   const written = readMarkText(valueText);
   if (written !== null) return written >= 0 && written <= HIGHEST_MARK ? Math.abs(written) : null;
-  const sent = /\d/.test(valueText) ? readDecimal(plainSigns(`${valueNumeric}`)) : null;
+  const sent = readDecimal(plainSigns(`${valueNumeric}`));
   return sent > 0 && sent <= HIGHEST_MARK ? sent : null;
 }
 

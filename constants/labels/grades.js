@@ -1,6 +1,12 @@
 import { counted } from './common';
 import { decimal } from './numbers';
 
+/** A rounded average, or a dash for none. */
+export const averageText = (rounded) => (rounded === null ? '—' : decimal(rounded, 2));
+
+/** What a mark's colour says, for screen readers. */
+const LEVELS = { bad: 'well below 6', warning: 'below 6' };
+
 export const GRADES = {
   periods: { T1: 'First term', T2: 'Second term', year: 'Whole year' },
   period: 'Period',
@@ -16,9 +22,12 @@ export const GRADES = {
   methods: { weighted: 'Weighted average', simple: 'Simple average' },
   countedMarks: (count, total) => `${count} of ${counted(total, 'mark')} averaged`,
   kinds: { written: 'Written', oral: 'Oral', practical: 'Practical', other: 'Other' },
+  markText: (valueText) => valueText.trim() || '–',
+  withLevel: (text, level) => (LEVELS[level] ? `${text}, ${LEVELS[level]}` : text),
   blankMark: '–',
   countsAs: (value, weight) => `Counts as ${decimal(value)} · weight ${decimal(weight)}`,
   exclusions: {
+    notCounted: 'Not averaged: the register says that it does not count',
     noValue: 'Not averaged',
     zeroWeight: 'Not averaged: its weight is 0',
     negativeWeight: 'Not averaged: its weight is negative',

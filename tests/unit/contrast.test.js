@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { PALETTES } from '../../theme/colors.js';
+import { ON_SOLID, PALETTES, solidFill } from '../../theme/colors.js';
 
 /** WCAG 2's relative luminance. */
 function luminance(colour) {
@@ -36,6 +36,7 @@ for (const [mode, palette] of Object.entries(PALETTES)) {
       ...pairsOf([text, secondary, primary], [...surfaces, ...tints, palette.chosen]),
       ...pairsOf(inks, surfaces),
       ...inks.map((ink, index) => [ink, tints[index]]),
+      ...pairsOf([ON_SOLID], Object.keys(palette.accents).map(solidFill)),
       [palette.onPrimary, primary],
       [palette.onPrimaryContainer, palette.primaryContainer],
       [palette.onChosen, palette.chosen],

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { exclusionOf } from '../../utils/averages.js';
-import { markValue, markWeight } from '../../utils/marks.js';
+import { levelOf, markValue, markWeight } from '../../utils/marks.js';
 import { anyText, forAll, MARK_CASES, readMark, textOf } from './helpers.js';
 
 const markLike = fc.oneof(anyText, textOf(...'01789+-−½/,.% e', '10', '1/2', 'Infinity'));
@@ -42,10 +42,31 @@ test('any text is a mark from 0 to 10 or none, whatever the space around it', ()
   });
 });
 
-test('a text without a digit is never averaged, whatever number comes with it', () => {
-  forAll(markLike, fc.double(), (text, number) => {
-    assert.equal(markValue(text.replace(/\d/g, ''), number), null);
-  });
+test('a judgement counts with the number that the register gives it, if that is a mark above 0', () => {
+  const numbers = [6, '7,5', 10, 0, -1, 10.5, null, undefined, 'n/a'];
+  assert.deepEqual(
+    numbers.map((number) => markValue('sufficient', number)),
+    [6, 7.5, 10, null, null, null, null, null, null],
+  );
+});
+
+test('a mark that the register does not count is left out by both methods', () => {
+  const mark = { value: 10, weight: 1, isCounted: false };
+  assert.deepEqual(
+    ['weighted', 'simple'].map((method) => exclusionOf(mark, method)),
+    ['notCounted', 'notCounted'],
+  );
+});
+
+test('a mark is bad below 5, a warning below 6, and good from 6', () => {
+  assert.deepEqual([0, 4.99, 5, 5.99, 6, null].map(levelOf), [
+    'bad',
+    'bad',
+    'warning',
+    'warning',
+    'good',
+    'neutral',
+  ]);
 });
 
 test('any weight is a finite number or unreadable', () => {

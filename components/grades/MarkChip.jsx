@@ -1,0 +1,38 @@
+import { StyleSheet } from 'react-native';
+import { averageText, GRADES } from '../../constants/labels/grades';
+import { RADIUS, SPACE } from '../../theme/metrics';
+import { levelOf } from '../../utils/marks';
+import { useTintFills } from '../ui/Accented';
+import { Text } from '../ui/Text';
+
+const styles = StyleSheet.create({
+  // A judgement may be a whole phrase, which wraps.
+  chip: { flexShrink: 0, maxWidth: '100%', overflow: 'hidden', borderRadius: RADIUS.chip },
+  small: { minWidth: 32, paddingHorizontal: SPACE.sm, paddingVertical: SPACE.hair },
+  large: { minWidth: 48, paddingHorizontal: SPACE.sm + SPACE.hair, paddingVertical: SPACE.md - 1 },
+});
+
+const VARIANTS = { small: 'strong', large: 'heading' };
+
+const textOf = ({ valueText, value }) =>
+  valueText === undefined ? averageText(value) : GRADES.markText(valueText);
+
+/** What a chip says to a screen reader, for the name of a control that holds one. */
+export const markName = (mark) => GRADES.withLevel(textOf(mark), levelOf(mark.value));
+
+/** A mark (`valueText` and `value`) or a rounded average (`value` alone), coloured by its value. */
+export function MarkChip({ valueText, value, size = 'small', style }) {
+  const level = levelOf(value);
+  return (
+    <Text
+      role="img"
+      aria-label={markName({ valueText, value })}
+      variant={VARIANTS[size]}
+      tone={level}
+      centred
+      style={[styles.chip, styles[size], useTintFills()[level], style]}
+    >
+      {textOf({ valueText, value })}
+    </Text>
+  );
+}
