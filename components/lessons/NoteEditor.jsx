@@ -43,7 +43,7 @@ export function NoteEditor({ lesson }) {
       error={
         draft?.length > MAX_NOTE_LENGTH
           ? LESSONS.noteTooLong(MAX_NOTE_LENGTH)
-          : saveFailed && FAILURES.storage
+          : saveFailed && FAILURES.notSaved
       }
       readOnly={isPast}
       value={draft ?? lesson.note}

@@ -32,6 +32,15 @@ function documentAddress(url) {
   throw new Failure('missing');
 }
 
+/** Only the API's own 404 says so: a proxy's or a Wi-Fi portal's is a failure. */
+async function isUnusedSection(response) {
+  if (response.status !== 404) return false;
+  const reply = await readText(response, MAX_REPLY_BYTES)
+    .then(parseReply)
+    .catch(() => null);
+  return reply?.error === 'not_found';
+}
+
 const bearer = (token) => ({ Authorization: `Bearer ${token}` });
 
 /** The backend's API. See docs/api.md. */
@@ -56,6 +65,7 @@ export function createRegisterApi({ requestTimeoutMs: timeoutMs }) {
       const headers = { ...bearer(token), ...(etag && { 'If-None-Match': etag }) };
       return request(url, { headers, timeoutMs, signal }, async (response) => {
         if (response.status === 304 && etag) return { text: null, etag };
+        if (await isUnusedSection(response)) throw new Failure('unused');
         expectSuccess(response, READ_CODES);
         const text = await readText(response, MAX_REPLY_BYTES);
         return { text, etag: response.headers.get('etag') };

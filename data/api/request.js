@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 import { Failure } from '../Failure';
 
 // Phones ignore the `cache` option and keep an HTTP cache on disk. In a browser the header would
-// need every server's leave, and the option is enough.
+// need each server's CORS permission, and the option is enough.
 const NO_STORE = Platform.OS === 'web' ? {} : { 'Cache-Control': 'no-store' };
 
 const unreachable = () => {

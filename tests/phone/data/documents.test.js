@@ -117,7 +117,7 @@ describe('attachments', () => {
     ['notADocument', () => controls.showPortal('documents')],
     ['notADocument', () => controls.answerRaw('documents', { contentType: 'application/pdf' })],
     ['notADocument', () => controls.answerRaw('documents', { body: '<html>', contentType: 'x/y' })],
-    ['storage', () => (phone.trouble = { kind: 'fullDisk', after: 3 })],
+    ['diskFull', () => (phone.trouble = { kind: 'fullDisk', after: 3 })],
   ])('a download that fails as %s leaves no file, and a retry works', async (code, arrange) => {
     await arrange();
     expect(await open(attachments[0]).catch(failureCode)).toBe(code);

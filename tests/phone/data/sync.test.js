@@ -142,7 +142,7 @@ test('a database that is really full keeps its old rows, and says so', async () 
   await serve('s-1', { notes: [note(2, { text: 'x'.repeat(100_000) })] });
   phone.database.pragma('max_page_count = 1');
   await diary.refresh();
-  expect((await diary.stateOf('notes')).errorCode).toBe('storage');
+  expect((await diary.stateOf('notes')).errorCode).toBe('diskFull');
   expect(await diary.rows('notes')).toMatchObject([{ text: 'Note of Giulia' }]);
   phone.database.pragma('max_page_count = 100000');
   await diary.refresh();
