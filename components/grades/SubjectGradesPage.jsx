@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { metaLine, SECTION_TITLES } from '../../constants/labels/common';
 import { GRADES } from '../../constants/labels/grades';
-import { REVISION } from '../../constants/labels/lessons';
+import { REVISION } from '../../constants/labels/revision';
 import { PATHS } from '../../constants/routes';
 import { subjectMarks } from '../../data/reads/grades';
 import { openPage } from '../../hooks/navigation';

@@ -1,5 +1,6 @@
 import { longDay } from '../../constants/labels/dates';
-import { LESSONS, MISSED } from '../../constants/labels/lessons';
+import { LESSONS } from '../../constants/labels/lessons';
+import { MISSED } from '../../constants/labels/missed';
 import { dayText } from '../../constants/labels/sharedText';
 import { PATHS } from '../../constants/routes';
 import { subjectNames } from '../../data/reads/grades';

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { accessibleName } from '../../constants/labels/common';
 import { shortDay } from '../../constants/labels/dates';
-import { LESSONS, MISSED } from '../../constants/labels/lessons';
+import { LESSONS } from '../../constants/labels/lessons';
+import { MISSED } from '../../constants/labels/missed';
 import { missedSpells } from '../../data/reads/missed';
 import { usePagedRead } from '../../hooks/useRead';
 import { subjectLook } from '../../theme/subjects';

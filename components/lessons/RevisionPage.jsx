@@ -1,9 +1,8 @@
 import { metaLine } from '../../constants/labels/common';
-import { REVISION } from '../../constants/labels/lessons';
-import { revisionText } from '../../constants/labels/sharedText';
+import { revisionText, REVISION } from '../../constants/labels/revision';
 import { rememberRevisionRange } from '../../data/db/annotations';
 import { NO_LIMIT } from '../../data/reads/lessonDays';
-import { revisionList } from '../../data/reads/subjectLessons';
+import { revisionList } from '../../data/reads/revision';
 import { useSubjectName } from '../../hooks/useGrades';
 import { usePagedRead, useReadOnce } from '../../hooks/useRead';
 import { useWrite } from '../../hooks/useWrite';

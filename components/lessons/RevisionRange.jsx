@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { metaLine } from '../../constants/labels/common';
 import { shortDay } from '../../constants/labels/dates';
 import { GRADES } from '../../constants/labels/grades';
-import { REVISION } from '../../constants/labels/lessons';
+import { REVISION } from '../../constants/labels/revision';
 import { useToday } from '../../hooks/useToday';
 import { shiftDay } from '../../utils/days';
 import { groupBy } from '../../utils/lists';

@@ -1,6 +1,7 @@
 import { SECTION_TITLES } from '../../constants/labels/common';
 import { monthName } from '../../constants/labels/dates';
-import { LESSONS, REVISION } from '../../constants/labels/lessons';
+import { LESSONS } from '../../constants/labels/lessons';
+import { REVISION } from '../../constants/labels/revision';
 import { subjectYearText } from '../../constants/labels/sharedText';
 import { PATHS } from '../../constants/routes';
 import { NO_LIMIT } from '../../data/reads/lessonDays';

@@ -1,5 +1,4 @@
 import { counted } from './common';
-import { shortDay } from './dates';
 
 const hourSpan = (hours) => (hours.length > 1 ? `${hours[0]}–${hours.at(-1)}` : `${hours[0]}`);
 const hourWord = (hours) => (hours.length > 1 ? 'Hours' : 'Hour');
@@ -52,37 +51,4 @@ export const LESSONS = {
   noneSavedHint: 'Open a lesson to write a note on it or to bookmark it.',
 
   shareDay: (day) => `Share ${day}`,
-};
-
-export const MISSED = {
-  title: 'What I missed',
-  empty: 'Nothing missed',
-  emptyHint: 'After an absence, its lessons and homework are listed here.',
-  daysAway: (count) => `${counted(count, 'day')} absent`,
-  left: (count, total) =>
-    count ? `${count} of ${counted(total, 'lesson')} left` : 'All caught up',
-  wholeSpell: 'Caught up on all',
-  unknownHours: 'The register does not say which hours were missed.',
-  seeTheDay: 'Lessons of that day',
-  noneRecorded: 'No lessons are recorded for this time.',
-  noneInHours: 'No recorded lesson falls in the hours missed.',
-  homework: 'Homework',
-  undated: 'No date of setting: it may be from this time',
-  showAll: 'Show every absence',
-  share: (span) => `Share catch-up list, ${span}`,
-};
-
-export const REVISION = {
-  title: 'Revise',
-  range: 'What to revise',
-  kinds: { lastMark: 'Since last mark', mark: 'Since a mark', dates: 'Between dates' },
-  mark: 'Mark',
-  from: 'From',
-  to: 'To',
-  span({ from, to }) {
-    if (!from) return 'The whole year, since there is no mark yet';
-    return to ? `From ${shortDay(from)} to ${shortDay(to)}` : `From ${shortDay(from)} on`;
-  },
-  empty: 'No lessons in this range',
-  emptyHint: 'Choose an earlier mark, or other dates.',
 };

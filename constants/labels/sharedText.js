@@ -1,20 +1,19 @@
 // Lists as plain text for the share sheet. Only `savedText` holds the student's own notes.
 import { groupBy } from '../../utils/lists';
-import { AGENDA } from './agenda';
 import { metaLine } from './common';
 import { longDay, monthName, shortDay } from './dates';
-import { LESSONS, MISSED, REVISION } from './lessons';
+import { LESSONS } from './lessons';
 
-const blocks = (...parts) => parts.flat().filter(Boolean).join('\n\n');
-const block = (heading, lines) => lines.length > 0 && [heading, ...lines].join('\n');
-const bullet = (lead, text) => `• ${lead}: ${text.trim().replace(/\s*\n\s*/g, '\n  ')}`;
+export const blocks = (...parts) => parts.flat().filter(Boolean).join('\n\n');
+export const block = (heading, lines) => lines.length > 0 && [heading, ...lines].join('\n');
+export const bullet = (lead, text) => `• ${lead}: ${text.trim().replace(/\s*\n\s*/g, '\n  ')}`;
 const topicLine = (lead, lesson) => bullet(lead, lesson.topic ?? LESSONS.noTopic);
 const when = (lesson) => metaLine(shortDay(lesson.date), LESSONS.hours(lesson.hours));
 const datedLine = (lesson) => topicLine(when(lesson), lesson);
-const flaggedLine = (lesson) =>
+export const flaggedLine = (lesson) =>
   topicLine(metaLine(when(lesson), lesson.away && LESSONS.away(lesson)), lesson);
 
-const groupedBlocks = (lessons, headingOf, lineOf) =>
+export const groupedBlocks = (lessons, headingOf, lineOf) =>
   [...groupBy(lessons, headingOf)].map(([heading, own]) => block(heading, own.map(lineOf)));
 
 export const dayText = (day, lessons) =>
@@ -23,23 +22,6 @@ export const dayText = (day, lessons) =>
     lessons.map((lesson) =>
       topicLine(metaLine(LESSONS.hours(lesson.hours), lesson.subject), lesson),
     ),
-  );
-
-export const catchUpText = (span, { lessons, homework, hasUnknownHours }) =>
-  blocks(
-    metaLine(MISSED.title, span),
-    hasUnknownHours && MISSED.unknownHours,
-    groupedBlocks(lessons, (lesson) => lesson.subject, flaggedLine),
-    block(
-      MISSED.homework,
-      homework.map((item) => bullet(metaLine(item.subject, AGENDA.due(item.dueOn)), item.text)),
-    ),
-  );
-
-export const revisionText = (subject, revision) =>
-  blocks(
-    metaLine(REVISION.title, subject),
-    block(REVISION.span(revision), revision.lessons.map(flaggedLine)),
   );
 
 export const subjectYearText = (subject, { teachers, lessons }) =>

@@ -6,7 +6,7 @@ import { lessonWeek, savedLessons } from '../../../data/reads/lessons';
 import { missedSpells } from '../../../data/reads/missed';
 import { studentFigures, subjectOverview } from '../../../data/reads/overview';
 import { lessonSearch } from '../../../data/reads/search';
-import { revisionList } from '../../../data/reads/subjectLessons';
+import { revisionList } from '../../../data/reads/revision';
 import { searchWords } from '../../../utils/search';
 import { signedIn } from '../harness/diary';
 import { absence, controls, fillRegisters, grade, homework, note } from '../harness/register';
