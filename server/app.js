@@ -18,13 +18,14 @@ export const DEFAULT_LIMITS = {
   shutdownMs: 15_000,
   bodyBytes: 8 * 1024,
   failedSignIns: 10,
+  failedSignInsOfKnownDevices: 100,
   failedSignInWindowMs: 15 * 60_000,
   readsPerMinute: 3000,
 };
 
 /**
- * The backend, ready to listen. `extend(app)` adds hooks and routes ahead of the API's own, and
- * the rate limits start afresh whenever `limitEpoch()` changes.
+ * The backend, ready to listen. `extend(app)` adds hooks and routes ahead of the API's own,
+ * `about()` adds to `GET /about`, and the rate limits start afresh when `limitEpoch()` changes.
  */
 export async function buildApp({
   connector,
@@ -34,6 +35,7 @@ export async function buildApp({
   limits: overrides,
   limitEpoch = () => 0,
   extend,
+  about,
 }) {
   const limits = { ...DEFAULT_LIMITS, ...overrides };
   const app = Fastify({
@@ -64,13 +66,14 @@ export async function buildApp({
   const tokens = await createTokens(tokenKey, limits.tokenSeconds);
   const services = { connector, tokens, limits, limitEpoch };
   app.get('/health', async () => ({ status: 'ok' }));
+  app.get('/about', async () => ({ platform: connector.platform, ...about?.() }));
   app.register(signInRoute, services);
   app.register(studentRoutes, services);
   if (webRoot) await serveWebBuild(app, webRoot);
   app.setNotFoundHandler((request, reply) =>
     webRoot && isAppPage(request)
       ? reply.sendFile('index.html')
-      : sendRefusal(new Refusal('not_found'), request, reply),
+      : sendRefusal(new Refusal('unknown_address'), request, reply),
   );
   return app;
 }

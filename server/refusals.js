@@ -5,7 +5,9 @@ const REFUSALS = {
   year_changed: [401, 'The school year has changed. Sign in again'],
   not_your_student: [403, 'This account cannot see that student'],
   unknown_school: [404, 'School not found on the register platform'],
-  not_found: [404, 'There is nothing at this address'],
+  // Only the register's own word: on a section, the app takes it for one that is not used.
+  not_found: [404, 'The school has no such section or document'],
+  unknown_address: [404, 'There is nothing at this address'],
   too_large: [413, 'The request is too large'],
   too_many_requests: [429, 'Too many attempts. Try again later'],
   internal: [500, 'The server could not answer'],

@@ -1,9 +1,12 @@
 import { createHash, randomUUID, webcrypto } from 'node:crypto';
-import { EncryptJWT, jwtDecrypt } from 'jose';
+import { EncryptJWT, errors, jwtDecrypt } from 'jose';
 import { Refusal } from './refusals.js';
 
 /** Public, so it may only ever protect invented data. */
 export const DEMO_TOKEN_KEY = 'school-grade-diary demo key, not a secret';
+
+export const bearerToken = ({ headers }) =>
+  /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
 
 /** Tokens carry the whole session, encrypted, so any copy that has the key can read them. */
 export async function createTokens(secret, lifetimeSeconds) {
@@ -27,6 +30,15 @@ export async function createTokens(secret, lifetimeSeconds) {
         return (await jwtDecrypt(token, key, accepted)).payload;
       } catch {
         throw new Refusal('session_expired');
+      }
+    },
+
+    /** The claims of a token that we issued, however long ago, or null. It grants no access. */
+    async recognise(token) {
+      try {
+        return (await jwtDecrypt(token, key, accepted)).payload;
+      } catch (error) {
+        return error instanceof errors.JWTExpired ? error.payload : null;
       }
     },
   };

@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { credentialsSchema, sessionSchema } from '../../contract/signIn.js';
 import { askRegister } from '../askRegister.js';
+import { createGuessLimit } from '../guessLimit.js';
 import { Refusal } from '../refusals.js';
+import { bearerToken } from '../tokens.js';
 
 function readCredentials(body) {
   const { data, error } = credentialsSchema.safeParse(body);
@@ -10,15 +13,7 @@ function readCredentials(body) {
 }
 
 export async function signInRoute(app, { connector, tokens, limits, limitEpoch }) {
-  // Per account, not per address: a whole school shares one address.
-  const countAttempt = app.createRateLimit({
-    max: limits.failedSignIns,
-    timeWindow: limits.failedSignInWindowMs,
-    // The accounts remembered: too few, and other sign-ins would push a locked one out.
-    cache: 100_000,
-    keyGenerator: ({ body: { schoolCode, role, userCode } }) =>
-      [limitEpoch(), schoolCode, role, userCode.toLowerCase()].join('/'),
-  });
+  const limitGuesses = createGuessLimit(app, { limits, limitEpoch });
 
   const signIn = (credentials) =>
     askRegister(limits.connectorMs, async (signal) => {
@@ -27,24 +22,24 @@ export async function signInRoute(app, { connector, tokens, limits, limitEpoch }
     });
 
   app.post('/auth/login', async (request) => {
-    request.body = readCredentials(request.body);
-    // Counted first and given back afterwards, so that parallel guesses cannot slip through.
-    const { isExceeded, ttlInSeconds } = await countAttempt(request);
-    let wasRejected = false;
-    try {
-      if (isExceeded) throw new Refusal('too_many_requests', { retryAfter: ttlInSeconds });
-      const { session, students } = await signIn(request.body);
-      const token = await tokens.issue({
-        schoolCode: request.body.schoolCode,
-        session,
-        students: students.map(({ remoteStudentId, year }) => ({ id: remoteStudentId, year })),
-      });
-      return { token, students };
-    } catch (error) {
-      wasRejected = error.code === 'wrong_credentials';
-      throw error;
-    } finally {
-      if (!wasRejected) await countAttempt(request, { refund: true });
-    }
+    const credentials = readCredentials(request.body);
+    const { schoolCode, role, userCode } = credentials;
+    const account = [schoolCode, role, userCode].join('/');
+    const earlier = await tokens.recognise(bearerToken(request));
+    const device = earlier?.account === account ? earlier.device : null;
+
+    const { session, students } = await limitGuesses(
+      request,
+      { schoolCode, userCode, device },
+      () => signIn(credentials),
+    );
+    const token = await tokens.issue({
+      account,
+      device: device ?? randomUUID(),
+      schoolCode,
+      session,
+      students: students.map(({ remoteStudentId, year }) => ({ id: remoteStudentId, year })),
+    });
+    return { token, students };
   });
 }

@@ -4,6 +4,7 @@ import { SECTION_NAMES } from '../../contract/records.js';
 import { sessionSchema } from '../../contract/signIn.js';
 import { askRegister } from '../askRegister.js';
 import { Refusal } from '../refusals.js';
+import { bearerToken } from '../tokens.js';
 
 const yearSchema = sessionSchema.shape.students.element.shape.year;
 
@@ -24,8 +25,7 @@ export async function studentRoutes(app, { connector, tokens, limits, limitEpoch
   });
 
   app.addHook('onRequest', async (request) => {
-    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    request.claims = await tokens.read(token);
+    request.claims = await tokens.read(bearerToken(request));
     const { isExceeded, ttlInSeconds } = await countRead(request);
     if (isExceeded) throw new Refusal('too_many_requests', { retryAfter: ttlInSeconds });
     if (!studentOf(request)) throw new Refusal('not_your_student');
@@ -37,7 +37,7 @@ export async function studentRoutes(app, { connector, tokens, limits, limitEpoch
     );
 
   app.get('/students/:studentId/:section', async (request) => {
-    if (!SECTION_NAMES.includes(request.params.section)) throw new Refusal('not_found');
+    if (!SECTION_NAMES.includes(request.params.section)) throw new Refusal('unknown_address');
     const { year, records } = await ask('readSection', request);
     if (!Array.isArray(records)) throw new Refusal('register_failed');
     requireSameYear(request, year);

@@ -1,7 +1,7 @@
 import { basename, resolve } from 'node:path';
 import fastifyStatic from '@fastify/static';
 
-const NEVER_A_PAGE = /^\/(auth|students|health|stand-in|_expo|assets)([/?]|$)/;
+const NEVER_A_PAGE = /^\/(auth|students|health|about|stand-in|_expo|assets)([/?]|$)/;
 const HASHED_NAME = /[.-][0-9a-f]{8,}(@\dx)?\.\w+$/;
 
 export const CONTENT_SECURITY_POLICY = {

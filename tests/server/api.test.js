@@ -31,9 +31,9 @@ test('every refusal has its status, a code, a message and no-store', async (t) =
     [403, 'not_your_student', student.get('/students/s-2/grades')],
     [403, 'not_your_student', student.get('/students/s-2/documents/r-0-5')],
     [404, 'unknown_school', api.login({ schoolCode: 'NOWHERE' })],
-    [404, 'not_found', student.get('/students/s-1/constructor')],
+    [404, 'unknown_address', student.get('/students/s-1/constructor')],
     [404, 'not_found', student.get('/students/s-1/documents/none')],
-    [404, 'not_found', api.call('/stand-in/reset', { method: 'POST' })],
+    [404, 'unknown_address', api.call('/stand-in/reset', { method: 'POST' })],
     [413, 'too_large', api.login({ padding: 'x'.repeat(9000) })],
   ];
   for (const [status, code, pending] of cases) {
@@ -46,6 +46,25 @@ test('every refusal has its status, a code, a message and no-store', async (t) =
 
 test('/health answers without a token', async (t) => {
   assert.equal((await (await backend(t)).call('/health')).status, 200);
+});
+
+test('/about names the platform, and only the stand-in tells its sign-ins', async (t) => {
+  const about = async (api) => (await api.call('/about')).json();
+  const real = await backend(t, { methods: { platform: 'Some register' } });
+  assert.deepEqual(await about(real), { platform: 'Some register' });
+
+  const api = await standIn(t);
+  const { signIns } = await about(api);
+  assert.equal(signIns.length, 3);
+  for (const { students: names, ...credentials } of signIns) {
+    const { students } = await api.signIn(credentials);
+    assert.deepEqual(
+      students.map(({ name }) => name),
+      names,
+    );
+  }
+  await api.controls.changePassword('parent', 'a secret');
+  assert.deepEqual((await about(api)).signIns, signIns.slice(1));
 });
 
 test('two schools each have their own s-1', async (t) => {

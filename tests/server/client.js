@@ -14,9 +14,18 @@ export const GRADES = '/students/s-1/grades';
 
 export function clientOf(url) {
   const call = (path, options) => fetch(url + path, options);
-  const post = (path, body) =>
-    call(path, { method: 'POST', headers: { 'content-type': 'application/json' }, body });
-  const login = (changes) => post('/auth/login', JSON.stringify({ ...PARENT, ...changes }));
+  const post = (path, body, headers) =>
+    call(path, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json', ...headers },
+      body,
+    });
+  const login = (changes, earlierToken) =>
+    post(
+      '/auth/login',
+      JSON.stringify({ ...PARENT, ...changes }),
+      earlierToken && { authorization: `Bearer ${earlierToken}` },
+    );
 
   const readerFor = (token) => {
     const get = (path, { headers, ...options } = {}) =>

@@ -63,6 +63,43 @@ test('failed sign-ins lock that account alone, and only for a while', async (t) 
   assert.equal((await api.login()).status, 200);
 });
 
+test('another role or spelling of a user code gives no fresh guesses', async (t) => {
+  const api = await backend(t, { limits: { failedSignIns: 1 } });
+  assert.equal((await api.login({ password: 'guess' })).status, 401);
+  for (const changes of [
+    { role: 'student' },
+    { userCode: 'Pàrént' },
+    { userCode: 'par\u200bent' },
+  ]) {
+    assert.equal((await api.login(changes)).status, 429);
+  }
+});
+
+test("a stranger's guesses do not stop a device that shows an earlier token", async (t) => {
+  t.mock.timers.enable({ apis: ['Date'], now: Date.now() });
+  const api = await backend(t, { limits: { failedSignIns: 1 } });
+  const [parent, student] = [await api.signIn(), await api.signIn(STUDENT)];
+  t.mock.timers.tick(200 * 24 * 60 * 60_000);
+  await api.login({ password: 'guess' });
+  for (const token of [undefined, 'made-up', parent.token.slice(0, -4), student.token]) {
+    assert.equal((await api.login({}, token)).status, 429);
+  }
+  assert.equal((await api.login({}, parent.token)).status, 200);
+  assert.equal(await parent.status(GRADES), 401);
+});
+
+test('each device has one budget over all its tokens, and the devices share a ceiling', async (t) => {
+  const api = await backend(t, { limits: { failedSignIns: 1, failedSignInsOfKnownDevices: 2 } });
+  const [phone, tablet, laptop] = [await api.signIn(), await api.signIn(), await api.signIn()];
+  const renewed = await (await api.login({}, phone.token)).json();
+  const statuses = [];
+  for (const { token } of [phone, renewed, tablet, laptop]) {
+    statuses.push((await api.login({ password: 'guess' }, token)).status);
+  }
+  assert.deepEqual(statuses, [401, 429, 401, 429]);
+  assert.equal((await api.login()).status, 200);
+});
+
 test('a register that is down locks nobody out', async (t) => {
   const signIn = () => Promise.reject(new Error('down'));
   const api = await backend(t, { methods: { signIn }, limits: { failedSignIns: 1 } });

@@ -32,6 +32,20 @@ test('a failure hits its target, student and number of times only', async (t) =>
   await assert.rejects(controls.fail('marks'), /The target is one of/);
 });
 
+test('a section can be one that the school does not use, unlike any other 404', async (t) => {
+  const { controls, parent } = await signedIn(t);
+  await controls.leaveUnused('notes', { student: 's-1' });
+  await controls.fail('grades', { status: 404 });
+  assert.deepEqual(
+    [await parent.status(NOTES), (await parent.json(NOTES)).error],
+    [404, 'not_found'],
+  );
+  assert.equal((await parent.json(GRADES)).error, 'switched_off');
+  assert.equal(await parent.status('/students/s-2/notes'), 200);
+  await controls.clearFaults('notes');
+  assert.equal(await parent.status(NOTES), 200);
+});
+
 test('a slow or held request waits while others answer', async (t) => {
   const { controls, parent } = await signedIn(t);
   await controls.clearRequests();

@@ -33,7 +33,13 @@ test('the web build is served compressed, cached by name, and for every page', a
     assert.equal(asset.headers.get('content-encoding'), 'gzip');
     assert.equal((await asset.text()).length, 50_000);
   }
-  for (const path of ['/auth/login', '/students/s-1', '/stand-in/reset', '/_expo/old.js']) {
-    assert.equal((await (await call(path)).json()).error, 'not_found');
+  for (const path of [
+    '/auth/login',
+    '/about/us',
+    '/students/s-1',
+    '/stand-in/reset',
+    '/_expo/old.js',
+  ]) {
+    assert.equal((await (await call(path)).json()).error, 'unknown_address');
   }
 });
