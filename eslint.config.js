@@ -5,7 +5,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 
 const SHARED = ['contract', 'utils'];
-const LEAVES = ['config', 'constants', 'theme', 'generated'];
+const LEAVES = ['config', 'constants', 'theme'];
 const STATE = ['hooks', 'context'];
 
 /** What each folder may import, besides itself. Imports run one way, down this list. */
@@ -70,7 +70,7 @@ const oneWayImports = {
 };
 
 export default [
-  { ignores: ['.build/', '.expo/', 'generated/', 'android/', 'dist/', 'ios/'] },
+  { ignores: ['.build/', '.expo/', 'android/', 'dist/', 'ios/'] },
   js.configs.recommended,
   {
     linterOptions: { noInlineConfig: true },

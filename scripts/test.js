@@ -1,7 +1,6 @@
 // node scripts/test.js [suite …]
 import { findChromium } from './chromium.js';
 import { ROOT, runNode, runScript } from './lib/commands.js';
-import { buildIcons } from './lib/expo.js';
 import { installNodeSqlite, installPackages } from './lib/install.js';
 import { filesUnder } from './lib/sources.js';
 import { buildWeb } from './lib/webBuild.js';
@@ -27,7 +26,6 @@ const SUITES = {
   },
   async phone() {
     await installNodeSqlite();
-    await buildIcons();
     await runNode(['node_modules/jest/bin/jest.js', '--config=jest.config.cjs', '--maxWorkers=2']);
   },
 };

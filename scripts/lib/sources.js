@@ -6,7 +6,7 @@ const SOURCES = `
   app assets components config constants context contract data hooks public theme utils
   app.json babel.config.cjs index.js metro.config.cjs package-lock.json
   .env .env.local .env.production .env.production.local
-  scripts/build-icons.js scripts/lib/webBuild.js
+  scripts/lib/webBuild.js
 `
   .trim()
   .split(/\s+/);
