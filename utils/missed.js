@@ -2,28 +2,33 @@ import { isWholeDay } from './attendance.js';
 import { isWeekendDay, shiftDay } from './days.js';
 import { ascending, groupBy, runsOf } from './lists.js';
 
-/** False where the register gives no hours, or a number of them without saying which. */
 export const hasKnownHours = (event) =>
   isWholeDay(event) || (event.type !== 'absence' && event.hours !== null);
 
-/**
- * Whether a day's events took the student out of an hour: 'missed', 'probably' or null.
- * An early exit counts back from `lastHour`, the day's last recorded one, which may not be its last.
- */
-function awayAt(hour, events) {
-  const known = events.filter(hasKnownHours);
-  const isCertain = (event) => isWholeDay(event) || (event.type === 'late' && hour <= event.hours);
-  if (known.some(isCertain)) return 'missed';
-  const hasLeft = (event) => event.type === 'earlyExit' && hour > event.lastHour - event.hours;
-  return known.some(hasLeft) ? 'probably' : null;
+const between0And1 = (value) => Math.max(0, Math.min(1, value));
+
+/** A late entry counts from the start of its day, and an early exit back from the end. */
+function partOfHour(hour, { type, hours, firstHour = 1, lastHour }) {
+  if (type === 'late') return between0And1(firstHour + hours - hour);
+  if (type === 'earlyExit' && lastHour !== null) return between0And1(hour + hours - lastHour);
+  return 0;
 }
 
-export function missedPartOf(lesson, dayEvents) {
-  const verdicts = lesson.hours.map((hour) => awayAt(hour, dayEvents));
-  return {
-    missedHours: lesson.hours.filter((_, index) => verdicts[index]),
-    away: verdicts.includes('missed') ? 'missed' : (verdicts.find(Boolean) ?? null),
-  };
+/** How much of an hour, from 0 to 1, late entries and early exits took. */
+export const partOfHourMissed = (hour, events) =>
+  Math.max(0, ...events.filter((event) => event.hours).map((event) => partOfHour(hour, event)));
+
+/**
+ * The hours of a lesson that its day's events took whole, and `away`: 'missed', null, or 'probably'
+ * for an early exit, since the day's last recorded hour may not have been its last.
+ */
+export function missedPartOf({ hours }, dayEvents) {
+  if (dayEvents.some(isWholeDay)) return { missedHours: hours, away: 'missed' };
+  const takenBy = (events) => hours.filter((hour) => partOfHourMissed(hour, events) === 1);
+  const missedHours = takenBy(dayEvents);
+  if (!missedHours.length) return { missedHours, away: null };
+  const isCertain = takenBy(dayEvents.filter((event) => event.type === 'late')).length > 0;
+  return { missedHours, away: isCertain ? 'missed' : 'probably' };
 }
 
 function nextSchoolDay(day, hasLessons) {
