@@ -34,6 +34,7 @@ export const PATHS = {
   subjectYear: (subjectKey) => withParams('/lessons/subject', { subjectKey }),
   revise: (subjectKey) => withParams('/lessons/revise', { subjectKey }),
   missed: (date) => withParams('/lessons/missed', { date }),
+  attendanceEvent: (recordKey) => withParams('/attendance-event', { recordKey }),
   communication: (recordKey) => withParams('/communication', { recordKey }),
   signInAgain: (accountId) => withParams('/sign-in', { accountId }),
 };

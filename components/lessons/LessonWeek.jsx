@@ -1,6 +1,5 @@
 import { longDay } from '../../constants/labels/dates';
 import { LESSONS } from '../../constants/labels/lessons';
-import { MISSED } from '../../constants/labels/missed';
 import { dayText } from '../../constants/labels/sharedText';
 import { PATHS } from '../../constants/routes';
 import { subjectNames } from '../../data/reads/grades';
@@ -8,6 +7,7 @@ import { lessonWeek } from '../../data/reads/lessons';
 import { taughtSubjects } from '../../data/reads/subjectLessons';
 import { openPage } from '../../hooks/navigation';
 import { useWeekRead } from '../../hooks/useAgendaWeek';
+import { useMissedTitle } from '../../hooks/useMissedTitle';
 import { useReadAhead } from '../../hooks/useRead';
 import { countHours } from '../../utils/lessons';
 import { DayHeading, rowsByDay } from '../agenda/dayRows';
@@ -25,7 +25,7 @@ function Shortcuts() {
         title={LESSONS.bySubject}
         onPress={() => openPage(PATHS.taughtSubjects)}
       />
-      <Chip icon="event-busy" title={MISSED.title} onPress={() => openPage(PATHS.missed())} />
+      <Chip icon="event-busy" title={useMissedTitle()} onPress={() => openPage(PATHS.missed())} />
       <Chip icon="bookmark" title={LESSONS.saved} onPress={() => openPage(PATHS.saved)} />
     </Row>
   );

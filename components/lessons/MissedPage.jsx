@@ -4,6 +4,7 @@ import { shortDay } from '../../constants/labels/dates';
 import { LESSONS } from '../../constants/labels/lessons';
 import { MISSED } from '../../constants/labels/missed';
 import { missedSpells } from '../../data/reads/missed';
+import { useMissedTitle } from '../../hooks/useMissedTitle';
 import { usePagedRead } from '../../hooks/useRead';
 import { subjectLook } from '../../theme/subjects';
 import { groupBy } from '../../utils/lists';
@@ -68,7 +69,7 @@ const renderRow = (row) => ROWS[row.type](row);
 export function MissedPage({ date }) {
   const [missed, loadMore] = usePagedRead(missedSpells, { date }, SPELLS_PER_PAGE);
   return (
-    <StudentPage title={MISSED.title} section="topics">
+    <StudentPage title={useMissedTitle()} section="topics">
       <List
         rows={missed?.spells.flatMap(rowsOfSpell)}
         renderRow={renderRow}

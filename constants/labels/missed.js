@@ -3,7 +3,7 @@ import { counted, metaLine } from './common';
 import { block, blocks, bullet, flaggedLine, groupedBlocks } from './sharedText';
 
 export const MISSED = {
-  title: 'What I missed',
+  title: (childName) => (childName ? `What ${childName} missed` : 'What I missed'),
   empty: 'Nothing missed',
   emptyHint: 'After an absence, its lessons and homework are listed here.',
   daysAway: (count) => `${counted(count, 'day')} absent`,
@@ -22,7 +22,7 @@ export const MISSED = {
 
 export const catchUpText = (span, { lessons, homework, hasUnknownHours }) =>
   blocks(
-    metaLine(MISSED.title, span),
+    metaLine(MISSED.title(), span),
     hasUnknownHours && MISSED.unknownHours,
     groupedBlocks(lessons, (lesson) => lesson.subject, flaggedLine),
     block(
