@@ -6,28 +6,28 @@ import { useRead, useReadAhead } from './useRead';
 import { useToday } from './useToday';
 
 /**
- * The week that Agenda shows, and the `target` day to scroll to. Until the user moves, it follows
- * today, or in a past year that year's last day.
+ * The `day` that Agenda shows, and its week. Until the user moves, that is the view's `openingDay`
+ * or today, and in a past year that year's last day.
  */
-export function useAgendaWeek() {
+export function useAgendaWeek(openingDay) {
   const { id, isPast } = useProfile();
   const today = useToday();
   const lastDay = useRead(lastAgendaDay, undefined, { enabled: isPast })?.day;
   const year = isPast ? id : 'current';
   const [chosen, setChosen] = useState(null);
   const target = chosen?.year === year ? chosen : null;
-  const day = target?.day ?? ((isPast && lastDay) || today);
+  const day = target?.day ?? (isPast ? lastDay : openingDay) ?? today;
   const monday = mondayOf(day);
   // Moves are counted, so that a second tap on a day goes to it again.
-  const moveTo = (place) => setChosen((last) => ({ year, move: (last?.move ?? 0) + 1, ...place }));
+  const showDay = (next) => setChosen((last) => ({ year, move: (last?.move ?? 0) + 1, day: next }));
   return {
     monday,
     today,
     day,
-    target,
-    showDay: (next) => moveTo({ day: next }),
-    showToday: () => moveTo({ day: today }),
-    step: (weeks) => moveTo({ day: shiftDay(monday, weeks * 7), isWholeWeek: true }),
+    move: target?.move ?? 0,
+    showDay,
+    showToday: () => showDay(today),
+    step: (weeks) => showDay(shiftDay(monday, weeks * 7)),
   };
 }
 

@@ -1,5 +1,6 @@
 // A day is a `YYYY-MM-DD` string, so that no time zone can move it.
 import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isExists } from 'date-fns/isExists';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -9,6 +10,9 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 export const dayOf = (moment) => lightFormat(moment, 'yyyy-MM-dd');
 
 export const shiftDay = (day, count) => dayOf(addDays(parseISO(day), count));
+
+export const daysBetween = (first, last) =>
+  differenceInCalendarDays(parseISO(last), parseISO(first));
 
 export const mondayOf = (day) => dayOf(startOfISOWeek(parseISO(day)));
 

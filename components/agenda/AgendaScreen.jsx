@@ -1,17 +1,22 @@
 import { useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AGENDA } from '../../constants/labels/agenda';
 import { SECTION_TITLES } from '../../constants/labels/common';
 import { useAgendaWeek } from '../../hooks/useAgendaWeek';
 import { useShownSection } from '../../hooks/useShownSection';
+import { SPACE } from '../../theme/metrics';
 import { isCalendarDay } from '../../utils/days';
 import { LessonsView } from '../lessons/LessonsView';
 import { Segments } from '../ui/Choices';
 import { Column } from '../ui/Layout';
-import { Pinned } from '../ui/List';
 import { HomeworkWeek } from './HomeworkWeek';
 
 const VIEWS = { homework: SECTION_TITLES.homework, topics: SECTION_TITLES.topics };
+
+const styles = StyleSheet.create({
+  views: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.xs },
+});
 
 /** A link may name the `view` and the `day` to show. */
 export function AgendaScreen({ view: linkedView, day: linkedDay }) {
@@ -39,9 +44,9 @@ export function AgendaScreen({ view: linkedView, day: linkedDay }) {
 
   return (
     <Column fills>
-      <Pinned>
+      <View style={styles.views}>
         <Segments label={AGENDA.view} options={VIEWS} value={view} onChange={setView} />
-      </Pinned>
+      </View>
       {view === 'homework' ? (
         <HomeworkWeek week={week} />
       ) : (

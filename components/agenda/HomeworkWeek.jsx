@@ -35,7 +35,7 @@ export function HomeworkWeek({ week }) {
     <WeekList
       section="homework"
       week={week}
-      marks={Object.fromEntries(items.map((item) => [item.dueOn, 'homework']))}
+      dots={Object.fromEntries(items.map((item) => [item.dueOn, 'homework']))}
       rows={loaded && rowsByDay(items, (item) => item.dueOn)}
       shownMonday={loaded?.monday}
       renderRow={renderRow}

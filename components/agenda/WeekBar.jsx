@@ -1,75 +1,36 @@
-import { View, View as GestureView } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Week from 'react-native-calendars/src/expandableCalendar/week';
 import { AGENDA } from '../../constants/labels/agenda';
-import { COMMON, accessibleName } from '../../constants/labels/common';
-import { shortDay, weekdayOf, weekSpan } from '../../constants/labels/dates';
-import { themedStyles } from '../../context/appearance';
+import { COMMON } from '../../constants/labels/common';
+import { weekSpan } from '../../constants/labels/dates';
 import { useSidewaysSwipe } from '../../hooks/useSidewaysSwipe';
-import { RADIUS, SPACE } from '../../theme/metrics';
+import { SPACE } from '../../theme/metrics';
 import { hasLargeText } from '../../theme/typography';
 import { daysOfWeek, shiftDay } from '../../utils/days';
 import { Button, GlyphButton } from '../ui/Button';
-import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';
-import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
+import { StripDay } from './StripDay';
 
 const CALENDAR_THEME = { calendarBackground: 'transparent' };
-const STRIP = { marginTop: 0, marginBottom: SPACE.xs, paddingLeft: 0, paddingRight: 0 };
 
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
   // The days reach into the gutter, to stay a thumb wide on the narrowest phones.
   bar: { marginHorizontal: -SPACE.md },
-  day: { alignItems: 'center', paddingTop: SPACE.xs, borderRadius: RADIUS.chip },
-  chosen: { backgroundColor: palette.chosen },
-  today: { backgroundColor: palette.primary },
-  marker: { height: 16, justifyContent: 'center' },
-  dot: { width: 6, height: 6, borderRadius: 3, backgroundColor: palette.primary },
-  dotOnToday: { backgroundColor: palette.onPrimary },
-}));
+  strip: { marginTop: 0, marginBottom: SPACE.xs, paddingLeft: 0, paddingRight: 0 },
+});
 
-function StripDay({ marking: { day, mark, isToday, isChosen }, onPress }) {
-  const styles = useStyles();
-  return (
-    <Tap
-      label={accessibleName(shortDay(day), isToday && AGENDA.currentDay, AGENDA.dayMarks[mark])}
-      onPress={() => onPress(day)}
-      style={[styles.day, isChosen && styles.chosen, isToday && styles.today]}
-    >
-      <Text variant="compact" tone={isToday ? 'onPrimary' : 'secondary'}>
-        {weekdayOf(day)}
-      </Text>
-      <Text variant="tight" tone={isToday ? 'onPrimary' : 'text'}>
-        {Number(day.slice(-2))}
-      </Text>
-      <View style={styles.marker}>
-        {mark === 'absent' ? (
-          <Icon name="close" size="small" tone={isToday ? 'onPrimary' : 'bad'} />
-        ) : (
-          mark && <View style={[styles.dot, isToday && styles.dotOnToday]} />
-        )}
-      </View>
-    </Tap>
-  );
-}
-
-/** The week's days and the ways to another week. `marks` maps a day to a key of `AGENDA.dayMarks`. */
-export function WeekBar({ week, marks }) {
-  const styles = useStyles();
-  const { monday, today, target } = week;
+/** The week's days and the ways to another week. `dots` maps a day to a kind of dot. */
+export function WeekBar({ week, dots }) {
+  const { monday, today } = week;
   const markedDates = Object.fromEntries(
     daysOfWeek(monday).map((day) => [
       day,
-      {
-        day,
-        mark: marks[day],
-        isToday: day === today,
-        isChosen: day === target?.day && !target.isWholeWeek,
-      },
+      { day, dot: dots[day], isToday: day === today, isChosen: day === week.day },
     ]),
   );
   return (
-    <GestureView style={styles.bar} {...useSidewaysSwipe(week.step)}>
+    <View style={styles.bar} {...useSidewaysSwipe(week.step)}>
       <Row gap="hair">
         <GlyphButton
           icon="chevron-left"
@@ -97,8 +58,8 @@ export function WeekBar({ week, marks }) {
         dayComponent={StripDay}
         onDayPress={week.showDay}
         theme={CALENDAR_THEME}
-        style={STRIP}
+        style={styles.strip}
       />
-    </GestureView>
+    </View>
   );
 }

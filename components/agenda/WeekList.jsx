@@ -1,44 +1,49 @@
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AGENDA } from '../../constants/labels/agenda';
+import { SPACE } from '../../theme/metrics';
 import { textScale } from '../../theme/typography';
-import { mondayOf } from '../../utils/days';
 import { SectionEmpty } from '../status/SectionEmpty';
 import { SectionNotices } from '../status/SectionNotices';
-import { List, Pinned, Spaced } from '../ui/List';
+import { List, Spaced } from '../ui/List';
 import { WeekBar } from './WeekBar';
 
-/** On a shorter screen the week's controls scroll away with the list. */
-const ROOM_TO_PIN = 640;
+/** With less room, which takes large text, the week's controls scroll away with the list. */
+const ROOM_TO_PIN = 480;
 
-/** The row of the first day from `day` on. The week's first day is the list's top: 0. */
-const rowOfDay = (rows, day) => rows.findIndex((row) => row.type === 'day' && row.day >= day);
+const styles = StyleSheet.create({ pinned: { paddingHorizontal: SPACE.gutter } });
 
-function soughtRow({ target, today, monday }, rows, opensAtToday) {
-  if (target?.isWholeWeek) return 0;
-  if (!target)
-    return opensAtToday && monday === mondayOf(today) ? Math.max(0, rowOfDay(rows, today)) : 0;
-  const index = rowOfDay(rows, target.day);
+/** The heading of the first day from `day` on, or else the last. One with no day comes after all. */
+function rowOfDay(rows, day) {
+  const index = rows.findIndex((row) => row.type === 'day' && (row.day ?? day) >= day);
   return index >= 0 ? index : Math.max(0, rows.map((row) => row.type).lastIndexOf('day'));
 }
 
-/** A week of one section. `rows` are those of `shownMonday`, which may still be the week before. */
-export function WeekList({ section, week, marks, rows, shownMonday, shortcuts, header, ...props }) {
+/**
+ * A week of one section, from the chosen day. `rows` are those of `shownMonday`, which may still be
+ * the week before. `above` and `below` stand with the strip.
+ */
+export function WeekList(props) {
+  const { section, week, dots, rows, shownMonday, above, below, header, emptyAction, ...rest } =
+    props;
   const isPinned = useWindowDimensions().height / textScale() >= ROOM_TO_PIN;
+  // Controls that scroll stay in view until the user asks for a day.
+  const seeksDay = shownMonday === week.monday && (isPinned || week.move > 0);
 
   const controls = (
     <>
-      {shortcuts}
-      <WeekBar week={week} marks={marks} />
+      {above}
+      <WeekBar week={week} dots={dots} />
+      {below}
       <SectionNotices isInline section={section} />
     </>
   );
   return (
     <>
-      {isPinned && <Pinned>{controls}</Pinned>}
+      {isPinned && <View style={styles.pinned}>{controls}</View>}
       <List
         rows={rows}
-        showing={`${shownMonday} ${week.target?.move}`}
-        startRow={shownMonday === week.monday ? soughtRow(week, rows, isPinned) : 0}
+        showing={`${shownMonday} ${week.day} ${week.move}`}
+        startRow={seeksDay ? rowOfDay(rows, week.day) : 0}
         header={
           <>
             {!isPinned && <Spaced>{controls}</Spaced>}
@@ -50,10 +55,11 @@ export function WeekList({ section, week, marks, rows, shownMonday, shortcuts, h
             section={section}
             icon="event-note"
             title={AGENDA.empty}
-            hint={AGENDA.emptyHint}
+            hint={!emptyAction && AGENDA.emptyHint}
+            action={emptyAction}
           />
         }
-        {...props}
+        {...rest}
       />
     </>
   );

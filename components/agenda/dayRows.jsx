@@ -1,4 +1,4 @@
-import { COMMON } from '../../constants/labels/common';
+import { AGENDA } from '../../constants/labels/agenda';
 import { longDay } from '../../constants/labels/dates';
 import { useToday } from '../../hooks/useToday';
 import { groupBy } from '../../utils/lists';
@@ -12,7 +12,14 @@ export const rowsByDay = (items, dayOfItem) =>
     ...own,
   ]);
 
-export function DayHeading({ day, ...props }) {
-  const tag = day === useToday() && <Pill accent="good">{COMMON.today}</Pill>;
-  return <GroupHeading title={longDay(day)} tag={tag} level={3} {...props} />;
+export function DayHeading({ day, tag, ...props }) {
+  const today = useToday();
+  const nearName = AGENDA.nearDay(day, today);
+  const tags = (
+    <>
+      {nearName && <Pill accent={day === today ? 'good' : 'violet'}>{nearName}</Pill>}
+      {tag}
+    </>
+  );
+  return <GroupHeading title={longDay(day)} tag={tags} level={3} {...props} />;
 }

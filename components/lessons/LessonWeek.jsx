@@ -49,7 +49,7 @@ const renderRow = (row) =>
 export function LessonWeek({ week }) {
   const loaded = useWeekRead(lessonWeek, week.monday);
   useReadAhead(loaded ? [taughtSubjects, subjectNames] : []);
-  const marks = Object.fromEntries([
+  const dots = Object.fromEntries([
     ...(loaded?.lessons ?? []).map((lesson) => [lesson.date, 'lessons']),
     ...(loaded?.absentDays ?? []).map((day) => [day, 'absent']),
   ]);
@@ -57,11 +57,11 @@ export function LessonWeek({ week }) {
     <WeekList
       section="topics"
       week={week}
-      marks={marks}
+      dots={dots}
       rows={loaded && rowsByDay(loaded.lessons, (lesson) => lesson.date)}
       shownMonday={loaded?.monday}
       renderRow={renderRow}
-      shortcuts={<Shortcuts />}
+      above={<Shortcuts />}
     />
   );
 }

@@ -1,4 +1,5 @@
-import { counted } from './common';
+import { daysBetween } from '../../utils/days';
+import { COMMON, counted } from './common';
 import { shortDay } from './dates';
 
 export const AGENDA = {
@@ -13,5 +14,14 @@ export const AGENDA = {
   setOn: (day) => `Set ${shortDay(day)}`,
   parentTicks: 'Ticks are kept on this device. They do not show what your child has done.',
   currentDay: 'current day',
-  dayMarks: { homework: 'homework due', lessons: 'has lessons', absent: 'absent' },
+  nearDay: (day, today) => [COMMON.today, 'Tomorrow'][daysBetween(today, day)],
+  dots: {
+    homework: 'homework due',
+    done: 'homework done',
+    test: 'test',
+    new: 'new homework',
+    lessons: 'has lessons',
+    usual: 'usually has lessons',
+    absent: 'absent',
+  },
 };
