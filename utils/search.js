@@ -1,16 +1,47 @@
-import { fold, hasApostrophe } from './folding.js';
+import { fold, hasApostrophe, tidySpaces } from './folding.js';
 import { ascending, distinct } from './lists.js';
 
 // Folding drops apostrophes, so a search for one alone gets a word of its own.
 const APOSTROPHE = "'";
 
+// Letters with no accent to take off. They are not in `fold`, on which stored subject keys rest.
+const PLAIN_LETTERS = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ħ: 'h',
+  ı: 'i',
+};
+const SPECIAL_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+
+const PUNCTUATION = '[!-/:-@[-`{-~¡«·»¿\u2010-\u2027‹›]+';
+const OUTER_PUNCTUATION = new RegExp(`^${PUNCTUATION}|${PUNCTUATION}$`, 'g');
+
+const EXCERPT_LENGTH = 160;
+const EXCERPT_LEAD = 30;
+
+const foldLetters = (text) => fold(text).replace(SPECIAL_LETTER, (letter) => PLAIN_LETTERS[letter]);
+
 export const searchWords = (query) =>
-  distinct(query.split(/\s+/).map((word) => fold(word) || (hasApostrophe(word) && APOSTROPHE)));
+  distinct(
+    query.split(/\s+/).map((word) => foldLetters(word) || (hasApostrophe(word) && APOSTROPHE)),
+  );
+
+/** What to look for when the words as typed find nothing. Null if there is nothing else to try. */
+export function withoutPunctuation(words) {
+  const bare = distinct(words.map((word) => word.replace(OUTER_PUNCTUATION, '')));
+  return bare.length && words.some((word) => !bare.includes(word)) ? bare : null;
+}
 
 /** What `searchWords` are looked for in, as plain substrings. */
 export function searchableText(parts) {
   const text = distinct(parts).join('\n');
-  return fold(text) + (hasApostrophe(text) ? `\n${APOSTROPHE}` : '');
+  return foldLetters(text) + (hasApostrophe(text) ? `\n${APOSTROPHE}` : '');
 }
 
 export function holdsEveryWord(parts, words) {
@@ -25,7 +56,7 @@ function matchRanges(text, words) {
   let offset = 0;
   for (const character of text) {
     const source = [offset, (offset += character.length)];
-    const piece = /[\w ]/.test(character) ? character.toLowerCase() : fold(character);
+    const piece = /[\w ]/.test(character) ? character.toLowerCase() : foldLetters(character);
     folded += piece;
     for (let unit = 0; unit < piece.length; unit++) sources.push(source);
     if (piece) continue;
@@ -55,4 +86,16 @@ export function splitByMatches(text, words) {
   }
   if (done < text.length) parts.push({ text: text.slice(done), isMatch: false });
   return parts;
+}
+
+/** A few lines of a long text: its start, or the part with the first match. */
+export function excerptOf(text, words = []) {
+  const line = tidySpaces(text);
+  if (line.length <= EXCERPT_LENGTH) return line;
+  const [[match] = [0]] = matchRanges(line, words);
+  const lead = line.slice(Math.max(0, match - EXCERPT_LEAD), match);
+  const from = lead.length === match ? 0 : match - lead.replace(/^\S*\s?/, '').length;
+  const rest = [...line.slice(from)];
+  const shown = rest.slice(0, EXCERPT_LENGTH).join('');
+  return (from ? '…' : '') + (rest.length > EXCERPT_LENGTH ? `${shown.trimEnd()}…` : shown);
 }

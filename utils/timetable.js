@@ -100,3 +100,14 @@ export const nextUsualDay = (timetable, subjectKey, day) =>
     .find((next) =>
       usualLessonsOn(timetable, next).some((each) => each.subjectKey === subjectKey),
     ) ?? null;
+
+/** A subject's name for a cell of so many `letters`: whole, as initials, or cut short. */
+export function shortName(subject, letters) {
+  if (subject.length <= letters) return subject;
+  const words = subject.split(/[\s,/-]+/).filter((word) => word.length > 3);
+  if (words.length < 2) return `${subject.slice(0, letters - 1).trim()}.`;
+  return words
+    .map((word) => word[0].toUpperCase())
+    .join('')
+    .slice(0, letters);
+}

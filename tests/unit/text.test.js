@@ -3,7 +3,14 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { safeFileName, viewableType } from '../../utils/fileNames.js';
 import { splitByLinks } from '../../utils/links.js';
-import { holdsEveryWord, searchWords, splitByMatches } from '../../utils/search.js';
+import { spellingKey } from '../../utils/folding.js';
+import {
+  excerptOf,
+  holdsEveryWord,
+  searchWords,
+  splitByMatches,
+  withoutPunctuation,
+} from '../../utils/search.js';
 import { anyText, forAll, textOf } from './helpers.js';
 
 const textsOf = (parts) => parts.map((part) => part.text);
@@ -30,8 +37,30 @@ test('signs in a search are taken literally', () => {
   }
 });
 
+test('a search finds letters that a keyboard lacks, and subject keys keep them', () => {
+  const cases = { Straße: 'strasse', Søren: 'soren', Łódź: 'lodz', Œuvre: 'oeuvre', STRASSE: 'ß' };
+  for (const [text, query] of Object.entries(cases)) assert.ok(finds(text, query), text);
+  assert.deepEqual(marked('Die Straße in Łódź', 'strasse lodz'), ['Straße', 'Łódź']);
+  assert.equal(spellingKey('Straße'), 'straße');
+});
+
+test('a second try drops the punctuation around words, and not that inside them', () => {
+  const retried = (query) => withoutPunctuation(searchWords(query));
+  assert.deepEqual(retried('“Søren” Łódź, - (a_b)?'), ['soren', 'lodz', 'a_b']);
+  for (const query of ['plain words', '3.14', '(', "'"]) assert.equal(retried(query), null);
+});
+
+test('an excerpt of a long text holds its start, or its first match', () => {
+  const filler = 'more words '.repeat(40);
+  const text = `First\n${filler}Søren ${filler}`;
+  assert.match(excerptOf(text), /^First more .{140,150}…$/);
+  assert.match(excerptOf(text, ['soren']), /^…(more |words )+Søren more .*…$/);
+  assert.match(excerptOf(`${'x'.repeat(500)}end`, ['end']), /^…end$/);
+  assert.equal(excerptOf('Short\nnote', ['note']), 'Short note');
+});
+
 test('marking matches keeps the text whole, and marks whatever was found', () => {
-  const tricky = textOf(..."aAèe\u0301İßΣς'’ 😀한");
+  const tricky = textOf(..."aAèe\u0301İßøŒΣς'’ 😀한");
   forAll(fc.oneof(tricky, anyText), tricky, (text, query) => {
     assert.equal(textsOf(splitByMatches(text, searchWords(query))).join(''), text);
     if (searchWords(query).length && finds(text, query)) assert.ok(marked(text, query).length);
