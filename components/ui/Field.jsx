@@ -1,9 +1,11 @@
-import { TextInput } from 'react-native';
+import { TextInput, View } from 'react-native';
 import { themedStyles, usePalette } from '../../context/appearance';
+import { useKeepInView } from '../../context/keepInView';
 import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { TYPE_SCALE } from '../../theme/typography';
-import { Column, Row } from './Layout';
+import { Row } from './Layout';
+import { Notice } from './Notice';
 import { Meta, Text } from './Text';
 
 export const useInputStyles = themedStyles((palette) => ({
@@ -24,13 +26,17 @@ export const useInputStyles = themedStyles((palette) => ({
   },
   fills: { flex: 1 },
   multiline: { minHeight: 112, textAlignVertical: 'top' },
+  // Longer text scrolls inside, so that the field and its message fit above the keyboard.
+  capped: { maxHeight: 176 },
+  block: { gap: SPACE.xs },
   invalid: { borderColor: palette.accents.bad.ink },
 }));
 
 export function Labelled({ label, hint, error, children }) {
+  const { ref, show, release } = useKeepInView(error);
   useScreenReaderMessage(error);
   return (
-    <Column gap="xs">
+    <View ref={ref} onFocus={show} onBlur={release} style={useInputStyles().block}>
       <Text variant="strong">{label}</Text>
       {children}
       {error ? (
@@ -39,7 +45,20 @@ export function Labelled({ label, hint, error, children }) {
         </Text>
       ) : null}
       <Meta>{hint}</Meta>
-    </Column>
+    </View>
+  );
+}
+
+/** Why a form was refused as a whole. It goes under the last field. */
+export function FormFailure({ message, hint }) {
+  const { ref } = useKeepInView(message);
+  return (
+    <View ref={ref} style={useInputStyles().block}>
+      <Notice accent="bad" icon="error-outline">
+        {message}
+      </Notice>
+      <Meta>{hint}</Meta>
+    </View>
   );
 }
 
@@ -57,6 +76,7 @@ export function Field({ label, hint, error, trailing, ...props }) {
             styles.input,
             styles.fills,
             props.multiline && styles.multiline,
+            props.multiline && !props.readOnly && styles.capped,
             error && styles.invalid,
           ]}
           {...props}
