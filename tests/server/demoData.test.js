@@ -35,10 +35,10 @@ function assertLively({ grades, homework, topics, attendance, notes, communicati
     assert.ok(records.length > 0 && records.every(({ date }) => date <= today), today);
   }
   assert.deepEqual([...new Set(grades.map(({ period }) => period))], ['T1', 'T2'], today);
-  assert.ok(
-    homework.some(({ dueOn }) => dueOn > today),
-    today,
-  );
+  // Without a due day, what was set on the last school day is still to do.
+  const isAhead = ({ dueOn, assignedOn }) =>
+    dueOn ? dueOn > today : assignedOn === topics.at(-1).date;
+  assert.ok(homework.some(isAhead), today);
   assert.ok(
     homework.every(({ assignedOn }) => !(assignedOn > today)),
     today,
@@ -56,7 +56,7 @@ function assertLively({ grades, homework, topics, attendance, notes, communicati
   if (hasBegun) assert.equal(grades.at(-1).date, topics.at(-1).date, today);
 }
 
-/** The subjects whose latest term with marks has no pass on average, by whole marks at best. */
+/** The subjects whose latest term with marks has no pass in it. */
 function failingSubjects({ grades }) {
   const numbered = grades.filter(({ valueText }) => /^\d/.test(valueText));
   const valueOf = ({ valueText }) => parseInt(valueText, 10) - (valueText.endsWith('-') ? 0.25 : 0);

@@ -34,7 +34,7 @@ export function appTest(name, ...rest) {
     const profileFolder = onDisk && (await makeFolder());
     const app = await startApp({
       browser: onDisk || options.args ? undefined : await (sharedBrowser ??= launchBrowser()),
-      standIn: { today: TODAY, ...standIn },
+      standIn: { today: TODAY, scale: demoYear ? 1 : undefined, ...standIn },
       now: `${TODAY}T10:00:00+01:00`,
       timezoneId: 'Europe/Rome',
       permissions: ['clipboard-read', 'clipboard-write'],
