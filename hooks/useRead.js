@@ -1,19 +1,17 @@
 import { useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useDiary } from '../context/diary';
 import { useProfile } from '../context/profile';
 import { queryOf } from './queryCache';
 
 /**
  * What one of `data/reads` gives for the profile in scope, or undefined until it has.
- * `keepsPrevious` bridges a change of `params`, and never a change of profile. A read that can
- * work out the start of its answer `fromPrevious` shows that instead.
+ * `keepsPrevious` bridges a change of `params`, and never a change of profile.
  */
 export function useRead(read, params, { keepsPrevious = false, ...options } = {}) {
   const { db } = useDiary();
   const { id } = useProfile();
-  const placeholderData = (previous, query) =>
-    query?.queryKey[0] === id ? (read.fromPrevious?.(previous, params) ?? previous) : undefined;
+  const placeholderData = (previous, query) => (query?.queryKey[0] === id ? previous : undefined);
   return useQuery({
     ...queryOf(db, read, id, params),
     ...options,
@@ -31,16 +29,13 @@ export function useReadOfEach(read, profiles, params) {
 
 /** A read with a `limit` and a `hasMore`, so that a long list costs only what is scrolled to. */
 export function usePagedRead(read, params, pageSize) {
-  const scope = JSON.stringify([useProfile().id, params]);
+  const scope = JSON.stringify(params);
   const [grown, setGrown] = useState(null);
   const limit = grown?.scope === scope ? grown.limit : pageSize;
   const page = useRead(read, { ...params, limit }, { keepsPrevious: true });
-  // One function for good, so that a list is not drawn again before its rows have changed.
-  const next = useRef(null);
-  useLayoutEffect(() => {
-    next.current = page?.hasMore && grown?.page !== page && { scope, limit: limit * 3, page };
-  });
-  const loadMore = useCallback(() => next.current && setGrown(next.current), []);
+  // While a longer page is being read, `page` is still the one that asked for it.
+  const loadMore = () =>
+    page?.hasMore && grown?.page !== page && setGrown({ scope, limit: limit * 3, page });
   return [page, loadMore];
 }
 

@@ -27,14 +27,12 @@ export function useWrite(change) {
  * `key` says which item the pending value is for.
  */
 export function useInstantToggle(key, stored, save) {
-  // Siblings share keys.
-  const identity = `${useProfile().id} ${key}`;
   const [pending, setPending] = useState(null);
-  const isPending = pending?.identity === identity;
+  const isPending = pending?.key === key;
   if (pending && (!isPending || (pending.isSaved && pending.value === stored))) setPending(null);
   const value = isPending ? pending.value : stored;
   async function toggle() {
-    const next = { identity, value: !value };
+    const next = { key, value: !value };
     setPending(next);
     const isSaved = await save(next.value);
     setPending((latest) => (latest !== next ? latest : isSaved ? { ...next, isSaved } : null));

@@ -19,40 +19,6 @@
       #root {
         display: flex;
       }
-      /* For components/ui/elements.web.jsx. A layer yields to every style of the app. */
-      @layer elements {
-        .view,
-        .text {
-          box-sizing: border-box;
-          border: 0 solid;
-        }
-        .view {
-          display: flex;
-          flex-direction: column;
-          flex-shrink: 0;
-          align-content: flex-start;
-          min-width: 0;
-          min-height: 0;
-        }
-        .text {
-          white-space: pre-wrap;
-          overflow-wrap: break-word;
-        }
-        .pressable {
-          align-items: stretch;
-          margin: 0;
-          padding: 0;
-          background: none;
-          text-align: start;
-          touch-action: manipulation;
-        }
-        .pressable:enabled {
-          cursor: pointer;
-        }
-        .pressable:enabled:active {
-          opacity: 0.6;
-        }
-      }
       [data-initials]::before {
         content: attr(data-initials);
       }

@@ -8,7 +8,6 @@ const SIZES = { small: 32, usual: 40, large: 100 };
 
 const styles = StyleSheet.create({
   disc: {
-    position: 'relative',
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
@@ -19,7 +18,7 @@ const styles = StyleSheet.create({
 
 // In a browser the page's style draws the initials, so that they are no part of a button's words.
 const drawn = (initials) =>
-  Platform.OS === 'web' ? { 'data-initials': initials } : { children: initials };
+  Platform.OS === 'web' ? { dataSet: { initials } } : { children: initials };
 
 function Photo({ profile }) {
   const uri = usePhoto(profile);

@@ -16,7 +16,7 @@ SplashScreen.preventAutoHideAsync();
 
 const useStyles = themedStyles((palette) => ({
   page: { flex: 1, alignItems: 'center', backgroundColor: palette.page },
-  column: { position: 'relative', flex: 1, width: '100%', maxWidth: COLUMN_WIDTH },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH },
 }));
 
 function Frame() {

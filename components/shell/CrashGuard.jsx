@@ -7,7 +7,7 @@ import { Button } from '../ui/Button';
 import { Placeholder } from '../ui/Placeholder';
 import { Centred } from './Centred';
 
-/** Keeps a crash or a failed read inside its own screen, with a way back. Another `profileId` tries again. */
+/** Keeps a crash or a failed read inside its own screen, with a way back. */
 export class CrashGuard extends Component {
   static contextType = QueryClientContext;
 
@@ -21,10 +21,6 @@ export class CrashGuard extends Component {
     this.context.removeQueries({ predicate: ({ state }) => state.status === 'error' });
     this.setState({ hasCrashed: false });
   };
-
-  componentDidUpdate({ profileId }, { hasCrashed }) {
-    if (hasCrashed && profileId !== this.props.profileId) this.tryAgain();
-  }
 
   render() {
     if (!this.state.hasCrashed) return this.props.children;

@@ -12,7 +12,8 @@ import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 import { GrowingPill } from './GrowingPill';
 
-const TABS = {
+/** The tabs in their order, by the name of their route. */
+export const TABS = {
   index: { icon: 'grade', counts: 'grades', describe: COMMON.newCount },
   agenda: { icon: 'event-note' },
   attendance: { icon: 'event-available' },
@@ -29,7 +30,6 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.cardLow,
   },
   tab: {
-    position: 'relative',
     flexGrow: 1,
     flexBasis: 'auto',
     alignItems: 'center',
@@ -37,7 +37,6 @@ const useStyles = themedStyles((palette) => ({
     paddingVertical: SPACE.sm,
   },
   icon: {
-    position: 'relative',
     width: 52,
     height: 32,
     alignItems: 'center',
@@ -50,7 +49,6 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: RADIUS.card,
     backgroundColor: palette.chosen,
   },
-  overPill: { position: 'relative' },
   badge: { position: 'absolute', top: SPACE.xs, left: '50%' },
 }));
 
@@ -74,9 +72,7 @@ const TabButton = memo(function TabButton({ name, isChosen, count, navigation })
     >
       <View style={styles.icon}>
         {isChosen && <GrowingPill isStill={isStill} style={styles.pill} />}
-        <View style={styles.overPill}>
-          <Icon name={icon} tone={isChosen ? 'onChosen' : 'secondary'} />
-        </View>
+        <Icon name={icon} tone={isChosen ? 'onChosen' : 'secondary'} />
       </View>
       <Text variant="compactBold" tone={isChosen ? 'text' : 'secondary'}>
         {SHELL.tabs[name]}

@@ -1,13 +1,9 @@
 import { Tabs } from 'expo-router/js-tabs';
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useContext } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { AFTER_PAINT_MS } from '../../config/timing';
-import { SHELL } from '../../constants/labels/common';
-import { useDiary } from '../../context/diary';
-import { ProfileScope, useProfile } from '../../context/profile';
-import { CrashGuard } from './CrashGuard';
 import { HomeHeader } from './HomeHeader';
-import { HomeTabBar } from './HomeTabBar';
+import { HomeTabBar, TABS } from './HomeTabBar';
+import { ProfileScreen } from './Stacks';
 
 const styles = StyleSheet.create({
   fills: { flex: 1 },
@@ -18,23 +14,11 @@ const styles = StyleSheet.create({
 // The router's own hooks tell of a new tab only after the render that shows it.
 const ChosenTab = createContext(null);
 
-/** The tabs that are out of sight follow a switch of child once it is on screen. */
 function TabFrame({ name, children }) {
   const isChosen = useContext(ChosenTab) === name;
-  const { household } = useDiary();
-  const profile = useProfile();
-  const [drawn, setDrawn] = useState(profile);
-  if (drawn !== profile && (isChosen || !household.find(drawn.id))) setDrawn(profile);
-  useEffect(() => {
-    if (drawn === profile) return undefined;
-    const timer = setTimeout(setDrawn, AFTER_PAINT_MS, profile);
-    return () => clearTimeout(timer);
-  }, [drawn, profile]);
   return (
     <View style={[styles.fills, !isChosen && styles.behind]}>
-      <ProfileScope value={drawn}>
-        <CrashGuard profileId={drawn.id}>{children}</CrashGuard>
-      </ProfileScope>
+      <ProfileScreen>{children}</ProfileScreen>
     </View>
   );
 }
@@ -56,7 +40,7 @@ export function HomeTabs() {
         screenLayout={frameTab}
         tabBar={drawTabBar}
       >
-        {Object.keys(SHELL.tabs).map((name) => (
+        {Object.keys(TABS).map((name) => (
           <Tabs.Screen key={name} name={name} />
         ))}
       </Tabs>

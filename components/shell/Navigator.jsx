@@ -8,43 +8,14 @@ import { ProfileScope } from '../../context/profile';
 import { SETTINGS } from '../../constants/labels/more';
 import { showToast } from '../../context/toasts';
 import { keepAppOffline } from '../../data/device/offlineShell';
-import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useHousehold } from '../../hooks/useStore';
-import { CrashGuard } from './CrashGuard';
+import { Pages } from './Stacks';
 
-const SHEETS = ['switcher', 'years'];
 const SHEET_OPTIONS = {
   presentation: 'transparentModal',
   animation: 'none',
   contentStyle: { backgroundColor: 'transparent' },
 };
-const HOUSEHOLD_PAGES = ['family', 'accounts', 'sign-in', 'settings'];
-const STUDENT_PAGES = [
-  'profile',
-  'subject',
-  'report-cards',
-  'communications',
-  'communication',
-  ...['lesson', 'subjects', 'subject', 'missed', 'revise', 'saved'].map(
-    (page) => `lessons/${page}`,
-  ),
-];
-const OPEN_PAGES = ['welcome', 'add-account', '+not-found'];
-
-function ScreenFrame({ name, children }) {
-  const profile = useHousehold(useDiary().household.active);
-  if (!profile && !OPEN_PAGES.includes(name)) return null;
-  return (
-    <ProfileScope value={profile}>
-      {/* A student's page starts afresh for another student, so no typed text or choice crosses over. */}
-      <CrashGuard key={STUDENT_PAGES.includes(name) && profile.id}>{children}</CrashGuard>
-    </ProfileScope>
-  );
-}
-
-const frameScreen = ({ route, children }) => (
-  <ScreenFrame name={route.name}>{children}</ScreenFrame>
-);
 
 /** The first screen needs no service, so it is painted before they start. */
 function useDiaryServices() {
@@ -64,28 +35,27 @@ function useDiaryServices() {
   }, [diary]);
 }
 
+/** A route in one of the groups needs a profile. One outside them is open to everyone. */
 export function Navigator() {
   useDiaryServices();
-  const hasProfile = useHousehold(({ profiles }) => profiles.length > 0);
+  const profile = useHousehold(useDiary().household.active);
   const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const theme = { ...base, colors: { ...base.colors, background: usePalette().page } };
-  const animation = useReducedMotion() ? 'none' : 'default';
   return (
     <ThemeProvider value={theme}>
-      <Stack screenOptions={{ headerShown: false, animation }} screenLayout={frameScreen}>
-        <Stack.Protected guard={hasProfile}>
-          {['(tabs)', ...HOUSEHOLD_PAGES, ...STUDENT_PAGES].map((name) => (
-            <Stack.Screen key={name} name={name} />
-          ))}
-          {SHEETS.map((name) => (
-            <Stack.Screen key={name} name={name} options={SHEET_OPTIONS} />
-          ))}
-        </Stack.Protected>
-        <Stack.Protected guard={!hasProfile}>
-          <Stack.Screen name="welcome" />
-        </Stack.Protected>
-        <Stack.Screen name="add-account" />
-      </Stack>
+      <ProfileScope value={profile}>
+        <Pages>
+          <Stack.Protected guard={Boolean(profile)}>
+            <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="(student)" />
+            <Stack.Screen name="(household)" />
+            <Stack.Screen name="(sheets)" options={SHEET_OPTIONS} />
+          </Stack.Protected>
+          <Stack.Protected guard={!profile}>
+            <Stack.Screen name="welcome" />
+          </Stack.Protected>
+        </Pages>
+      </ProfileScope>
     </ThemeProvider>
   );
 }

@@ -1,7 +1,7 @@
+import { View } from 'react-native';
 import { COMMON } from '../../constants/labels/common';
 import { themedStyles } from '../../context/appearance';
 import { RADIUS, SPACE } from '../../theme/metrics';
-import { View } from './elements';
 import { Icon } from './Icon';
 import { Text } from './Text';
 

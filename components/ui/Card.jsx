@@ -1,6 +1,6 @@
+import { View } from 'react-native';
 import { themedStyles } from '../../context/appearance';
 import { RADIUS, SPACE } from '../../theme/metrics';
-import { View } from './elements';
 import { Tap } from './Tap';
 
 const useStyles = themedStyles((palette) => ({

@@ -1,10 +1,9 @@
-import { Modal, ScrollView } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
 import { COMMON } from '../../constants/labels/common';
 import { themedStyles } from '../../context/appearance';
 import { showFailure } from '../../context/toasts';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { Button } from './Button';
-import { View } from './elements';
 import { Row } from './Layout';
 import { Heading, Text } from './Text';
 

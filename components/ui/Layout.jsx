@@ -1,6 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../theme/metrics';
-import { View } from './elements';
 
 const gaps = StyleSheet.create(
   Object.fromEntries(Object.entries(SPACE).map(([name, gap]) => [name, { gap }])),

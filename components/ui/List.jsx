@@ -1,11 +1,11 @@
-import { memo, useState } from 'react';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/appearance';
-import { useProfile } from '../../context/profile';
+import { useItemsInView } from '../../hooks/useItemsInView';
 import { useRefresh } from '../../hooks/useSyncStatus';
 import { SPACE } from '../../theme/metrics';
-import { View } from './elements';
-import { Recycler } from './Recycler';
+import { Skeleton } from './Skeleton';
+import { VirtualList } from './VirtualList';
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.section },
@@ -15,12 +15,7 @@ const styles = StyleSheet.create({
 });
 
 const NO_ROWS = [];
-const ownKey = (row) => row.key;
-const keyByPlace = (_, index) => `${index}`;
-
-const ListRow = memo(function ListRow({ row, renderRow }) {
-  return <View style={styles.row}>{renderRow(row)}</View>;
-});
+const keyOf = (row, index) => `${row.key ?? index}`;
 
 function PullToRefresh({ everyone, ...props }) {
   const refresh = useRefresh({ everyone });
@@ -43,27 +38,29 @@ function PullToRefresh({ everyone, ...props }) {
 }
 
 /**
- * A list that draws its `rows`, each with a `key`, as they come near. They are undefined until read.
- * A list whose rows are replaced all at once names what it is `showing`. When that or the child
- * changes, it refills its rows, which is quicker than drawing new ones, and goes to `startRow`.
+ * A list that draws its `rows` as they come near. They are undefined until read, and each has a
+ * `key` unless its place will do. It goes to `startRow` when it opens and when `showing` changes,
+ * which names the rows as a whole: a week, or a search.
  */
-export function List({ rows, renderRow, empty, showing, startRow = 0, isForEveryone, ...props }) {
-  const { id } = useProfile();
-  const whose = isForEveryone ? 'everyone' : id;
-  const refills = showing !== undefined;
+export function List(props) {
+  const { rows, renderRow, header, empty, footer, showing, startRow = 0 } = props;
+  const onRangeInView = useItemsInView(rows ?? NO_ROWS, props.onItemsInView);
   return (
-    <Recycler
-      // Nothing of one child's list, its place included, carries over to the next.
-      key={refills || whose}
-      showing={`${whose} ${showing}`}
+    <VirtualList
+      data={rows ?? NO_ROWS}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+      ListHeaderComponent={<>{header}</>}
+      ListEmptyComponent={rows ? <>{empty}</> : <Skeleton />}
+      ListFooterComponent={<>{footer}</>}
+      showing={showing}
       startRow={startRow}
-      items={rows ?? NO_ROWS}
-      keyOf={refills ? keyByPlace : ownKey}
-      renderItem={(row) => <ListRow row={row} renderRow={renderRow} />}
-      empty={rows && empty}
-      refreshControl={<PullToRefresh everyone={isForEveryone} />}
-      contentStyle={styles.content}
-      {...props}
+      onRangeInView={onRangeInView}
+      onEndReached={props.onEndReached}
+      onEndReachedThreshold={1}
+      refreshControl={<PullToRefresh everyone={props.isForEveryone} />}
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
     />
   );
 }

@@ -1,7 +1,7 @@
+import { View } from 'react-native';
 import { themedStyles } from '../../context/appearance';
 import { SPACE } from '../../theme/metrics';
 import { Button } from './Button';
-import { View } from './elements';
 import { Icon } from './Icon';
 import { Column } from './Layout';
 import { Heading, Text } from './Text';

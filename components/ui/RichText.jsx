@@ -1,8 +1,7 @@
-import { Linking, Platform } from 'react-native';
+import { Linking, Platform, Text as TextPart } from 'react-native';
 import { themedStyles } from '../../context/appearance';
 import { splitByLinks } from '../../utils/links';
 import { splitByMatches } from '../../utils/search';
-import { TextPart } from './elements';
 import { Text } from './Text';
 
 const useStyles = themedStyles(({ primary, text, accents }) => ({
@@ -12,7 +11,7 @@ const useStyles = themedStyles(({ primary, text, accents }) => ({
 
 const linkProps = (href) =>
   Platform.OS === 'web'
-    ? { href, target: '_blank', rel: 'noopener noreferrer' }
+    ? { href, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } }
     : { role: 'link', onPress: () => Linking.openURL(href).catch(() => {}) };
 
 /** A teacher's text, exactly as written: selectable, with its https links tappable. */
@@ -33,10 +32,10 @@ export function LinkedText({ children, ...props }) {
   );
 }
 
-/** Text with the search's `words` marked, if there are any. */
+/** Text with the search's `words` highlighted, if there are any. */
 export function Highlighted({ words, children, ...props }) {
   const styles = useStyles();
-  const mark = ({ text, isMatch }, index) =>
+  const highlight = ({ text, isMatch }, index) =>
     isMatch ? (
       <TextPart key={index} testID="match" style={styles.match}>
         {text}
@@ -44,5 +43,7 @@ export function Highlighted({ words, children, ...props }) {
     ) : (
       text
     );
-  return <Text {...props}>{words ? splitByMatches(children, words).map(mark) : children}</Text>;
+  return (
+    <Text {...props}>{words ? splitByMatches(children, words).map(highlight) : children}</Text>
+  );
 }

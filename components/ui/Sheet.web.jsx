@@ -19,7 +19,8 @@ const useStyles = themedStyles((palette) => ({
   },
 }));
 
-// A modal keeps the focus and closes on Escape, and spares the browser the gesture libraries.
+// In a browser the bottom sheet ignores Escape, and leaves the keyboard and screen readers on the
+// page behind it. A modal does neither.
 export function Sheet(props) {
   const styles = useStyles();
   return (

@@ -1,10 +1,19 @@
-import { StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import { TOUCH_TARGET } from '../../theme/metrics';
-import { Pressable } from './elements';
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+  pressed: { opacity: 0.6 },
   disabled: { opacity: 0.5 },
+});
+
+/** In a browser, Space presses a button, but not a tab, a radio, a checkbox or a switch. */
+const pressOnSpace = ({ onPress, disabled }) => ({
+  onKeyDown(event) {
+    if (event.key !== ' ' || event.target !== event.currentTarget) return;
+    event.preventDefault();
+    if (!disabled && !event.repeat) onPress?.(event);
+  },
 });
 
 /** Whatever can be pressed: large enough for a thumb, named, and showing that it was. */
@@ -13,7 +22,13 @@ export function Tap({ role = 'button', label, style, ...props }) {
     <Pressable
       role={role}
       aria-label={label}
-      style={[styles.target, style, props.disabled && styles.disabled]}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        props.disabled && styles.disabled,
+      ]}
+      {...(Platform.OS === 'web' && role !== 'button' && pressOnSpace(props))}
       {...props}
     />
   );

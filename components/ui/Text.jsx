@@ -1,6 +1,6 @@
+import { Text as PlainText } from 'react-native';
 import { themedStyles } from '../../context/appearance';
 import { TYPE_SCALE } from '../../theme/typography';
-import { Text as PlainText } from './elements';
 
 const TONES = [
   'text',

@@ -1,10 +1,9 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { accessibleName } from '../../constants/labels/common';
 import { SPACE } from '../../theme/metrics';
 import { hasLargeText } from '../../theme/typography';
 import { Pill } from './Accented';
 import { Card } from './Card';
-import { View } from './elements';
 import { Row } from './Layout';
 import { Meta, Text } from './Text';
 

@@ -1,6 +1,6 @@
+import { View } from 'react-native';
 import { themedStyles } from '../../context/appearance';
 import { RADIUS, SPACE } from '../../theme/metrics';
-import { View } from './elements';
 import { Column } from './Layout';
 import { Tap } from './Tap';
 import { Meta, Text } from './Text';

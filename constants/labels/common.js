@@ -15,6 +15,7 @@ export const COMMON = {
   share: 'Share',
   copied: 'Copied to the clipboard',
   today: 'Today',
+  loading: 'Loading',
   unread: 'Unread',
   unreadCount: (count) => `${count} unread`,
   newCount: (count) => `${count} new`,

@@ -19,23 +19,23 @@ const PAGES = () => [
   ['(tabs)/notes', PATHS.notes, 'Note of Giulia', NOT_DOWNLOADED],
   ['(tabs)/more', '/more', 'Final marks and documents'],
   ['(tabs)/index', PATHS.grades, 'Subject of Giulia', NOT_DOWNLOADED],
-  ['subject', PATHS.subject('subject of giulia'), /^Counts as 7/, NOT_DOWNLOADED],
-  ['report-cards', PATHS.reportCards, 'Available offline', NOT_DOWNLOADED],
-  ['communications', PATHS.communications, 'Notice of Giulia', NOT_DOWNLOADED],
-  ['communication', PATHS.communication('1#0'), 'Notice of Giulia', NOT_DOWNLOADED],
-  ['lessons/lesson', PATHS.lesson(lesson), 'My note', NOT_DOWNLOADED],
-  ['lessons/subjects', PATHS.taughtSubjects, /1 hour taught/, NOT_DOWNLOADED],
-  ['lessons/subject', PATHS.subjectYear('maths'), 'Topic of Giulia', NOT_DOWNLOADED],
-  ['lessons/revise', PATHS.revise('maths'), 'Topic of Giulia', NOT_DOWNLOADED],
-  ['lessons/missed', PATHS.missed(), 'Topic of Giulia', NOT_DOWNLOADED],
-  ['lessons/saved', PATHS.saved, 'Nothing saved yet', NOT_DOWNLOADED],
-  ['profile', PATHS.profile, 'Mean of the subject averages'],
-  ['family', PATHS.family, /Note of Marco/, NOT_DOWNLOADED],
-  ['switcher', PATHS.switcher, 'Marco Conti'],
-  ['years', PATHS.years, /^When the school starts a new year/],
-  ['accounts', PATHS.accounts, 'Signed in'],
-  ['settings', PATHS.settings, /^App version \d/],
-  ['sign-in', PATHS.signInAgain(accountId()), /^Enter the current password/],
+  ['(student)/subject', PATHS.subject('subject of giulia'), /^Counts as 7/, NOT_DOWNLOADED],
+  ['(student)/report-cards', PATHS.reportCards, 'Available offline', NOT_DOWNLOADED],
+  ['(student)/communications', PATHS.communications, 'Notice of Giulia', NOT_DOWNLOADED],
+  ['(student)/communication', PATHS.communication('1#0'), 'Notice of Giulia', NOT_DOWNLOADED],
+  ['(student)/lessons/lesson', PATHS.lesson(lesson), 'My note', NOT_DOWNLOADED],
+  ['(student)/lessons/subjects', PATHS.taughtSubjects, /1 hour taught/, NOT_DOWNLOADED],
+  ['(student)/lessons/subject', PATHS.subjectYear('maths'), 'Topic of Giulia', NOT_DOWNLOADED],
+  ['(student)/lessons/revise', PATHS.revise('maths'), 'Topic of Giulia', NOT_DOWNLOADED],
+  ['(student)/lessons/missed', PATHS.missed(), 'Topic of Giulia', NOT_DOWNLOADED],
+  ['(student)/lessons/saved', PATHS.saved, 'Nothing saved yet', NOT_DOWNLOADED],
+  ['(student)/profile', PATHS.profile, 'Mean of the subject averages'],
+  ['(household)/family', PATHS.family, /Note of Marco/, NOT_DOWNLOADED],
+  ['(sheets)/switcher', PATHS.switcher, 'Marco Conti'],
+  ['(sheets)/years', PATHS.years, /^When the school starts a new year/],
+  ['(household)/accounts', PATHS.accounts, 'Signed in'],
+  ['(household)/settings', PATHS.settings, /^App version \d/],
+  ['(household)/sign-in', PATHS.signInAgain(accountId()), /^Enter the current password/],
   ['add-account', PATHS.addAccount, 'School code'],
   ['+not-found', '/nowhere', 'There is no such page'],
 ];
@@ -51,12 +51,13 @@ beforeEach(fillRegisters);
 
 test('every route opens', async () => {
   await startSynced(PARENT);
-  const listed = [...PAGES().map(([file]) => file), 'welcome', '_layout', '(tabs)/_layout'];
-  expect(new Set(ROUTES.keys())).toEqual(new Set(listed.map((file) => `./${file}.jsx`)));
+  const listed = [...PAGES().map(([file]) => file), 'welcome'];
+  const files = ROUTES.keys().filter((file) => !file.endsWith('_layout.jsx'));
+  expect(new Set(files)).toEqual(new Set(listed.map((file) => `./${file}.jsx`)));
   for (const [, path, text] of PAGES()) await visit(path, text);
 });
 
-test('P12: offline and never synced, every route opens and claims no empty list', async () => {
+test('offline and never synced, every route opens and claims no empty list', async () => {
   await controls.hold('sections');
   const diary = await launch();
   await diary.accounts.add(PARENT);
@@ -111,7 +112,7 @@ test('a crash in one screen shows a message, a way back and a way to try again',
   expect(phone.consoleLines.splice(0).join()).toMatch(/JSON/);
 });
 
-test('P2: a detail page leaves the first child’s data when the child changes', async () => {
+test('a detail page leaves the first child’s data when the child changes', async () => {
   await startSynced(PARENT);
   go(PATHS.communication('1#0'));
   await see('Notice of Giulia');

@@ -1,0 +1,1 @@
+export { ManageAccountsPage as default } from '../../components/accounts/ManageAccountsPage';

@@ -1,0 +1,1 @@
+export { SwitcherSheet as default } from '../../components/profiles/SwitcherSheet';

@@ -1,0 +1,1 @@
+export { YearsSheet as default } from '../../components/profiles/YearsSheet';

@@ -1,0 +1,1 @@
+export { StudentPages as default } from '../../components/shell/Stacks';

@@ -1,0 +1,1 @@
+export { CommunicationsPage as default } from '../../components/communications/CommunicationsPage';

@@ -1,0 +1,1 @@
+export { TaughtSubjectsPage as default } from '../../../components/lessons/TaughtSubjectsPage';

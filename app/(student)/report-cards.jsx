@@ -1,0 +1,1 @@
+export { ReportCardsPage as default } from '../../components/documents/ReportCardsPage';

@@ -1,0 +1,6 @@
+import { SubjectGradesPage } from '../../components/grades/SubjectGradesPage';
+import { useRouteText } from '../../hooks/navigation';
+
+export default function Route() {
+  return <SubjectGradesPage {...useRouteText()} />;
+}

@@ -1,1 +1,0 @@
-export { ManageAccountsPage as default } from '../components/accounts/ManageAccountsPage';

@@ -1,1 +1,0 @@
-export { CommunicationsPage as default } from '../components/communications/CommunicationsPage';

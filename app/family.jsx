@@ -1,1 +1,0 @@
-export { FamilyPage as default } from '../components/family/FamilyPage';

@@ -1,1 +1,0 @@
-export { SavedPage as default } from '../../components/lessons/SavedPage';

@@ -1,1 +1,0 @@
-export { TaughtSubjectsPage as default } from '../../components/lessons/TaughtSubjectsPage';

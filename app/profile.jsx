@@ -1,1 +1,0 @@
-export { StudentProfilePage as default } from '../components/profiles/StudentProfilePage';

@@ -1,1 +1,0 @@
-export { ReportCardsPage as default } from '../components/documents/ReportCardsPage';

@@ -1,1 +1,0 @@
-export { SwitcherSheet as default } from '../components/profiles/SwitcherSheet';

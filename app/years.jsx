@@ -1,1 +1,0 @@
-export { YearsSheet as default } from '../components/profiles/YearsSheet';
