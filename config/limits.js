@@ -2,6 +2,7 @@ import { MEGABYTE } from '../contract/limits';
 
 export const MAX_NICKNAME_LENGTH = 40;
 export const MAX_NOTE_LENGTH = 10_000;
+export const MAX_TASK_LENGTH = 2000;
 export const MAX_SEARCH_LENGTH = 100;
 export const MAX_PHOTO_BYTES = 10 * MEGABYTE;
 /** How far back "lately" reaches, in Family and on a profile. */

@@ -3,7 +3,7 @@ import { useProfile } from '../context/profile';
 import { lastAgendaDay } from '../data/reads/homework';
 import { mondayOf, shiftDay } from '../utils/days';
 import { useRead, useReadAhead } from './useRead';
-import { useToday } from './useToday';
+import { useSchoolToday, useToday } from './useToday';
 
 /**
  * The `day` that Agenda shows, and its week. Until the user moves, that is the view's `openingDay`
@@ -33,8 +33,9 @@ export function useAgendaWeek(openingDay) {
 
 /** A week's read, with the weeks on each side read ahead. */
 export function useWeekRead(read, monday) {
-  const week = useRead(read, { monday }, { keepsPrevious: true });
-  const neighbours = [-7, 7].map((days) => ({ monday: shiftDay(monday, days) }));
+  const today = useSchoolToday();
+  const week = useRead(read, { monday, today }, { keepsPrevious: true });
+  const neighbours = [-7, 7].map((days) => ({ monday: shiftDay(monday, days), today }));
   useReadAhead([read], week?.monday === monday ? neighbours : []);
   return week;
 }

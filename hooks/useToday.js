@@ -1,6 +1,8 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { useProfile } from '../context/profile';
 import { dayOf } from '../utils/days';
+import { firstDayAhead } from '../utils/homework';
 
 // Checking often also catches a changed clock or time zone, which a timer set for midnight misses.
 const CHECK_EVERY_MS = 20_000;
@@ -28,3 +30,14 @@ function subscribe(listener) {
 const currentDay = () => dayOf(new Date());
 
 export const useToday = () => useSyncExternalStore(subscribe, currentDay);
+
+/** Today, or null in a past school year, to which no day is still to come. */
+export function useSchoolToday() {
+  const today = useToday();
+  return useProfile().isPast ? null : today;
+}
+
+const currentFirstDayAhead = () => firstDayAhead(new Date());
+
+/** Today until school ends, and then tomorrow. */
+export const useFirstDayAhead = () => useSyncExternalStore(subscribe, currentFirstDayAhead);

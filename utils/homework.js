@@ -1,4 +1,5 @@
-import { dayOf, shiftDay } from './days.js';
+import { dayOf, mondayOf, shiftDay } from './days.js';
+import { ascending } from './lists.js';
 import { nextUsualDay } from './timetable.js';
 
 const SCHOOL_ENDS_AT_HOUR = 14;
@@ -33,3 +34,35 @@ export function dotOf(items) {
   if (items.some((item) => item.isTest)) return 'test';
   return countLeft(items) ? 'homework' : 'done';
 }
+
+/** How long homework with no known day is kept in view: longer than any holiday in the year. */
+export const WAITING_DAYS = 28;
+const NEXT_LESSON_WITHIN_DAYS = 6;
+
+/**
+ * Whether an item belongs to the days from `first` to `last`. One that waits for its lesson stands
+ * from the day that set it to the coming week. A past year has no `today`.
+ */
+export function fallsIn({ dueOn, assignedOn }, [first, last], today) {
+  if (dueOn) return dueOn >= first && dueOn <= last;
+  const isCarriedOn = today && assignedOn >= shiftDay(today, -WAITING_DAYS);
+  const isAhead = isCarriedOn && first <= shiftDay(today, NEXT_LESSON_WITHIN_DAYS);
+  return assignedOn <= last && Boolean(assignedOn >= first || isAhead);
+}
+
+/** The day on which Homework opens, or null for this week. It never skips work that has no day. */
+export function openingDay(items, from, today) {
+  const day = nextDueDay(items, from);
+  const hidesSome = (item) => !item.dueOn && !fallsIn(item, [mondayOf(day), day], today);
+  return day && items.some(hidesSome) ? null : day;
+}
+
+/** By due day, with what has none last. Within a day, tests come first. */
+export const inAgendaOrder = ascending(
+  (item) => item.dueOn === null,
+  (item) => item.dueOn,
+  (item) => !item.isTest,
+  (item) => item.subjectKey ?? '',
+  (item) => item.text,
+  (item) => item.key,
+);
