@@ -12,6 +12,7 @@ export const shortDay = (day) => written(day, 'EEE d MMM');
 export const longDay = (day) => written(day, 'EEEE d MMMM');
 export const dayAndMonth = (day) => format(parseISO(day), 'd MMM');
 export const weekdayOf = (day) => format(parseISO(day), 'EEE');
+export const weekdayName = (day) => format(parseISO(day), 'EEEE');
 export const monthName = (month) => format(parseISO(month), 'MMMM yyyy');
 
 export const daySpan = (first, last) =>
