@@ -25,6 +25,7 @@ function readTokenKey({ CONNECTOR, TOKEN_KEY }) {
 }
 
 function findConnector(name) {
+  if (!name) throw new Error('Set CONNECTOR to "lampschool", "demo" or the path of a module.');
   const url = /^[\w-]+$/.test(name)
     ? new URL(`connectors/${name}/index.js`, import.meta.url)
     : pathToFileURL(name);
@@ -32,18 +33,21 @@ function findConnector(name) {
   throw new Error(`CONNECTOR is "${name}", but there is no such connector.`);
 }
 
+/** The connector that the environment names, set up from that environment. */
+export async function loadConnector(env) {
+  const { createConnector } = await import(findConnector(env.CONNECTOR));
+  return createConnector(env);
+}
+
 /** The backend's settings from its environment. An error's message says what to set. */
 export async function readConfig(env) {
-  if (!env.CONNECTOR) {
-    throw new Error('Set CONNECTOR to "demo", a folder of server/connectors, or a module path.');
-  }
-  const settings = {
+  const connector = await loadConnector(env);
+  return {
+    connector,
     host: env.HOST || '127.0.0.1',
     port: readPort(env, 8080),
     tokenKey: readTokenKey(env),
     webRoot: env.WEB_ROOT && requireWebBuild(env.WEB_ROOT),
     logger: { level: env.LOG_LEVEL || 'info' },
   };
-  const { createConnector } = await import(findConnector(env.CONNECTOR));
-  return { ...settings, connector: await createConnector(env) };
 }

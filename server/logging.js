@@ -3,7 +3,8 @@ const serializers = {
   req: (request) => ({ method: request.method, route: request.routeOptions?.url }),
   err: (error) => ({
     type: error?.name,
-    code: error?.code,
+    // A failed fetch tells why in its cause.
+    code: error?.code ?? error?.cause?.code,
     frames: error?.stack?.replace(error.message, '').match(/(?<=^ +at ).+/gm),
   }),
 };

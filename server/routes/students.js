@@ -1,8 +1,10 @@
-import { Readable } from 'node:stream';
+import { finished, Readable } from 'node:stream';
 import etag from '@fastify/etag';
-import { SECTION_NAMES } from '../../contract/records.js';
+import { SECTION_NAMES } from '../../contract/sections.js';
 import { sessionSchema } from '../../contract/signIn.js';
 import { askRegister } from '../askRegister.js';
+import { startFile } from '../files.js';
+import { checkRecords, prepareRecords } from '../records.js';
 import { Refusal } from '../refusals.js';
 import { bearerToken } from '../tokens.js';
 
@@ -31,16 +33,25 @@ export async function studentRoutes(app, { connector, tokens, limits, limitEpoch
     if (!studentOf(request)) throw new Refusal('not_your_student');
   });
 
-  const ask = (method, { claims, params }) =>
-    askRegister(limits.connectorMs, (signal) =>
-      connector[method]({ session: claims.session, ...params, signal }),
+  /** Calls a method of the connector, and lets `read` take its answer within the same deadline. */
+  const ask = (method, { claims, params }, read) =>
+    askRegister(limits.connectorMs, async (signal) =>
+      read(await connector[method]({ session: claims.session, ...params, signal }), signal),
     );
 
   app.get('/students/:studentId/:section', async (request) => {
-    if (!SECTION_NAMES.includes(request.params.section)) throw new Refusal('unknown_address');
-    const { year, records } = await ask('readSection', request);
-    if (!Array.isArray(records)) throw new Refusal('register_failed');
+    const { section } = request.params;
+    if (!SECTION_NAMES.includes(section)) throw new Refusal('unknown_address');
+    const { year, records } = await ask('readSection', request, (answer) => ({
+      year: answer.year,
+      records: prepareRecords(section, answer.records),
+    }));
     requireSameYear(request, year);
+
+    const { leftOut, dropped } = checkRecords(section, records);
+    for (const each of leftOut) request.log.warn({ section, ...each }, 'unreadable records');
+    for (const each of dropped)
+      request.log.info({ section, ...each }, 'unreadable optional values');
     return records;
   });
 
@@ -50,16 +61,19 @@ export async function studentRoutes(app, { connector, tokens, limits, limitEpoch
     // The app needs the true length, for its size limit and to notice a cut-off download.
     compress: false,
     async handler(request, reply) {
-      const { year, file } = await ask('openDocument', request);
-      const isStream = file?.body instanceof Readable;
-      // A refusal, a HEAD or a 304 leaves the register's stream unread.
-      if (isStream) reply.raw.once('close', () => file.body.destroy());
+      const { year, file } = await ask('openDocument', request, async (answer, signal) => ({
+        year: answer.year,
+        file: answer.file && (await startFile(answer.file, signal)),
+      }));
+      // A refusal, a HEAD, a 304 or a phone that has left leaves the register's stream unread.
+      if (file) finished(reply.raw, file.close);
       requireSameYear(request, year);
       if (!file) throw new Refusal('not_found');
 
       reply.type(file.contentType).header('content-disposition', 'attachment');
       if (file.size != null) reply.header('content-length', file.size);
       if (file.version != null) reply.header('etag', `"${encodeURIComponent(file.version)}"`);
+      const isStream = file.body instanceof Readable;
       return reply.send(isStream && request.method === 'HEAD' ? undefined : file.body);
     },
   });

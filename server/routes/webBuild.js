@@ -28,6 +28,7 @@ export const isAppPage = ({ method, url }) =>
 export const serveWebBuild = (app, webRoot) =>
   app.register(fastifyStatic, {
     root: resolve(webRoot),
+    dotfiles: 'ignore',
     acceptRanges: false,
     cacheControl: false,
     setHeaders(reply, path) {

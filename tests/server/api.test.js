@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { SECTION_NAMES } from '../../contract/records.js';
+import { SECTION_NAMES } from '../../contract/sections.js';
 import { backend, GRADES, standIn, STUDENT } from './client.js';
 
 test('a sign-in lists the students, whatever the case and spacing of the codes', async (t) => {

@@ -37,6 +37,7 @@ test('the backend refuses a bad configuration, and says what to set', async (t) 
     [{ CONNECTOR }, /Set TOKEN_KEY/],
     [{ CONNECTOR, TOKEN_KEY: 'short' }, /at least 32/],
     [{ CONNECTOR: 'missing', TOKEN_KEY }, /no such connector/],
+    [{ CONNECTOR: 'lampschool', TOKEN_KEY }, /LAMPSCHOOL_SCHOOLS is not set/],
     [{ CONNECTOR: 'demo', PORT: 'eighty' }, /PORT must be a number/],
   ];
   for (const [env, reason] of cases) await assertRefuses(run(t, 'server/main.js', env), reason);
@@ -51,6 +52,18 @@ test('the backend runs its connector, has no switches, and stops on SIGTERM', as
     child.kill('SIGTERM');
     assert.deepEqual(await ended, { code: 0, errors: '' });
   }
+});
+
+test("a connector's stray error is logged without its message, and the backend goes on", async (t) => {
+  const env = { CONNECTOR: './tests/server/fixtures/carelessConnector.js', TOKEN_KEY };
+  const { child, ended, firstOutput } = run(t, 'server/main.js', env);
+  const api = clientOf(addressIn(await firstOutput()));
+  const log = text(child.stdout);
+  assert.deepEqual([(await api.login()).status, (await api.login()).status], [200, 200]);
+  child.kill('SIGTERM');
+  assert.deepEqual(await ended, { code: 0, errors: '' });
+  assert.equal((await log).match(/"uncaught"/g).length, 4);
+  assert.doesNotMatch(await log, /secret/);
 });
 
 test("the package's command serves dist/, or says why it cannot", async (t) => {

@@ -107,6 +107,16 @@ test('records pass through unchecked', async (t) => {
   await assert.rejects(controls.deleteRecord('s-1', 'notes', 'gone'), /no record "gone"/);
 });
 
+test('a record without an id is listed and edited by the id that the API gives it', async (t) => {
+  const { controls, parent } = await signedIn(t);
+  await controls.replaceRecords('s-1', 'notes', [{ text: 'old' }]);
+  const [{ id }] = await parent.json(NOTES);
+  assert.deepEqual(await controls.listRecords('s-1', 'notes'), [{ id, text: 'old' }]);
+  await controls.editRecord('s-1', 'notes', id, { text: 'new' });
+  const [edited] = await parent.json(NOTES);
+  assert.deepEqual([edited.text, edited.id === id], ['new', false]);
+});
+
 test('a document can lie on either side of 20 MB, with or without a length', async (t) => {
   const { controls, parent } = await signedIn(t);
   const limit = MAX_AUTOMATIC_DOCUMENT_BYTES;
