@@ -29,7 +29,7 @@ test('every refusal has its status, a code, a message and no-store', async (t) =
     [401, 'session_expired', api.call(GRADES)],
     [401, 'session_expired', api.readerFor(student.token.slice(0, -4)).get(GRADES)],
     [403, 'not_your_student', student.get('/students/s-2/grades')],
-    [403, 'not_your_student', student.get('/students/s-2/documents/r-0-5')],
+    [403, 'not_your_student', student.get('/students/s-2/documents/r-1')],
     [404, 'unknown_school', api.login({ schoolCode: 'NOWHERE' })],
     [404, 'unknown_address', student.get('/students/s-1/constructor')],
     [404, 'not_found', student.get('/students/s-1/documents/none')],
@@ -70,7 +70,7 @@ test('/about names the platform, and only the stand-in tells its sign-ins', asyn
 test('two schools each have their own s-1', async (t) => {
   const api = await standIn(t);
   const [giulia, sofia] = [await api.signIn(), await api.signIn({ schoolCode: 'DEMO02' })];
-  const document = '/students/s-1/documents/r-0-5';
+  const document = await api.controls.putDocument('DEMO02/s-1', 'r-1');
   assert.notDeepEqual(await giulia.json(GRADES), await sofia.json(GRADES));
   assert.notDeepEqual(await giulia.bytes(document), await sofia.bytes(document));
   assert.equal(await sofia.status('/students/s-2/grades'), 403);
