@@ -1,18 +1,21 @@
 import { useNavigation } from 'expo-router';
 import { useNavigationState, usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { ACCOUNTS, ROLE_NAMES } from '../../constants/labels/accounts';
+import { FAILURES } from '../../constants/labels/failures';
 import { useDiary } from '../../context/diary';
 import { credentialsSchema } from '../../contract/signIn';
 import { useCredentialsForm } from '../../hooks/useCredentialsForm';
 import { Page } from '../shell/Page';
+import { Button } from '../ui/Button';
 import { Segments } from '../ui/Choices';
 import { Confirmation } from '../ui/Confirmation';
-import { Labelled } from '../ui/Field';
-import { Scroll } from '../ui/List';
+import { FormFailure, Labelled } from '../ui/Field';
+import { FormScroll } from '../ui/FormScroll';
 import { Text } from '../ui/Text';
-import { CredentialField, PasswordField, SubmitButton } from './CredentialFields';
+import { CredentialField, PasswordField } from './CredentialFields';
+import { DemoSignIns } from './DemoSignIns';
 
 const EMPTY_FORM = { schoolCode: '', userCode: '', password: '', role: 'student' };
 const HOME = { index: 0, routes: [{ name: '(tabs)' }] };
@@ -32,6 +35,16 @@ function RoleChoice({ form }) {
   );
 }
 
+/** A register refuses the wrong role just as it does a wrong password. */
+function Refusal({ form }) {
+  const role = useWatch({ control: form.control, name: 'role' });
+  const [triedRole] = useState(role);
+  const mayBeRole = form.failure === 'rejected' && role === triedRole;
+  return (
+    <FormFailure message={FAILURES[form.failure]} hint={mayBeRole && ACCOUNTS.roleHints[role]} />
+  );
+}
+
 export function AddAccountPage() {
   const { accounts } = useDiary();
   const navigation = useNavigation();
@@ -40,7 +53,8 @@ export function AddAccountPage() {
   const form = useCredentialsForm({
     schema: credentialsSchema,
     defaultValues: EMPTY_FORM,
-    send: (credentials) => accounts.add(credentials).then(() => setAdded(true)),
+    send: accounts.add,
+    onDone: () => setAdded(true),
   });
 
   usePreventRemove(form.isDirty && !isAdded, ({ data }) => setLeaving(data.action));
@@ -52,7 +66,7 @@ export function AddAccountPage() {
 
   return (
     <Page title={ACCOUNTS.add}>
-      <Scroll>
+      <FormScroll>
         <Text tone="secondary">{ACCOUNTS.addHint}</Text>
         <RoleChoice form={form} />
         <CredentialField
@@ -68,14 +82,24 @@ export function AddAccountPage() {
           onSubmitEditing={() => form.focus('password')}
         />
         <PasswordField form={form} />
-        <SubmitButton form={form} title={ACCOUNTS.add} />
-      </Scroll>
+        {form.failure && <Refusal form={form} />}
+        <Button
+          variant="filled"
+          title={ACCOUNTS.add}
+          isBusy={form.isSubmitting}
+          onPress={form.submit}
+        />
+        <DemoSignIns onChoose={form.fill} />
+      </FormScroll>
       {leaving && (
         <Confirmation
           title={ACCOUNTS.discardTitle}
           message={ACCOUNTS.discardMessage}
           confirmTitle={ACCOUNTS.discard}
-          onConfirm={() => navigation.dispatch(leaving)}
+          onConfirm={() => {
+            form.cancel();
+            navigation.dispatch(leaving);
+          }}
           onClose={() => setLeaving(null)}
         />
       )}

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { ACCOUNTS } from '../../constants/labels/accounts';
-import { Button, GlyphButton } from '../ui/Button';
+import { GlyphButton } from '../ui/Button';
 import { Field } from '../ui/Field';
-import { Notice } from '../ui/Notice';
 
 export function CredentialField({ form, name, ...props }) {
   const {
@@ -17,7 +16,7 @@ export function CredentialField({ form, name, ...props }) {
       value={value}
       onChangeText={onChange}
       onBlur={onBlur}
-      error={error?.message}
+      error={error && ACCOUNTS.faults[error.message]}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="next"
@@ -48,18 +47,5 @@ export function PasswordField({ form, ...props }) {
       }
       {...props}
     />
-  );
-}
-
-export function SubmitButton({ form, title }) {
-  return (
-    <>
-      {form.failure && (
-        <Notice accent="bad" icon="error-outline">
-          {form.failure}
-        </Notice>
-      )}
-      <Button variant="filled" title={title} isBusy={form.isSubmitting} onPress={form.submit} />
-    </>
   );
 }

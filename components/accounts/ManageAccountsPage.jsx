@@ -1,14 +1,16 @@
-import { ACCOUNTS } from '../../constants/labels/accounts';
-import { metaLine, accessibleName } from '../../constants/labels/common';
+import { StyleSheet } from 'react-native';
+import { ACCOUNTS, ROLE_NAMES } from '../../constants/labels/accounts';
+import { accessibleName, metaLine } from '../../constants/labels/common';
 import { PATHS } from '../../constants/routes';
 import { useDiary } from '../../context/diary';
 import { openPage } from '../../hooks/navigation';
 import { useHousehold } from '../../hooks/useStore';
+import { hasLargeText } from '../../theme/typography';
 import { profilesOfAccount, schoolOf, yearsOf } from '../../utils/profiles';
 import { Avatar } from '../profiles/Avatar';
 import { Page } from '../shell/Page';
 import { signInAction } from '../status/Banners';
-import { Pill } from '../ui/Accented';
+import { IconSquare, Pill } from '../ui/Accented';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { GuardedButton } from '../ui/GuardedButton';
@@ -16,9 +18,16 @@ import { Column, Row } from '../ui/Layout';
 import { Scroll } from '../ui/List';
 import { Notice } from '../ui/Notice';
 import { Heading, Meta, Text } from '../ui/Text';
+import { removalQuestion } from './removalQuestion';
 
-function StudentLine({ profile, pastYears }) {
+const styles = StyleSheet.create({
+  detail: { flexGrow: 1, maxWidth: '100%' },
+  actions: { justifyContent: 'space-between' },
+});
+
+function StudentLine({ profile, profiles }) {
   const { accounts } = useDiary();
+  const pastYears = yearsOf(profiles, profile).length - 1;
   return (
     <Row top>
       <Avatar profile={profile} />
@@ -35,8 +44,8 @@ function StudentLine({ profile, pastYears }) {
               title={ACCOUNTS.deleteProfile}
               label={accessibleName(ACCOUNTS.deleteProfile, profile.studentName)}
               asks={{
+                ...removalQuestion(profiles, { profileId: profile.id }),
                 title: ACCOUNTS.deleteProfileTitle(profile.studentName),
-                message: ACCOUNTS.deleteMessage,
                 confirmTitle: ACCOUNTS.deleteConfirm,
                 onConfirm: () => accounts.deleteProfile(profile.id),
               }}
@@ -48,46 +57,63 @@ function StudentLine({ profile, pastYears }) {
   );
 }
 
+function Detail({ label, value }) {
+  return (
+    <Column style={styles.detail}>
+      <Meta>{label}</Meta>
+      <Text variant="strong" selectable>
+        {value}
+      </Text>
+    </Column>
+  );
+}
+
 function AccountCard({ account, profiles }) {
   const { accounts } = useDiary();
   const own = profilesOfAccount(profiles, account);
+  const school = schoolOf(profiles, account);
+  const kind = ACCOUNTS.kinds[account.role];
   const isSignedOut = Boolean(account.lastAuthError);
   return (
     <Card>
-      <Column>
-        <Heading>{schoolOf(profiles, account)}</Heading>
-        <Meta>{metaLine(ACCOUNTS.describe(account), account.schoolCode)}</Meta>
-      </Column>
       <Row>
-        <Pill accent={isSignedOut ? 'bad' : 'good'}>
-          {isSignedOut ? ACCOUNTS.signedOut : ACCOUNTS.signedIn}
-        </Pill>
+        {!hasLargeText() && <IconSquare icon="account-balance" />}
+        <Column fills>
+          <Heading>{school}</Heading>
+          <Meta>{kind}</Meta>
+        </Column>
       </Row>
       {!own.some((profile) => profile.isListed) && (
         <Notice accent="gold">{ACCOUNTS.noStudents}</Notice>
       )}
       {own.map((profile) => (
-        <StudentLine
-          key={profile.id}
-          profile={profile}
-          pastYears={yearsOf(profiles, profile).length - 1}
-        />
+        <StudentLine key={profile.id} profile={profile} profiles={profiles} />
       ))}
-      <Row wraps gap="sm">
-        {isSignedOut && <Button variant="filled" {...signInAction(account.id)} />}
+      <Card variant="low">
+        <Row wraps top>
+          <Detail label={ACCOUNTS.schoolCode} value={account.schoolCode} />
+          <Detail label={ACCOUNTS.userCode} value={account.userCode} />
+          <Detail label={ACCOUNTS.roleDetail} value={ROLE_NAMES[account.role]} />
+        </Row>
+      </Card>
+      <Row wraps gap="sm" style={styles.actions}>
+        <Pill accent={isSignedOut ? 'bad' : 'good'}>
+          {isSignedOut ? ACCOUNTS.signedOut : ACCOUNTS.signedIn}
+        </Pill>
         <GuardedButton
           variant="danger"
           icon="delete"
           title={ACCOUNTS.remove}
           label={accessibleName(ACCOUNTS.remove, account.userCode, account.schoolCode)}
           asks={{
-            title: ACCOUNTS.removeTitle,
-            message: ACCOUNTS.removeMessage(own.map((profile) => profile.studentName)),
+            ...removalQuestion(profiles, { accountId: account.id }),
+            title: ACCOUNTS.removeTitle(account.role, school),
             confirmTitle: ACCOUNTS.removeConfirm,
             onConfirm: () => accounts.remove(account.id),
           }}
         />
       </Row>
+      {isSignedOut && <Button variant="filled" {...signInAction(account.id)} />}
     </Card>
   );
 }

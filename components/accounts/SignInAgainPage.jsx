@@ -1,21 +1,22 @@
 import { ACCOUNTS } from '../../constants/labels/accounts';
+import { FAILURES } from '../../constants/labels/failures';
 import { STATUS } from '../../constants/labels/status';
 import { useDiary } from '../../context/diary';
-import { failureMessage } from '../../context/toasts';
 import { credentialsSchema } from '../../contract/signIn';
 import { goBack } from '../../hooks/navigation';
 import { useCredentialsForm } from '../../hooks/useCredentialsForm';
 import { useHousehold } from '../../hooks/useStore';
 import { NoSuchPage } from '../shell/NoSuchPage';
 import { Page } from '../shell/Page';
-import { Scroll } from '../ui/List';
+import { Button } from '../ui/Button';
+import { FormFailure } from '../ui/Field';
+import { FormScroll } from '../ui/FormScroll';
 import { Text } from '../ui/Text';
-import { PasswordField, SubmitButton } from './CredentialFields';
+import { PasswordField } from './CredentialFields';
 
 const PASSWORD_ONLY = credentialsSchema.pick({ password: true });
 
-const describe = (error) =>
-  error.code === 'offline' ? ACCOUNTS.offlineSignIn : failureMessage(error);
+const describe = (code) => (code === 'offline' ? ACCOUNTS.offlineSignIn : FAILURES[code]);
 
 export function SignInAgainPage({ accountId }) {
   const { accounts } = useDiary();
@@ -23,17 +24,23 @@ export function SignInAgainPage({ accountId }) {
   const form = useCredentialsForm({
     schema: PASSWORD_ONLY,
     defaultValues: { password: '' },
-    send: ({ password }) => accounts.signInAgain(accountId, password).then(goBack),
-    describe,
+    send: ({ password }, signal) => accounts.signInAgain(accountId, password, signal),
+    onDone: goBack,
   });
   if (!account) return <NoSuchPage />;
   return (
     <Page title={STATUS.signInAgain}>
-      <Scroll>
+      <FormScroll>
         <Text tone="secondary">{ACCOUNTS.passwordFor(account)}</Text>
         <PasswordField form={form} autoFocus />
-        <SubmitButton form={form} title={STATUS.signInAgain} />
-      </Scroll>
+        {form.failure && <FormFailure message={describe(form.failure)} />}
+        <Button
+          variant="filled"
+          title={STATUS.signInAgain}
+          isBusy={form.isSubmitting}
+          onPress={form.submit}
+        />
+      </FormScroll>
     </Page>
   );
 }

@@ -4,6 +4,7 @@ import { COMMON } from '../../constants/labels/common';
 import { PATHS } from '../../constants/routes';
 import { themedStyles } from '../../context/appearance';
 import { openPage } from '../../hooks/navigation';
+import { useAbout } from '../../hooks/useAbout';
 import { RADIUS } from '../../theme/metrics';
 import { Centred } from '../shell/Centred';
 import { Button } from '../ui/Button';
@@ -24,6 +25,7 @@ const useStyles = themedStyles((palette) => ({
 }));
 
 export function WelcomeScreen() {
+  const { platform } = useAbout();
   return (
     <Centred>
       <Column centred gap="gutter">
@@ -37,7 +39,7 @@ export function WelcomeScreen() {
           {ACCOUNTS.tagline}
         </Text>
       </Column>
-      <Notice accent="violet">{ACCOUNTS.platformNote}</Notice>
+      <Notice accent="violet">{ACCOUNTS.platformNote(platform)}</Notice>
       <Button variant="filled" title={ACCOUNTS.add} onPress={() => openPage(PATHS.addAccount)} />
     </Centred>
   );

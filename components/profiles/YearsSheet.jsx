@@ -9,6 +9,7 @@ import { goBack, useChooseProfile } from '../../hooks/navigation';
 import { useHousehold } from '../../hooks/useStore';
 import { TOUCH_TARGET } from '../../theme/metrics';
 import { yearsOf } from '../../utils/profiles';
+import { removalQuestion } from '../accounts/removalQuestion';
 import { GlyphButton } from '../ui/Button';
 import { Confirmation } from '../ui/Confirmation';
 import { Icon } from '../ui/Icon';
@@ -53,15 +54,16 @@ function YearChoice({ year, isActive, onDelete }) {
 
 export function YearsSheet() {
   const active = useProfile();
-  const years = yearsOf(useHousehold().profiles, active);
+  const { profiles } = useHousehold();
+  const years = yearsOf(profiles, active);
   const { accounts } = useDiary();
   const [doomed, setDoomed] = useState(null);
   // In place of the sheet: of two dialogs at once, a browser's screen reader is told of one.
   if (doomed) {
     return (
       <Confirmation
+        {...removalQuestion(profiles, { profileId: doomed.id })}
         title={PROFILES.deleteYearTitle(titleOf(doomed))}
-        message={ACCOUNTS.deleteMessage}
         confirmTitle={ACCOUNTS.deleteConfirm}
         onConfirm={() => accounts.deleteProfile(doomed.id)}
         onClose={() => setDoomed(null)}

@@ -1,7 +1,32 @@
+import { useState } from 'react';
 import { SHELL } from '../../constants/labels/common';
+import { OPENING } from '../../constants/labels/failures';
+import { Button } from '../ui/Button';
 import { GuardedButton } from '../ui/GuardedButton';
 import { Placeholder } from '../ui/Placeholder';
 import { Centred } from './Centred';
+
+/** After these the diary is whole, and will open without being erased. */
+const PASSING_PROBLEMS = ['upgradeFailed', 'diskFull'];
+
+function StartOver({ isLastResort, onConfirm }) {
+  const [isWanted, setWanted] = useState(false);
+  if (isLastResort && !isWanted) {
+    return <Button variant="plain" title={OPENING.otherOptions} onPress={() => setWanted(true)} />;
+  }
+  return (
+    <GuardedButton
+      variant="plain"
+      title={OPENING.startOver}
+      asks={{
+        title: OPENING.startOverTitle,
+        message: OPENING.startOverMessage,
+        confirmTitle: OPENING.startOverConfirm,
+        onConfirm,
+      }}
+    />
+  );
+}
 
 /** Why the diary is not open. It is never erased without asking. */
 export function OpeningProblem({ isInOtherTab, errorCode, tryAgain, startOver }) {
@@ -16,20 +41,11 @@ export function OpeningProblem({ isInOtherTab, errorCode, tryAgain, startOver })
     <Centred>
       <Placeholder
         icon="error-outline"
-        title={SHELL.openFailedTitle}
-        hint={errorCode === 'newerDatabase' ? SHELL.newerHint : SHELL.openFailedHint}
+        title={OPENING.title}
+        hint={OPENING.reasons[errorCode] ?? OPENING.reasons.unexpected}
         action={{ title: SHELL.tryAgain, onPress: tryAgain }}
       >
-        <GuardedButton
-          variant="plain"
-          title={SHELL.startOver}
-          asks={{
-            title: SHELL.startOverTitle,
-            message: SHELL.startOverMessage,
-            confirmTitle: SHELL.startOverConfirm,
-            onConfirm: startOver,
-          }}
-        />
+        <StartOver isLastResort={PASSING_PROBLEMS.includes(errorCode)} onConfirm={startOver} />
       </Placeholder>
     </Centred>
   );

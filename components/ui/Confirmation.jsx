@@ -1,10 +1,12 @@
+import { useState } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { COMMON } from '../../constants/labels/common';
 import { themedStyles } from '../../context/appearance';
-import { showFailure } from '../../context/toasts';
+import { failureMessage } from '../../context/toasts';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { Button } from './Button';
 import { Row } from './Layout';
+import { Notice } from './Notice';
 import { Heading, Text } from './Text';
 
 const useStyles = themedStyles((palette) => ({
@@ -30,25 +32,41 @@ const useStyles = themedStyles((palette) => ({
   actions: { justifyContent: 'flex-end' },
 }));
 
-/** Asks before something that cannot be undone. `Alert` does nothing in a browser. */
+/**
+ * Asks before something that cannot be undone, and stays until `onConfirm` has done it or says why
+ * it failed. `Alert` does nothing in a browser.
+ */
 export function Confirmation({ title, message, confirmTitle, onConfirm, onClose, children }) {
   const styles = useStyles();
-  const confirm = () => {
-    onClose();
-    Promise.resolve(onConfirm()).catch(showFailure);
-  };
+  const [{ isBusy, failure }, setProgress] = useState({});
+  const cancel = () => isBusy || onClose();
+  async function confirm() {
+    if (isBusy) return;
+    setProgress({ isBusy: true });
+    try {
+      await onConfirm();
+      onClose();
+    } catch (error) {
+      setProgress({ failure: failureMessage(error) });
+    }
+  }
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={cancel}>
       <View style={styles.scrim}>
         <View style={styles.dialog}>
           <ScrollView tabIndex={0} style={styles.words} contentContainerStyle={styles.content}>
             <Heading variant="title">{title}</Heading>
-            {children}
             <Text tone="secondary">{message}</Text>
+            {children}
           </ScrollView>
+          {failure && (
+            <Notice accent="bad" icon="error-outline">
+              {failure}
+            </Notice>
+          )}
           <Row wraps gap="sm" style={styles.actions}>
-            <Button variant="plain" title={COMMON.cancel} onPress={onClose} />
-            <Button variant="danger" title={confirmTitle} onPress={confirm} />
+            <Button variant="plain" title={COMMON.cancel} disabled={isBusy} onPress={cancel} />
+            <Button variant="danger" title={confirmTitle} isBusy={isBusy} onPress={confirm} />
           </Row>
         </View>
       </View>

@@ -21,6 +21,7 @@ export const FAILURES = {
   cancelled: 'This was stopped before it finished.',
   noBackend: 'This build of the app has no secure register address.',
   unused: 'This school does not use this part of the register.',
+  locked: 'The stored sign-in could not be read. Unlock the device, then try again.',
   diskFull: 'The device’s storage is full. Free some space, then try again.',
   unexpected: 'Something went wrong in the app. Try again.',
   notSaved: 'This could not be saved.',
@@ -30,4 +31,22 @@ export const FAILURES = {
   photoTooLarge: `Choose a photo under ${megabytes(MAX_PHOTO_BYTES)}.`,
   notAPhoto: 'That file is not a picture that can be shown.',
   clipboard: 'The browser did not allow copying to the clipboard.',
+};
+
+export const OPENING = {
+  title: 'Your diary could not be opened',
+  reasons: {
+    newerDatabase: 'It was saved by a newer version of the app. Update the app to open it.',
+    upgradeFailed:
+      'This version of the app could not upgrade it. Everything is still there, unchanged. Try again, or wait for the app’s next update.',
+    diskFull:
+      'Nothing has been deleted. The device’s storage is full: free some space, then try again.',
+    unexpected: 'Nothing has been deleted. If trying again does not help, restart the device.',
+  },
+  otherOptions: 'Other options',
+  startOver: 'Start over',
+  startOverTitle: 'Erase everything on this device?',
+  startOverMessage:
+    'Accounts, past years, ticks and your own notes are erased for good. The register itself is not touched.',
+  startOverConfirm: 'Erase everything',
 };

@@ -1,12 +1,15 @@
 import { activeProfileOf } from '../../utils/profiles';
 import { createStore } from '../../utils/store';
 import { readHousehold } from '../db/household';
+import { finishRemovals } from './removals';
 
 const keepIfEqual = (previous, next) =>
   JSON.stringify(previous) === JSON.stringify(next) ? previous : next;
 
 /** The accounts and profiles, held in memory so that a switch waits for nothing. */
 export async function loadHousehold({ db, preferences }) {
+  // A full disk must not keep the diary from opening.
+  await finishRemovals(db).catch(() => {});
   const state = createStore({ ...(await db.read(readHousehold)), activeId: preferences.activeId });
   const active = () => activeProfileOf(state.get().profiles, state.get().activeId);
   let savedId = preferences.activeId;

@@ -1,4 +1,5 @@
 import { vault } from '../device/vault';
+import { Failure } from '../Failure';
 
 // Keychain entries cannot be listed and can outlive an uninstall, so we keep our own index.
 const INDEX_KEY = 'credential-index';
@@ -7,8 +8,11 @@ const KINDS = ['password', 'token'];
 const readIndex = async () => JSON.parse((await vault.read(INDEX_KEY)) ?? '[]');
 const keyOf = (credentialRef, kind) => `${credentialRef}.${kind}`;
 
-/** Null means that it is gone. A throw, as on a locked phone, is temporary. */
-export const readSecret = (account, kind) => vault.read(keyOf(account.credentialRef, kind));
+/** Null means that it is gone. A failure, as on a locked phone, passes. */
+export const readSecret = (account, kind) =>
+  vault.read(keyOf(account.credentialRef, kind)).catch(() => {
+    throw new Failure('locked');
+  });
 
 export async function saveSecrets({ credentialRef }, secrets) {
   const index = await readIndex();

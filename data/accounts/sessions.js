@@ -53,9 +53,10 @@ export function createSessions({ api, household, onNewProfiles }) {
   async function signInSilently(accountId, expired) {
     const account = usableAccount(accountId);
     const password = refused.has(accountId) ? null : await readSecret(account, 'password');
+    const options = { earlierToken: expired.token, signal: signalOf(accountId) };
     const outcome =
       password !== null &&
-      (await api.signIn({ ...account, password }, signalOf(accountId)).catch((error) => {
+      (await api.signIn({ ...account, password }, options).catch((error) => {
         if (error.code !== 'rejected') throw error;
       }));
     await inTurn(async () => {
@@ -86,8 +87,19 @@ export function createSessions({ api, household, onNewProfiles }) {
       return sessions.get(accountId);
     });
 
-  /** Signs in silently, which updates the account's list of students. */
-  const askForStudents = async (accountId) => renew(accountId, await sessionOfAccount(accountId));
+  /** A browser forgets the password on a reload. Its token must then last as long as it can. */
+  const hasPassword = async (accountId) =>
+    (await readSecret(usableAccount(accountId), 'password')) !== null;
+
+  /** Signs in silently, where it can, to learn the account's students. Never rejects. */
+  async function askForStudents(accountId) {
+    try {
+      const session = await sessionOfAccount(accountId);
+      if (await hasPassword(accountId)) await renew(accountId, session);
+    } catch {
+      // A register that is not answering shows on the sections, and the next call asks again.
+    }
+  }
 
   async function sessionOf({ id, accountId }) {
     const session = await sessionOfAccount(accountId);
@@ -96,13 +108,17 @@ export function createSessions({ api, household, onNewProfiles }) {
     return session;
   }
 
-  /** Calls `send` with the profile's token, and once more after a silent sign-in if it expired. */
+  /**
+   * Calls `send` with the profile's token, and once more after a silent sign-in if it has expired
+   * or no longer covers this student.
+   */
   async function withToken(profile, send) {
     const session = await sessionOf(profile);
     try {
       if (session.token !== null) return await send(session.token);
     } catch (error) {
-      if (error.code !== 'expired') throw error;
+      const mayHaveLeft = error.code === 'forbidden' && (await hasPassword(profile.accountId));
+      if (error.code !== 'expired' && !mayHaveLeft) throw error;
     }
     await renew(profile.accountId, session);
     return send((await sessionOf(profile)).token);

@@ -1,6 +1,6 @@
 import { backendAddress } from '../../config/backend';
 import { MAX_REPLY_BYTES } from '../../contract/limits';
-import { sessionSchema } from '../../contract/signIn';
+import { aboutSchema, sessionSchema } from '../../contract/signIn';
 import { Failure } from '../Failure';
 import { readText, request } from './request';
 import { expectSuccess, READ_CODES, SIGN_IN_CODES } from './statuses';
@@ -41,23 +41,31 @@ async function isUnusedSection(response) {
   return reply?.error === 'not_found';
 }
 
+const readAs = (schema, codes) => async (response) => {
+  expectSuccess(response, codes);
+  const { data } = schema.safeParse(parseReply(await readText(response, MAX_REPLY_BYTES)));
+  if (!data) throw new Failure('unreadable');
+  return data;
+};
+
 const bearer = (token) => ({ Authorization: `Bearer ${token}` });
 
 /** The backend's API. See docs/api.md. */
 export function createRegisterApi({ requestTimeoutMs: timeoutMs }) {
   return {
-    async signIn({ schoolCode, userCode, password, role }, signal) {
+    /** An `earlierToken` of the account keeps a stranger's wrong guesses from locking this device out. */
+    async signIn({ schoolCode, userCode, password, role }, { earlierToken, signal } = {}) {
       const body = JSON.stringify({ schoolCode, userCode, password, role });
-      const headers = { 'Content-Type': 'application/json' };
+      const headers = {
+        'Content-Type': 'application/json',
+        ...(earlierToken && bearer(earlierToken)),
+      };
       const options = { method: 'POST', headers, body, timeoutMs, signal };
-      return request(`${backend()}auth/login`, options, async (response) => {
-        expectSuccess(response, SIGN_IN_CODES);
-        const reply = parseReply(await readText(response, MAX_REPLY_BYTES));
-        const session = sessionSchema.safeParse(reply);
-        if (!session.success) throw new Failure('unreadable');
-        return session.data;
-      });
+      return request(`${backend()}auth/login`, options, readAs(sessionSchema, SIGN_IN_CODES));
     },
+
+    readAbout: async (signal) =>
+      request(`${backend()}about`, { timeoutMs, signal }, readAs(aboutSchema, READ_CODES)),
 
     /** The section's text, or null text when the ETag still holds. */
     async readSection({ remoteStudentId, section, etag, token, signal }) {

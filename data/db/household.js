@@ -1,3 +1,6 @@
+import { scopeOfRemoval } from '../../utils/removals';
+import { inList } from './fragments';
+
 const STUDENT_FIELDS = ['nickname', 'colour', 'photoPath'];
 
 /** Every account and every profile, in the user's order. */
@@ -36,24 +39,17 @@ export const orderStudents = (sql, studentIds) =>
     { studentIds },
   );
 
-const dropUnusedStudents = (sql) =>
-  sql.run('DELETE FROM students WHERE id NOT IN (SELECT studentId FROM profiles)');
-
-export async function deleteAccount(sql, accountId) {
-  await sql.run('DELETE FROM accounts WHERE id = $accountId', { accountId });
-  await dropUnusedStudents(sql);
-}
-
-/** A past year goes alone. A student who left goes with every year seen through that account. */
-export async function deleteUnservedProfile(sql, profileId) {
-  await sql.run(
-    `DELETE FROM profiles WHERE (id = $profileId AND isPast) OR (accountId, studentId) IN (
-       SELECT accountId, studentId FROM profiles WHERE id = $profileId AND NOT isPast AND NOT isListed)`,
-    { profileId },
+/** Deletes what `scopeOfRemoval` names. A profile's rows go with it. */
+export async function applyRemoval(sql, removal) {
+  const { profiles, accountId = null } = scopeOfRemoval(
+    (await readHousehold(sql)).profiles,
+    removal,
   );
-  // An account goes with its last student: no screen would be left to remove it from.
-  await sql.run('DELETE FROM accounts WHERE id NOT IN (SELECT accountId FROM profiles)');
-  await dropUnusedStudents(sql);
+  await sql.run(`DELETE FROM profiles WHERE ${inList('id', 'ids')}`, {
+    ids: profiles.map(({ id }) => id),
+  });
+  await sql.run('DELETE FROM accounts WHERE id = $accountId', { accountId });
+  await sql.run('DELETE FROM students WHERE id NOT IN (SELECT studentId FROM profiles)');
 }
 
 /** The profile's row, if replies may still be stored under it. */

@@ -27,6 +27,11 @@ describe.each([
     await see(explanation);
   });
 
+  // A damaged file is unexpected, so it is logged.
+  afterEach(() => {
+    phone.consoleLines = phone.consoleLines.filter((line) => !line.startsWith('Unexpected Sqlite'));
+  });
+
   test('is left as it is, with its files and secrets, and opens once it can', async () => {
     await press('Try again');
     await press('Start over');

@@ -1,0 +1,40 @@
+import { ACCOUNTS } from '../../constants/labels/accounts';
+import { PROFILES } from '../../constants/labels/profiles';
+import { isServed } from '../../utils/profiles';
+import { scopeOfRemoval } from '../../utils/removals';
+import { Column } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
+import { Meta, Text } from '../ui/Text';
+
+function StudentYears({ years, staysOnDevice }) {
+  const labels = years.map(({ schoolYear }) => schoolYear ?? PROFILES.unnamedYear);
+  return (
+    <Column>
+      <Text variant="strong">{years[0].studentName}</Text>
+      <Meta>{ACCOUNTS.yearsThatGo(labels)}</Meta>
+      <Meta>{staysOnDevice ? ACCOUNTS.studentStays : ACCOUNTS.studentGoes}</Meta>
+    </Column>
+  );
+}
+
+/** The part of a `Confirmation` that says exactly what a removal takes. */
+export function removalQuestion(profiles, removal) {
+  const scope = scopeOfRemoval(profiles, removal);
+  const isForGood = scope.profiles.some((profile) => !isServed(profile) || profile.isClosed);
+  return {
+    message: ACCOUNTS.removalMessage,
+    children: (
+      <>
+        {scope.students.map((student) => (
+          <StudentYears key={student.studentId} {...student} />
+        ))}
+        {scope.accountId && <Text>{ACCOUNTS.signInGoes(scope.profiles[0].account)}</Text>}
+        {isForGood && (
+          <Notice accent="gold" icon="history">
+            {ACCOUNTS.cannotReturn}
+          </Notice>
+        )}
+      </>
+    ),
+  };
+}
