@@ -51,12 +51,4 @@ export const SHELL = {
   notFoundTitle: 'There is no such page',
   otherTabTitle: 'The diary is open in another tab',
   otherTabHint: 'Close that tab and it opens here.',
-  openFailedTitle: 'Your diary could not be opened',
-  openFailedHint: 'Nothing has been deleted. Check that the device has free space.',
-  newerHint: 'It was saved by a newer version of the app. Update the app to open it.',
-  startOver: 'Start over',
-  startOverTitle: 'Erase everything on this device?',
-  startOverMessage:
-    'Accounts, past years, ticks and your own notes are erased for good. The register itself is not touched.',
-  startOverConfirm: 'Erase everything',
 };

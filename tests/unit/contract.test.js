@@ -102,15 +102,15 @@ test('the codes are tidied, the password is not, and each refusal names its caus
     userCode: 'Anna',
   });
   const cases = [
-    [{ schoolCode: ' ' }, /Enter the school code/],
-    ...['abc', 'a'.repeat(13), 'DEMO-1'].map((schoolCode) => [{ schoolCode }, /4–12/]),
-    [{ userCode: ' ' }, /Enter the user code/],
-    [{ password: '' }, /Enter the password/],
-    [{ password: 'p'.repeat(501) }, /at most 500/],
-    [{ role: 'teacher' }, /Student or Parent/],
+    [{ schoolCode: ' ' }, 'schoolCodeMissing'],
+    ...['abc', 'a'.repeat(13), 'DEMO-1'].map((schoolCode) => [{ schoolCode }, 'schoolCodeInvalid']),
+    [{ userCode: ' ' }, 'userCodeMissing'],
+    [{ password: '' }, 'passwordMissing'],
+    [{ password: 'p'.repeat(501) }, 'passwordTooLong'],
+    [{ role: 'teacher' }, 'roleInvalid'],
   ];
   for (const [change, message] of cases) {
-    assert.match(
+    assert.equal(
       credentialsSchema.safeParse({ ...typed, ...change }).error.issues[0].message,
       message,
     );
