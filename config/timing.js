@@ -3,6 +3,8 @@ export const TIMING = {
   retryDelaysMs: [1_000, 3_000, 9_000],
   /** A longer `Retry-After` ends the sync instead of keeping it waiting. */
   longestRetryAfterMs: 60_000,
+  /** A stored document opens after this long, if the register has not said by then that it changed. */
+  documentCheckMs: 2_000,
   /** A return to the app syncs when the last sync is this old. */
   resyncAfterMs: 15 * 60_000,
 };

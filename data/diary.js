@@ -4,7 +4,7 @@ import { loadHousehold } from './accounts/household';
 import { createSessions } from './accounts/sessions';
 import { createStudents } from './accounts/students';
 import { createRegisterApi } from './api/register';
-import { clearDownloads } from './db/cache';
+import { clearCache } from './clearCache';
 import { openDatabase } from './db/database';
 import { watchConnection } from './device/connection';
 import { createNotificationChannel } from './device/NotificationChannel';
@@ -12,6 +12,7 @@ import { discardPickersCopies } from './device/photos';
 import { loadPreferences } from './device/preferences';
 import { createDocuments } from './documents/documents';
 import { createFileStore } from './documents/fileStore';
+import { settleEveryYear } from './records/settleYear';
 import { startAutoSync } from './sync/autoSync';
 import { createSync } from './sync/sync';
 
@@ -49,13 +50,14 @@ export async function openDiary({ timing = TIMING } = {}) {
     async start() {
       stopAutoSync ??= startAutoSync(parts);
       // A locked keychain or a full disk only puts this off until the next launch.
-      await Promise.allSettled([accounts.tidyUp(), fileStore.sweep(), discardPickersCopies()]);
+      await Promise.allSettled([
+        accounts.tidyUp(),
+        db.write(settleEveryYear, { isBackground: true }).finally(fileStore.sweep),
+        discardPickersCopies(),
+      ]);
     },
 
-    async clearCache() {
-      await db.write(clearDownloads);
-      await Promise.all([fileStore.sweep(), db.compact()]);
-    },
+    clearCache: (options) => clearCache(parts, options),
 
     async close() {
       stopAutoSync?.();

@@ -1,8 +1,7 @@
-import { recordSchemas } from '../contract/records';
 import { spellingKey, tidySpaces } from '../utils/folding';
-import { groupBy } from '../utils/lists';
 import { markValue, markWeight } from '../utils/marks';
 import { searchableText } from '../utils/search';
+import { ordinaryName } from '../utils/subjectNames';
 
 const withSubject = (record) => ({
   ...record,
@@ -31,29 +30,60 @@ export const attachmentDocuments = ({ key, attachments }) =>
   }));
 
 /**
- * How each section is stored, in the table of its name. `toRow` turns a record into a row, and
- * `batches` lets rows be completed together. Sync, clearing and removal loop over this.
+ * How each section is stored, in the table of its name. Sync, clearing and upgrades loop over this.
+ * - `toRow` turns a record into a row.
+ * - `identify` gives what the matcher knows a row by, when its content has changed.
+ * - `newsOf` gives what makes a row new again when it changes.
+ * - `newAtFirst` says which rows of a first download are new: `all`, the `recent` ones or `none`.
  */
 const STORAGE = {
   grades: {
-    columns: 'subjectKey date valueText value weight kind period comment teacher',
-    toRow: (grade) => ({
-      ...withSubject(grade),
-      value: markValue(grade.valueText, grade.valueNumeric),
-      weight: markWeight(grade.weight),
+    columns: 'subjectKey date valueText value weight isCounted kind period comment teacher',
+    history: 'previousValueText',
+    toRow: (mark) => ({
+      ...withSubject(mark),
+      value: markValue(mark.valueText, mark.valueNumeric),
+      weight: markWeight(mark.weight),
+      isCounted: mark.counts,
     }),
+    identify: ({ subjectKey, date, kind, period, comment }) => ({
+      place: [subjectKey, date],
+      day: date,
+      kind,
+      term: period,
+      // Teachers of all subjects write "Good".
+      text: comment && [subjectKey, comment],
+    }),
+    newsOf: (row) => [row.subjectKey, row.date, row.valueText, row.weight, row.kind, row.comment],
+    newAtFirst: 'recent',
   },
-  homework: { columns: 'subjectKey dueOn assignedOn text', toRow: withSubject },
+  homework: {
+    columns: 'subjectKey dueOn assignedOn text search',
+    toRow: (item) => ({ ...withSubject(item), search: searchableText([item.text, item.subject]) }),
+    identify: ({ subjectKey, dueOn, assignedOn, text }) => ({
+      place: [subjectKey, dueOn ?? assignedOn],
+      day: dueOn ?? assignedOn,
+      text,
+    }),
+    newsOf: (row) => [row.subjectKey, row.dueOn, row.text],
+    newAtFirst: 'none',
+  },
   topics: {
     columns: 'subjectKey date hour topic teacher search',
-    toRow: withSubject,
-    // The rows of one subject and day may merge, so each is found by the words of all.
-    batches: (rows) => [...groupBy(rows, (row) => row.date + row.subjectKey).values()],
-    completeBatch(rows) {
-      const parts = rows.flatMap((row) => [row.topic, row.subject, row.teacher]);
-      const search = searchableText(parts.sort());
-      rows.forEach((row) => Object.assign(row, { search }));
+    toRow(lesson) {
+      const row = withSubject(lesson);
+      const search = searchableText([row.topic, row.subject, row.teacher]);
+      return { ...row, subjectKey: row.subjectKey ?? '', search };
     },
+    identify: ({ subjectKey, date, hour, topic }) => ({
+      place: [subjectKey, date],
+      day: date,
+      hour,
+      text: topic,
+    }),
+    // A lesson is never news, but one that gets its topic is to catch up again.
+    newsOf: (row) => row.topic !== null,
+    newAtFirst: 'none',
   },
   attendance: {
     columns: 'date type hours justified justifiedOn reason justifiedBy',
@@ -63,25 +93,59 @@ const STORAGE = {
       reason: justification?.reason ?? null,
       justifiedBy: justification?.justifiedBy ?? null,
     }),
+    identify: ({ date, type }) => ({ place: date, day: date, kind: type }),
+    newsOf: (row) => [row.date, row.type, row.hours, row.justified],
+    newAtFirst: 'none',
   },
-  notes: { columns: 'date text kind teacher' },
+  notes: {
+    columns: 'date text kind teacher',
+    identify: ({ date, text, kind, teacher }) => ({
+      place: [teacher, date],
+      day: date,
+      kind,
+      text,
+    }),
+    newsOf: (row) => [row.date, row.text, row.kind],
+    newAtFirst: 'all',
+  },
   reportCards: {
     columns: 'period publishedOn marks documentUrl',
-    toRow: (card) => ({ ...card, marks: JSON.stringify(card.marks) }),
+    toRow: (card) => ({
+      ...card,
+      marks: JSON.stringify(
+        card.marks.map(({ subject, mark }) => ({ subject: ordinaryName(subject), mark })),
+      ),
+    }),
+    identify: ({ period, publishedOn }) => ({ place: period, day: publishedOn }),
+    // An address may be signed anew in each reply.
+    newsOf: (row) => [row.period, row.publishedOn, row.marks, row.documentUrl !== null],
+    newAtFirst: 'recent',
     documentsOf: (row) => (row.documentUrl ? [reportCardDocument(row)] : []),
   },
   communications: {
-    columns: 'date title sender body attachments',
-    toRow: (notice) => ({ ...notice, attachments: JSON.stringify(notice.attachments) }),
+    columns: 'date title sender body attachments search',
+    toRow: (communication) => ({
+      ...communication,
+      attachments: JSON.stringify(communication.attachments),
+      search: searchableText([communication.title, communication.sender, communication.body]),
+    }),
+    identify: ({ date, title, sender }) => ({
+      place: [sender, date.slice(0, 10)],
+      day: date.slice(0, 10),
+      text: title,
+    }),
+    newsOf: (row) => [row.title, row.body, JSON.parse(row.attachments).map(({ name }) => name)],
+    newAtFirst: 'recent',
     documentsOf: (row) => attachmentDocuments({ ...row, attachments: JSON.parse(row.attachments) }),
   },
 };
 
 export const SECTIONS = Object.entries(STORAGE).map(([name, storage]) => ({
   name,
-  schema: recordSchemas[name],
   toRow: (record) => record,
-  batches: () => [],
   ...storage,
   columns: storage.columns.split(' '),
+  history: ['revision', 'arrivedAt', 'changedAt', storage.history].filter(Boolean),
 }));
+
+export const sectionNamed = (name) => SECTIONS.find((section) => section.name === name);

@@ -4,12 +4,12 @@ import { claimStorage } from '../data/device/storageLock';
 import { openDiary } from '../data/diary';
 import { failureCode } from '../data/Failure';
 import { allMarks } from '../data/reads/grades';
-import { sectionStates, unreadCounts } from '../data/reads/status';
+import { sectionStates, newsCounts } from '../data/reads/status';
 import { createStore } from '../utils/store';
 import { createQueryCache, queryOf } from './queryCache';
 
 /** What the Grades tab and the frame around it show. */
-export const FIRST_SCREEN_READS = [allMarks, sectionStates, unreadCounts];
+export const FIRST_SCREEN_READS = [allMarks, sectionStates, newsCounts];
 
 // One connection at a time: a new opening waits until the one before has closed.
 let previousClosed = Promise.resolve();

@@ -1,16 +1,15 @@
-import { SECTION_TITLES } from '../constants/labels/common';
 import { STATUS } from '../constants/labels/status';
+import { SECTION_NAMES } from '../contract/sections';
 import { useDiary } from '../context/diary';
 import { useProfile } from '../context/profile';
 import { showToast, currentToast } from '../context/toasts';
-import { sectionStates, unreadCounts } from '../data/reads/status';
+import { NEWS_SECTIONS } from '../data/db/flags';
+import { sectionStates, newsCounts } from '../data/reads/status';
 import { jobKey } from '../data/sync/sync';
 import { canSync, isServed } from '../utils/profiles';
 import { useRead, useReadOnce } from './useRead';
 import { useIsOffline, useStore } from './useStore';
 
-// The contract has these too, but its schemas need not be built before the first screen.
-const SECTION_NAMES = Object.keys(SECTION_TITLES);
 const namesOf = (section) => (section ? [section] : SECTION_NAMES);
 
 /** Whether the section is syncing, or any section when none is named. */
@@ -42,13 +41,16 @@ export function useSectionHealth() {
     Object.fromEntries(
       SECTION_NAMES.map((name) => {
         const state = states.find(({ section }) => section === name);
-        const errorCode = unrecorded[jobKey(profile.id, name)] ?? state?.errorCode ?? null;
+        const failure = isServed(profile) ? (unrecorded[jobKey(profile.id, name)] ?? state) : null;
         return [
           name,
           {
             isDownloaded: Boolean(state?.lastSyncedAt),
-            errorCode: isServed(profile) ? errorCode : null,
+            isUnused: Boolean(state?.isUnused),
+            errorCode: failure?.errorCode ?? null,
+            errorField: failure?.errorField ?? null,
             skippedCount: state?.skippedCount ?? 0,
+            skippedField: state?.skippedField ?? null,
           },
         ];
       }),
@@ -56,10 +58,10 @@ export function useSectionHealth() {
   return useRead(sectionStates, undefined, { select });
 }
 
-const NOTHING_UNREAD = { grades: 0, notes: 0, communications: 0 };
+const NO_NEWS = Object.fromEntries(NEWS_SECTIONS.map((name) => [name, 0]));
 
-export function useUnreadCounts() {
-  return useRead(unreadCounts) ?? NOTHING_UNREAD;
+export function useNewsCounts() {
+  return useRead(newsCounts) ?? NO_NEWS;
 }
 
 /** Syncs the profile in scope, or with `everyone` all of them, or says why it cannot. */
@@ -71,7 +73,7 @@ export function useRefresh({ everyone = false } = {}) {
     // It may tell of the last try's failure.
     currentToast.set(null);
     if (connection.isOffline.get()) return showToast(STATUS.offlineToast);
-    if (everyone) return sync.syncEveryone();
+    if (everyone) return sync.syncEveryone({ asksForStudents: true });
     if (!isServed(profile)) return showToast(STATUS.notSynced);
     if (profile.account.lastAuthError) return showToast(STATUS.signInNeeded);
     await sync.syncProfile(profile.id);

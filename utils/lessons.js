@@ -38,7 +38,8 @@ export const neighbouringHours = (slots, sameAs) =>
 export function lessonOf(slots) {
   const [{ date, subjectKey, subject, hour }] = slots;
   const hours = slots.map((slot) => slot.hour);
-  return { key: slotKey(slots[0], hour), date, subjectKey, subject, hours };
+  const keys = slots.flatMap((slot) => slot.keys ?? slot.key);
+  return { key: slotKey(slots[0], hour), keys, date, subjectKey, subject, hours };
 }
 
 /**
@@ -49,7 +50,12 @@ export function mergeLessons(rows) {
   const slots = [...groupBy(rows, (row) => slotKey(row, row.hour)).values()].map((signed) => {
     signed.sort(byTopicAndTeacher);
     const teachers = signed.map((row) => row.teacher?.trim());
-    return { ...signed[0], topic: topicOf(signed), teachers };
+    return {
+      ...signed[0],
+      keys: signed.map((row) => row.key).sort(),
+      topic: topicOf(signed),
+      teachers,
+    };
   });
   return neighbouringHours(slots, (slot) => spellingKey(slot.topic))
     .map((run) => ({

@@ -24,7 +24,7 @@ export function HomeworkCard({ homework, showsDueDay, remark }) {
   const { isPast } = useProfile();
   const flag = useWrite(setFlags);
   const [isDone, toggle] = useInstantToggle(key, homework.isDone, (isOn) =>
-    flag({ section: 'homework', keys: [key], isOn }),
+    flag({ section: 'homework', kind: 'done', keys: [key], isOn }),
   );
   return (
     <Card row style={styles.card}>

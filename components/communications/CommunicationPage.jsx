@@ -3,7 +3,7 @@ import { momentText } from '../../constants/labels/dates';
 import { COMMUNICATIONS, DOCUMENTS } from '../../constants/labels/messages';
 import { oneCommunication } from '../../data/reads/messages';
 import { useRead } from '../../hooks/useRead';
-import { useSeenOnView } from '../../hooks/useReadMarks';
+import { useSeenOnPage } from '../../hooks/useSeen';
 import { useToday } from '../../hooks/useToday';
 import { DocumentControls } from '../documents/DocumentControls';
 import { StudentPage } from '../shell/Page';
@@ -15,8 +15,7 @@ import { Scroll } from '../ui/List';
 import { LinkedText } from '../ui/RichText';
 import { Heading, Meta, Text } from '../ui/Text';
 
-function Letter({ notice: { key, title, date, sender, body, attachments } }) {
-  useSeenOnView('communications', [key]);
+function Letter({ notice: { title, date, sender, body, attachments } }) {
   return (
     <>
       <Column gap="xs">
@@ -39,6 +38,7 @@ function Letter({ notice: { key, title, date, sender, body, attachments } }) {
 
 export function CommunicationPage({ recordKey = '' }) {
   const notice = useRead(oneCommunication, { key: recordKey });
+  useSeenOnPage('communications', notice);
   return (
     <StudentPage title={COMMUNICATIONS.one} section="communications">
       <Scroll refreshes>

@@ -15,7 +15,9 @@ import { List } from '../ui/List';
 
 const NOTICES_PER_PAGE = 40;
 
-function CommunicationRow({ notice: { key, title, date, sender, isUnread, hasAttachments } }) {
+function CommunicationRow({
+  notice: { key, title, date, sender, isNew: isUnread, hasAttachments },
+}) {
   const shownTitle = title || COMMUNICATIONS.untitled;
   const meta = metaLine(shortDay(date), sender, hasAttachments && COMMUNICATIONS.hasAttachments);
   return (

@@ -7,7 +7,7 @@ import { subjectMarks } from '../../data/reads/grades';
 import { openPage } from '../../hooks/navigation';
 import { useSubjectName } from '../../hooks/useGrades';
 import { useRead } from '../../hooks/useRead';
-import { useSeenOnView } from '../../hooks/useReadMarks';
+import { useSeen } from '../../hooks/useSeen';
 import { useSetting } from '../../hooks/useStore';
 import { subjectLook } from '../../theme/subjects';
 import { averageOf, averageText, exclusionOf, roundAverage } from '../../utils/averages';
@@ -48,13 +48,13 @@ export function SubjectGradesPage({ subjectKey = '', period: linkedPeriod }) {
   const [period, setPeriod] = useState(PERIODS.includes(linkedPeriod) ? linkedPeriod : WHOLE_YEAR);
   const all = useRead(subjectMarks, { subjectKey });
   const marks = all && marksOfPeriod(all, period);
-  const unseen = (marks ?? []).filter((mark) => mark.isNew).map((mark) => mark.key);
-  const newKeys = useSeenOnView('grades', unseen);
+  const { onItemsInView, isShownAsNew } = useSeen('grades');
   return (
     <StudentPage title={useSubjectName(subjectKey) ?? SECTION_TITLES.grades} section="grades">
       <List
         rows={marks}
-        renderRow={(mark) => <MarkCard mark={mark} isNew={newKeys.includes(mark.key)} />}
+        renderRow={(mark) => <MarkCard mark={mark} isNew={isShownAsNew(mark)} />}
+        onItemsInView={onItemsInView}
         header={
           <Spaced>
             <PeriodFilter value={period} onChange={setPeriod} />

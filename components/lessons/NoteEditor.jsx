@@ -19,7 +19,7 @@ export function NoteEditor({ lesson }) {
   // What is typed during a save goes into the next one together, so the store never falls behind.
   async function saveLatest() {
     const note = unsaved.current;
-    const isSaved = await save({ lessons: [lesson], note: note.trim() });
+    const isSaved = await save({ keys: lesson.keys, note: note.trim() });
     if (unsaved.current !== note) return saveLatest();
     unsaved.current = null;
     return setSaveFailed(!isSaved);

@@ -6,7 +6,7 @@ import { PATHS } from '../../constants/routes';
 import { openPage } from '../../hooks/navigation';
 import { useShownSection } from '../../hooks/useShownSection';
 import { useHousehold } from '../../hooks/useStore';
-import { useUnreadCounts } from '../../hooks/useSyncStatus';
+import { useNewsCounts } from '../../hooks/useSyncStatus';
 import { hasFamily } from '../../utils/profiles';
 import { IconSquare, Pill } from '../ui/Accented';
 import { Column, Row } from '../ui/Layout';
@@ -49,7 +49,7 @@ function MenuTile({ destination: { name, title, icon, accent }, unreadCount }) {
 
 export function MoreScreen() {
   useShownSection(null);
-  const unread = useUnreadCounts();
+  const unread = useNewsCounts();
   const showsFamily = useHousehold(({ profiles }) => hasFamily(profiles));
   return (
     <Scroll refreshes>

@@ -3,7 +3,7 @@ import { shortDay } from '../../constants/labels/dates';
 import { NOTES } from '../../constants/labels/messages';
 import { notesPage } from '../../data/reads/messages';
 import { usePagedRead } from '../../hooks/useRead';
-import { useReadOnLeaving } from '../../hooks/useReadMarks';
+import { useSeen } from '../../hooks/useSeen';
 import { useShownSection } from '../../hooks/useShownSection';
 import { SectionEmpty } from '../status/SectionEmpty';
 import { SectionNotices } from '../status/SectionNotices';
@@ -17,7 +17,7 @@ import { Meta } from '../ui/Text';
 
 const NOTES_PER_PAGE = 30;
 
-function NoteCard({ note }) {
+function NoteCard({ note, isUnread }) {
   return (
     <Card>
       <Row gap="sm">
@@ -26,25 +26,24 @@ function NoteCard({ note }) {
             {NOTES.kind(note.kind)}
           </Pill>
         </Row>
-        {note.isUnread && <UnreadDot />}
+        {isUnread && <UnreadDot />}
       </Row>
-      <LinkedText variant={note.isUnread ? 'strong' : 'body'}>{note.text}</LinkedText>
+      <LinkedText variant={isUnread ? 'strong' : 'body'}>{note.text}</LinkedText>
       <Meta>{metaLine(shortDay(note.date), note.teacher)}</Meta>
     </Card>
   );
 }
 
-const renderRow = (note) => <NoteCard note={note} />;
-
 export function NotesScreen() {
   useShownSection('notes');
   const [page, loadMore] = usePagedRead(notesPage, {}, NOTES_PER_PAGE);
+  const { onItemsInView, isShownAsNew } = useSeen('notes');
   return (
     <List
       rows={page?.items}
-      renderRow={renderRow}
+      renderRow={(note) => <NoteCard note={note} isUnread={isShownAsNew(note)} />}
       onEndReached={loadMore}
-      onItemsInView={useReadOnLeaving('notes')}
+      onItemsInView={onItemsInView}
       header={
         <>
           <SectionNotices section="notes" />

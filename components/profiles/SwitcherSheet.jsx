@@ -9,7 +9,7 @@ import { goBack, useChooseProfile } from '../../hooks/navigation';
 import { FIRST_SCREEN_READS } from '../../hooks/opening';
 import { useReadAhead } from '../../hooks/useRead';
 import { useHousehold } from '../../hooks/useStore';
-import { useUnreadCounts } from '../../hooks/useSyncStatus';
+import { useNewsCounts } from '../../hooks/useSyncStatus';
 import { sumOf } from '../../utils/lists';
 import { hasFamily, profilesOfAccount } from '../../utils/profiles';
 import { Pill } from '../ui/Accented';
@@ -24,7 +24,7 @@ import { Avatar } from './Avatar';
 function StudentChoice({ isActive }) {
   const profile = useProfile();
   useReadAhead(FIRST_SCREEN_READS);
-  const newCount = sumOf(Object.values(useUnreadCounts()), Number);
+  const newCount = sumOf(Object.values(useNewsCounts()), Number);
   const news = newCount > 0 && COMMON.newCount(newCount);
   const { studentName, nickname, className, schoolName, isListed } = profile;
   const meta = metaLine(

@@ -4,7 +4,7 @@ import { COMMON, SHELL, accessibleName } from '../../constants/labels/common';
 import { themedStyles } from '../../context/appearance';
 import { tapFeedback } from '../../data/device/haptics';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { useUnreadCounts } from '../../hooks/useSyncStatus';
+import { useNewsCounts } from '../../hooks/useSyncStatus';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { CountBadge } from '../ui/Accented';
 import { Icon } from '../ui/Icon';
@@ -83,7 +83,7 @@ const TabButton = memo(function TabButton({ name, isChosen, count, navigation })
 });
 
 export function HomeTabBar({ state, navigation, insets }) {
-  const unread = useUnreadCounts();
+  const unread = useNewsCounts();
   return (
     <View role="tablist" style={[useStyles().bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ name }, index) => (

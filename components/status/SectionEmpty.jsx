@@ -12,6 +12,15 @@ export function SectionEmpty({ section, ...placeholder }) {
 
   const refresh = useRefresh();
   if (!health) return null;
+  if (health.isUnused) {
+    return (
+      <Placeholder
+        icon={placeholder.icon}
+        title={STATUS.unused[section]}
+        hint={STATUS.unusedHint}
+      />
+    );
+  }
   if (health.isDownloaded) return <Placeholder {...placeholder} />;
   if (isSyncing) return <Placeholder icon="sync" title={STATUS.downloading} />;
   return (

@@ -1,5 +1,4 @@
 import { SECTION_TITLES, accessibleName } from '../../constants/labels/common';
-import { FAILURES } from '../../constants/labels/failures';
 import { STATUS } from '../../constants/labels/status';
 import { useProfile } from '../../context/profile';
 import { useIsSyncing, useRefresh, useSectionHealth } from '../../hooks/useSyncStatus';
@@ -11,10 +10,10 @@ export function useRetryAction(section) {
   return { title: STATUS.retry, label, isBusy: useIsSyncing(section), onPress: useRefresh() };
 }
 
-function StaleNotice({ section, errorCode }) {
+function StaleNotice({ section, errorCode, errorField }) {
   return (
     <Notice accent="bad" icon="error-outline" action={useRetryAction(section)}>
-      {STATUS.stale(section, FAILURES[errorCode])}
+      {STATUS.stale(section, errorCode, errorField)}
     </Notice>
   );
 }
@@ -28,16 +27,16 @@ export function SectionNotices({ section, alsoNeeds = [], isInline }) {
   const needsPassword = useProfile().account.lastAuthError;
   if (!health) return null;
   const notices = [section, ...alsoNeeds].flatMap((name) => {
-    const { errorCode, skippedCount, isDownloaded } = health[name];
+    const { errorCode, errorField, skippedCount, skippedField, isDownloaded } = health[name];
     const isMissing = !isDownloaded && !errorCode && health[section].isDownloaded;
     return [
       errorCode && !needsPassword && (
-        <StaleNotice key={name} section={name} errorCode={errorCode} />
+        <StaleNotice key={name} section={name} errorCode={errorCode} errorField={errorField} />
       ),
       isMissing && <Notice key={`${name} missing`}>{STATUS.sectionMissing(name)}</Notice>,
       skippedCount > 0 && (
         <Notice key={`${name} skipped`} accent="gold">
-          {STATUS.skipped(name, skippedCount)}
+          {STATUS.skipped(name, skippedCount, skippedField)}
         </Notice>
       ),
     ].filter(Boolean);

@@ -1,13 +1,13 @@
 import { COMMON } from '../../constants/labels/common';
-import { markAllRead } from '../../data/db/flags';
-import { useUnreadCounts } from '../../hooks/useSyncStatus';
+import { setAllSeen } from '../../data/db/flags';
+import { useNewsCounts } from '../../hooks/useSyncStatus';
 import { useWrite } from '../../hooks/useWrite';
 import { Spaced } from '../ui/List';
 import { Notice } from '../ui/Notice';
 
 export function UnreadNotice({ section, describe }) {
-  const count = useUnreadCounts()[section];
-  const markAll = useWrite(markAllRead);
+  const count = useNewsCounts()[section];
+  const markAll = useWrite(setAllSeen);
   if (!count) return null;
   const action = { title: COMMON.markAllRead, onPress: () => markAll({ section }) };
   return (

@@ -1,5 +1,25 @@
 import { counted, SECTION_TITLES } from './common';
 import { momentText } from './dates';
+import { FAILURES } from './failures';
+
+const FIELD_NAMES = {
+  id: ['id', 'ids'],
+  date: ['date', 'dates'],
+  dueOn: ['date', 'dates'],
+  publishedOn: ['date', 'dates'],
+  subject: ['subject', 'subjects'],
+  valueText: ['mark', 'marks'],
+  type: ['kind of absence', 'kinds of absence'],
+  period: ['period', 'periods'],
+  title: ['title', 'titles'],
+  text: ['text', 'texts'],
+};
+
+function reasonOf(code, field) {
+  if (code === 'notAList') return 'The register’s reply was not a list of records.';
+  if (code !== 'unreadableRecords') return FAILURES[code];
+  return `The register’s ${FIELD_NAMES[field]?.[1] ?? 'records'} could not be read.`;
+}
 
 export const STATUS = {
   lastUpdated: (at, today) => (at ? `Last updated ${momentText(at, today)}` : 'Not updated yet'),
@@ -15,14 +35,25 @@ export const STATUS = {
   unlisted: 'No longer listed on the register. What is on this device stays readable.',
   closed: 'The register has closed this school year. Everything stays on this device.',
   notSynced: 'The register no longer updates this profile',
-  stale: (section, reason) => `${SECTION_TITLES[section]} not updated. ${reason}`,
+  stale: (section, code, field) =>
+    `${SECTION_TITLES[section]} not updated. ${reasonOf(code, field)}`,
   refreshFailed: (sections) =>
     `Could not update: ${sections.map((name) => SECTION_TITLES[name]).join(', ')}`,
   retry: 'Retry',
-  skipped: (section, count) =>
-    `${SECTION_TITLES[section]}: ${counted(count, 'record')} could not be read and ${
-      count === 1 ? 'was' : 'were'
-    } left out.${section === 'grades' ? ' Averages may be incomplete.' : ''}`,
+  skipped: (section, count, field) =>
+    `${SECTION_TITLES[section]}: ${counted(count, 'record')} could not be read, because of ${count === 1 ? 'its' : 'their'} ${FIELD_NAMES[field]?.[count === 1 ? 0 : 1] ?? 'form'}.${
+      section === 'grades' ? ' Averages may be incomplete.' : ''
+    }`,
+  unused: {
+    grades: 'This school does not share grades here',
+    homework: 'This school does not share homework here',
+    topics: 'This school does not share lesson topics here',
+    attendance: 'This school does not share attendance here',
+    notes: 'This school does not share notes here',
+    reportCards: 'This school does not share report cards here',
+    communications: 'This school does not share communications here',
+  },
+  unusedHint: 'If the school starts to, it will show after a refresh.',
   notDownloaded: 'Nothing downloaded yet',
   downloadHint: 'Once downloaded, it opens without a connection.',
   neverDownloadedHint: 'This was not downloaded while the register still served it.',

@@ -1,7 +1,8 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { createQueue } from '../../utils/queue';
 import { createStore } from '../../utils/store';
-import { Failure } from '../Failure';
+import { Failure, isDiskFull, logUnexpected } from '../Failure';
+import { readAgain } from '../records/readAgain';
 import { MIGRATIONS } from './migrations';
 
 const FILE_NAME = 'diary.db';
@@ -21,7 +22,9 @@ const bindings = (parameters = {}) =>
 
 function withBooleans(rows) {
   const columns = Object.keys(rows[0] ?? {}).filter((column) => BOOLEAN_COLUMN.test(column));
-  for (const row of rows) for (const column of columns) row[column] = Boolean(row[column]);
+  for (const row of rows) {
+    for (const column of columns) if (row[column] !== null) row[column] = Boolean(row[column]);
+  }
   return rows;
 }
 
@@ -67,28 +70,38 @@ async function inTransaction(connection, work) {
   }
 }
 
-async function migrate(connection) {
-  const { user_version: version } = await connection.getFirstAsync('PRAGMA user_version');
-  if (version > MIGRATIONS.length) throw new Failure('newerDatabase');
-  if (version === MIGRATIONS.length) return;
-  const steps = MIGRATIONS.slice(version).join('\n');
-  await inTransaction(connection, () =>
-    connection.execAsync(`${steps} PRAGMA user_version = ${MIGRATIONS.length};`),
-  );
+/** One transaction, so a failure leaves the database as it was. */
+async function upgrade(connection, statements, version) {
+  const sql = { ...statements, exec: (source) => connection.execAsync(source), changed() {} };
+  // Otherwise rebuilding a table would delete the rows that refer to it.
+  await sql.exec('PRAGMA foreign_keys = OFF');
+  await inTransaction(connection, async () => {
+    for (const migrate of MIGRATIONS.slice(version)) await migrate(sql);
+    if (version > 0) await readAgain(sql);
+    await sql.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);
+  }).catch((error) => {
+    if (!version || isDiskFull(error)) throw error;
+    logUnexpected(error);
+    throw new Failure('upgradeFailed');
+  });
+  await sql.exec('PRAGMA foreign_keys = ON');
 }
 
 /** One connection behind one queue: expo-sqlite's own transaction helpers do not wait their turn. */
 export async function openDatabase() {
   const connection = await openDatabaseAsync(FILE_NAME);
+  const { release, ...sql } = statementsOn(connection);
+  const close = () => release().then(() => connection.closeAsync());
   try {
     await connection.execAsync(PRAGMAS);
-    await migrate(connection);
+    const { user_version: version } = await connection.getFirstAsync('PRAGMA user_version');
+    if (version > MIGRATIONS.length) throw new Failure('newerDatabase');
+    if (version < MIGRATIONS.length) await upgrade(connection, sql, version);
   } catch (error) {
-    await connection.closeAsync();
+    await close();
     throw error;
   }
   const enqueue = createQueue();
-  const { release, ...sql } = statementsOn(connection);
   const changes = createStore(null);
 
   /** A transaction. Its work calls `sql.changed(profileId, ...tables)` to have screens read anew. */
@@ -107,8 +120,7 @@ export async function openDatabase() {
     onChange: changes.subscribe,
     /** Gives the free pages back. They hold no text already, so a lack of room for this is no harm. */
     compact: () => enqueue(() => connection.execAsync('VACUUM')).catch(() => {}),
-    close: () =>
-      enqueue(() => release().then(() => connection.closeAsync()), { isBackground: true }),
+    close: () => enqueue(close, { isBackground: true }),
   };
 }
 

@@ -4,16 +4,42 @@ const ONE_DOCUMENT = `profileId = $profileId AND section = $section AND recordKe
 /** Changes when the record points at another document. */
 export const sourceOf = ({ url, revision }) => `${revision} ${url}`;
 
-export const findDocument = (sql, profileId, document) =>
-  sql.first(`SELECT * FROM documents WHERE ${ONE_DOCUMENT}`, { profileId, ...document });
+/** What is stored of a document. Its copy `isOutdated` once the register is known to have another. */
+export async function findDocument(sql, profileId, document) {
+  const stored = await sql.first(`SELECT * FROM documents WHERE ${ONE_DOCUMENT}`, {
+    profileId,
+    ...document,
+  });
+  const isOutdated =
+    Boolean(stored?.path) && (stored.isOutdated || stored.source !== sourceOf(document));
+  return stored && { ...stored, isOutdated };
+}
 
-/** Stores `fields` of a document, unless its record went during the download. Says if it did. */
+/** The documents that a section lists, newest first, each with the `path` of its copy if it has one. */
+export async function readDocuments(sql, profileId, section) {
+  const scope = { profileId, section: section.name };
+  const [rows, stored] = await Promise.all([
+    sql.all(
+      `SELECT ${section.name}.* FROM ${section.name} JOIN records USING (profileId, key)
+       WHERE profileId = $profileId AND section = $section AND status = 'listed' ORDER BY day DESC`,
+      scope,
+    ),
+    sql.all('SELECT * FROM documents WHERE profileId = $profileId AND section = $section', scope),
+  ]);
+  const nameOf = ({ recordKey, slot }) => `${recordKey} ${slot}`;
+  const paths = new Map(stored.map((copy) => [nameOf(copy), copy.path]));
+  return rows
+    .flatMap(section.documentsOf)
+    .map((document) => ({ ...document, path: paths.get(nameOf(document)) }));
+}
+
+/** Stores `fields` of a document, unless its record was erased during the download. Says if it did. */
 export async function storeDocument(sql, profileId, document, fields) {
   const columns = Object.keys(fields);
   const changes = await sql.run(
     `INSERT INTO documents (profileId, section, recordKey, slot, ${columns})
-     SELECT profileId, $section, key, $slot, ${columns.map((column) => `$${column}`)}
-     FROM ${document.section} WHERE profileId = $profileId AND key = $recordKey
+     SELECT profileId, section, key, $slot, ${columns.map((column) => `$${column}`)}
+     FROM records WHERE profileId = $profileId AND section = $section AND key = $recordKey
      ON CONFLICT DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`)}`,
     { profileId, ...document, ...fields },
   );
@@ -24,5 +50,6 @@ export async function storeDocument(sql, profileId, document, fields) {
 export const readFilePaths = (sql) =>
   sql.column(
     `SELECT path FROM documents WHERE path IS NOT NULL
-     UNION ALL SELECT photoPath FROM students WHERE photoPath IS NOT NULL`,
+     UNION ALL SELECT photoPath FROM students WHERE photoPath IS NOT NULL
+     UNION ALL SELECT photoPath FROM parent WHERE photoPath IS NOT NULL`,
   );

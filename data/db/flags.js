@@ -1,25 +1,49 @@
-import { inList } from './fragments';
+// Flags lie apart from the rows, so they are still there when a record goes and comes back.
+import { inList, isNew } from './fragments';
 
-/** Flags live apart from the rows, so they are still there when a row goes and comes back. */
-export async function setFlags(sql, profileId, { section, keys, isOn = true }) {
-  const statement = isOn
-    ? `INSERT OR IGNORE INTO flags SELECT $profileId, $section, value FROM json_each($keys)`
-    : `DELETE FROM flags WHERE profileId = $profileId AND section = $section
-       AND ${inList('key', 'keys')}`;
-  if (await sql.run(statement, { profileId, section, keys })) {
-    sql.changed(profileId, `${section}.flags`);
-  }
+/** The sections whose records are new until they are seen. */
+export const NEWS_SECTIONS = [
+  'grades',
+  'homework',
+  'attendance',
+  'notes',
+  'reportCards',
+  'communications',
+];
+
+const ADD_FLAGS = 'INSERT INTO flags (profileId, section, key, kind, revision)';
+const KEEP_LATEST = `ON CONFLICT DO UPDATE SET revision = excluded.revision
+  WHERE excluded.revision > revision`;
+
+async function change(sql, source, parameters) {
+  if (await sql.run(source, parameters)) sql.changed(parameters.profileId, 'flags');
 }
 
-/** The sections whose items are new or unread until they are flagged. */
-export const READABLE_SECTIONS = ['grades', 'notes', 'communications'];
+/** Sets or clears a flag: `done`, `test` or `notTest` on homework, `caughtUp` or `revised` on lessons. */
+export function setFlags(sql, profileId, { section, kind, keys, isOn = true }) {
+  const ofKeys = `profileId = $profileId AND section = $section AND ${inList('key', 'keys')}`;
+  const source = isOn
+    ? `${ADD_FLAGS} SELECT profileId, section, key, $kind, revision FROM records
+       WHERE ${ofKeys} ${KEEP_LATEST}`
+    : `DELETE FROM flags WHERE ${ofKeys} AND kind = $kind`;
+  return change(sql, source, { profileId, section, kind, keys });
+}
 
-export async function markAllRead(sql, profileId, { section }) {
-  const table = READABLE_SECTIONS.find((name) => name === section);
-  await sql.run(
-    `INSERT OR IGNORE INTO flags
-     SELECT profileId, $section, key FROM ${table} WHERE profileId = $profileId`,
+/** Each of `records` gives the `revision` that was on screen, so a change since then stays new. */
+export const setSeen = (sql, profileId, { section, records }) =>
+  change(
+    sql,
+    `${ADD_FLAGS} SELECT $profileId, $section, value ->> 0, 'seen', value ->> 1
+     FROM json_each($seen) WHERE true ${KEEP_LATEST}`,
+    { profileId, section, seen: records.map(({ key, revision }) => [key, revision]) },
+  );
+
+export function setAllSeen(sql, profileId, { section }) {
+  const table = NEWS_SECTIONS.find((name) => name === section);
+  return change(
+    sql,
+    `${ADD_FLAGS} SELECT profileId, $section, key, 'seen', revision FROM ${table}
+     WHERE profileId = $profileId AND ${isNew(table)} ${KEEP_LATEST}`,
     { profileId, section },
   );
-  sql.changed(profileId, `${section}.flags`);
 }

@@ -1,68 +1,80 @@
-import { spellingRank } from '../../utils/folding';
+// The table `records`: every record that the register has sent, as it came, with its fingerprints,
+// history and standing. What screens read of them is in the sections' own tables.
+import { itemValues, runInBatches } from './batches';
 import { inList } from './fragments';
 
-const absentFrom = (section) =>
-  `FROM ${section.name} WHERE profileId = $profileId AND NOT ${inList('key', 'keys')}`;
+const words = (text) => text.trim().split(/\s+/);
 
-const keysOf = (rows) => rows.map((row) => row.key);
+export const FINGERPRINTS = words(`
+  id sentPrint contentPrint placePrint textPrint newsPrint day kind hour term isExpiring valueText`);
+const HISTORY = words('revision arrivedAt changedAt previousValueText');
+export const STANDING = words('status withdrawnAt withdrawalSize emptied');
+const COLUMNS = ['key', ...FINGERPRINTS, ...HISTORY, ...STANDING, 'isShown'];
 
-export async function wouldRemoveRows(sql, profileId, section, rows) {
-  const parameters = { profileId, keys: keysOf(rows) };
-  return Boolean(await sql.first(`SELECT 1 ${absentFrom(section)} LIMIT 1`, parameters));
-}
+const OF_SECTION = 'profileId = $profileId AND section = $section';
 
-/** Deletes the rows that the register no longer sends, and forgets their files. */
-export async function removeAbsentRows(sql, profileId, section, rows) {
-  const keys = keysOf(rows);
-  if (await sql.run(`DELETE ${absentFrom(section)}`, { profileId, keys })) {
-    sql.changed(profileId, section.name);
-  }
-  if (!section.documentsOf) return;
-  const slots = rows.flatMap(section.documentsOf).map(({ recordKey, slot }) => [recordKey, slot]);
-  const forgotten = await sql.run(
-    `DELETE FROM documents WHERE profileId = $profileId AND section = $section
-     AND (recordKey, slot) NOT IN (SELECT value ->> 0, value ->> 1 FROM json_each($slots))`,
-    { profileId, section: section.name, slots },
+export const readRecords = (sql, profileId, section, { withSent }) =>
+  sql.all(`SELECT ${COLUMNS}${withSent ? ', sent' : ''} FROM records WHERE ${OF_SECTION}`, {
+    profileId,
+    section,
+  });
+
+export const readSentRecords = (sql, profileId, section, keys) =>
+  sql.all(
+    `SELECT key, sent, ${HISTORY} FROM records WHERE ${OF_SECTION} AND ${inList('key', 'keys')}`,
+    { profileId, section, keys },
   );
-  if (forgotten) sql.changed(profileId, 'documents');
-}
 
-/** Keeps the best spelling of each subject, whichever section and order it comes in. */
-async function storeSubjects(sql, profileId, rows) {
-  const spellings = new Map(rows.map((row) => [row.subject, row.subjectKey]));
-  const subjects = [...spellings]
-    .filter(([subject]) => subject)
-    .map(([subject, subjectKey]) => [subjectKey, subject, spellingRank(subject)]);
-  if (!subjects.length) return;
-  const changes = await sql.run(
-    `INSERT INTO subjects
-     SELECT $profileId, value ->> 0, value ->> 1, value ->> 2 FROM json_each($subjects) WHERE true
-     ON CONFLICT DO UPDATE SET subject = excluded.subject, rank = excluded.rank
-     WHERE (excluded.rank, excluded.subject) > (rank, subject)`,
-    { profileId, subjects },
+/** The withdrawn records, and the other unlisted ones that are not on the screens. */
+export const readUnsettledRecords = (sql, profileId) =>
+  sql.all(
+    `SELECT section, key, ${STANDING}, isShown, sentPrint IS NOT NULL AS hasContent,
+       lastSyncedAt IS NOT NULL AS isDownloaded
+     FROM records INDEXED BY unlistedRecords LEFT JOIN syncStates USING (profileId, section)
+     WHERE profileId = $profileId AND status != 'listed' AND (status = 'withdrawn' OR NOT isShown)`,
+    { profileId },
   );
-  if (changes) sql.changed(profileId, 'subjects');
+
+/** Whether a section in use, but for those in `except`, lists a record that arrived `until` then. */
+export const listsRecordFrom = async (sql, profileId, { until, except }) =>
+  Boolean(
+    await sql.first(
+      `SELECT 1 FROM records JOIN syncStates USING (profileId, section)
+       WHERE profileId = $profileId AND NOT ${inList('section', 'except')} AND NOT isUnused
+       AND status IN ('listed', 'unconfirmed') AND arrivedAt <= $until LIMIT 1`,
+      { profileId, until, except },
+    ),
+  );
+
+export async function storeRecords(sql, profileId, section, items) {
+  const columns = [...COLUMNS, 'sent'];
+  const source = `INSERT OR REPLACE INTO records (profileId, section, ${columns})
+    SELECT $profileId, $section, ${itemValues(columns)} FROM json_each($items) AS item`;
+  if (await runInBatches(sql, source, { profileId, section, columns, items })) {
+    sql.changed(profileId, 'records');
+  }
 }
 
-// Enough for a year in one statement, and few enough to pack without holding up a frame.
-const ROWS_PER_STATEMENT = 2000;
-
-/** Adds new rows and updates changed ones. An equal row is not rewritten. */
-export async function storeRows(sql, profileId, section, rows) {
-  const columns = ['key', 'id', ...section.columns];
-  const incoming = section.columns.map((column) => `excluded.${column}`);
-  let changes = 0;
-  for (let at = 0; at < rows.length; at += ROWS_PER_STATEMENT) {
-    const batch = rows.slice(at, at + ROWS_PER_STATEMENT);
-    changes += await sql.run(
-      `INSERT INTO ${section.name} (profileId, ${columns})
-       SELECT $profileId, ${columns.map((_, index) => `value ->> ${index}`)}
-       FROM json_each($rows) WHERE true
-       ON CONFLICT DO UPDATE SET (${section.columns}) = (${incoming})
-       WHERE (${section.columns}) IS NOT (${incoming})`,
-      { profileId, rows: batch.map((row) => columns.map((column) => row[column])) },
-    );
+/** Sets the `changed` columns of each item's record. */
+export async function updateRecords(sql, profileId, section, changed, items) {
+  const columns = [...changed, 'key'];
+  const values = itemValues(columns);
+  const source = `UPDATE records SET (${changed}) = (${values.slice(0, -1)})
+    FROM json_each($items) AS item WHERE ${OF_SECTION} AND records.key = ${values.at(-1)}`;
+  if (await runInBatches(sql, source, { profileId, section, columns, items })) {
+    sql.changed(profileId, 'records');
   }
-  if (changes) sql.changed(profileId, section.name);
-  await storeSubjects(sql, profileId, rows);
+}
+
+/** With their flags and files. A lesson's note has its own copy of the lesson, and stays. */
+export async function eraseRecords(sql, profileId, section, keys) {
+  const keyColumns = { records: 'key', flags: 'key', documents: 'recordKey' };
+  for (const [table, key] of Object.entries(keyColumns)) {
+    await sql.run(`DELETE FROM ${table} WHERE ${OF_SECTION} AND ${inList(key, 'keys')}`, {
+      profileId,
+      section,
+      keys,
+    });
+  }
+  sql.changed(profileId, 'records');
 }

@@ -1,5 +1,6 @@
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
+import { createSharedRuns } from '../../utils/queue';
 import { fileAt } from './files';
 
 export async function shareText(message) {
@@ -7,5 +8,8 @@ export async function shareText(message) {
   return { isCopied: false };
 }
 
+const shareRun = createSharedRuns();
+
+/** Android rejects a share while another is open, so a second tap joins the first. */
 export const shareFile = ({ path, type }) =>
-  shareAsync(fileAt(path).uri, { mimeType: type ?? undefined });
+  shareRun('sheet', async () => shareAsync(fileAt(path).uri, { mimeType: type ?? undefined }));

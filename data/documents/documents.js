@@ -1,84 +1,40 @@
 import { MAX_AUTOMATIC_DOCUMENT_BYTES } from '../../contract/limits';
 import { isServed } from '../../utils/profiles';
-import { createSharedRuns } from '../../utils/queue';
-import { createStore } from '../../utils/store';
-import { declaredSize } from '../api/request';
-import { withRetries } from '../api/retry';
-import { findDocument, sourceOf, storeDocument } from '../db/documents';
+import { findDocument, readDocuments, sourceOf, storeDocument } from '../db/documents';
 import { files } from '../device/files';
-import { Failure, failureCode } from '../Failure';
-import { contentTypeOf, copyDocument, versionOf } from './download';
-
-export const transferKey = (profileId, { section, recordKey, slot }) =>
-  JSON.stringify([profileId, section, recordKey, slot]);
+import { Failure } from '../Failure';
+import { SECTIONS } from '../sections';
+import { createTransfers } from './transfers';
 
 /** Report cards' documents and communications' attachments, downloaded and kept for offline use. */
-export function createDocuments({ db, api, household, sessions, fileStore, connection, timing }) {
-  /** By `transferKey`: `{ received, size }` while downloading, and `{ errorCode }` after a failure. */
-  const transfers = createStore({});
-  const shareRun = createSharedRuns();
-
-  const request = (profile, { url }, method, read) => {
-    const withToken = (send) => sessions.withToken(profile, send);
-    return api.readDocument(
-      { url, method, withToken, signal: sessions.signalOf(profile.accountId) },
-      read,
-    );
-  };
+export function createDocuments(parts) {
+  const { db, household, fileStore, connection, timing } = parts;
+  const transfers = createTransfers(parts);
 
   const store = (profile, document, fields) =>
     db.write((sql) => storeDocument(sql, profile.id, document, fields));
 
   async function findCopy(profile, document) {
     const stored = await db.read((sql) => findDocument(sql, profile.id, document));
-    const isThere = Boolean(stored?.path) && (await files.exists(stored.path));
-    return { ...stored, isThere, isCurrent: isThere && stored.source === sourceOf(document) };
+    return { ...stored, isThere: Boolean(stored?.path) && (await files.exists(stored.path)) };
   }
 
-  async function download(profile, document, { limit, version }) {
-    const { name } = document;
-    const key = transferKey(profile.id, document);
-    const report = (transfer) => transfers.set({ ...transfers.get(), [key]: transfer });
-
-    async function keep(response, keepAlive) {
-      const type = contentTypeOf(response);
-      const onProgress = (progress) => {
-        keepAlive();
-        report(progress);
-      };
-      const record = async (path) => {
-        const fields = { source: sourceOf(document), path, type, oversizedVersion: null };
-        fields.version = version ?? versionOf(response);
-        if (!(await store(profile, document, fields))) throw new Failure('missing');
-      };
-      const fill = (append) => copyDocument(response, { name, limit, append, onProgress });
-      return { type, path: await fileStore.add({ owner: profile.id, name, type }, fill, record) };
-    }
-
-    function attempt() {
-      report({ received: 0, size: null });
-      return request(profile, document, 'GET', keep);
-    }
-
-    try {
-      const copy = await withRetries(attempt, timing, sessions.signalOf(profile.accountId));
-      report(undefined);
-      return copy;
-    } catch (error) {
-      const errorCode = failureCode(error);
-      report(['tooLarge', 'cancelled'].includes(errorCode) ? undefined : { errorCode });
-      throw error;
-    }
+  /** Holds a copy against the `version` that the register has now, and records what that shows. */
+  async function compare(profile, document, copy, version) {
+    if (!copy.isThere || !version || copy.source !== sourceOf(document)) return copy;
+    const isOutdated = version !== copy.version;
+    if (!isOutdated) transfers.forgetFailure(profile.id, document);
+    // On a full disk the copy must still open.
+    if (isOutdated !== copy.isOutdated)
+      await store(profile, document, { isOutdated }).catch(() => {});
+    return { ...copy, isOutdated };
   }
 
   async function cacheIfSmall(profile, document) {
-    const describe = (response) => ({ version: versionOf(response), size: declaredSize(response) });
-    const [copy, { version, size }] = await Promise.all([
-      findCopy(profile, document),
-      // Some hosts refuse HEAD. The record alone then says whether the document changed.
-      request(profile, document, 'HEAD', describe).catch(() => ({})),
-    ]);
-    if (copy.isCurrent && (version ?? copy.version) === copy.version) return;
+    // Some hosts refuse HEAD. The record alone then says whether the document changed.
+    const { version, size } = await transfers.describe(profile, document).catch(() => ({}));
+    const copy = await compare(profile, document, await findCopy(profile, document), version);
+    if (copy.isThere && !copy.isOutdated) return;
     const oversizedVersion = `${sourceOf(document)} ${version}`;
     const isKnownOversized = version
       ? copy.oversizedVersion === oversizedVersion
@@ -87,53 +43,73 @@ export function createDocuments({ db, api, household, sessions, fileStore, conne
     try {
       const limit = MAX_AUTOMATIC_DOCUMENT_BYTES;
       if (size > limit) throw new Failure('tooLarge');
-      await shareRun(transferKey(profile.id, document), () =>
-        download(profile, document, { limit, version }),
-      );
+      await transfers.download(profile, document, { limit, version });
     } catch (error) {
       // Any other failure shows on the document, and the next sync tries again.
       if (error.code === 'tooLarge') await store(profile, document, { oversizedVersion });
     }
   }
 
-  /** Deletes the files of records that went, and caches the report cards' documents. */
+  /** Deletes the files of erased records, and caches the report cards' documents. */
   async function afterSync(profileId, section) {
     await fileStore.sweep();
     const profile = household.find(profileId);
     if (section.name !== 'reportCards' || !profile) return;
-    const cards = await db.read((sql) =>
-      sql.all('SELECT * FROM reportCards WHERE profileId = $profileId ORDER BY publishedOn DESC', {
-        profileId,
-      }),
-    );
-    async function cache(document) {
-      // A closed year's files are its last copies: the register has none to offer.
-      if (profile.isClosed && (await findCopy(profile, document)).isThere) return;
-      await cacheIfSmall(profile, document);
-    }
-    await Promise.all(cards.flatMap(section.documentsOf).map(cache));
+    const listed = await db.read((sql) => readDocuments(sql, profileId, section));
+    // A closed year's files are its last copies, whatever their addresses lead to now.
+    const wanted = listed.filter(({ path }) => !path || !profile.isClosed);
+    await Promise.all(wanted.map((document) => cacheIfSmall(profile, document)));
   }
 
-  /** The document as a stored file, downloaded if need be. An older copy serves if that fails. */
+  /** Downloads a document at the user's wish, whatever its size. */
+  async function download(profileId, document, options) {
+    const profile = household.find(profileId);
+    if (!isServed(profile)) throw new Failure('missing');
+    if (connection.isOffline.get()) throw new Failure('offlineDocument');
+    const whole = () => transfers.download(profile, document, { ...options, limit: Infinity });
+    // The tap may have joined an automatic download, which stops at the limit.
+    return whole().catch((error) => (error.code === 'tooLarge' ? whole() : Promise.reject(error)));
+  }
+
+  /** What the register says of a document, or null if it does not say so at once. */
+  const describeQuickly = (profile, document) =>
+    new Promise((resolve) => {
+      const timer = setTimeout(resolve, timing.documentCheckMs, null);
+      transfers
+        .describe(profile, document)
+        // A host that only refuses HEAD may still have a newer file.
+        .catch((error) => (error.code === 'unreadable' ? { isExact: false } : null))
+        .then(resolve)
+        .finally(() => clearTimeout(timer));
+    });
+
+  /** The document as a stored file: the register's newest if it can be had, or else the copy. */
   async function obtain(profileId, document) {
     const profile = household.find(profileId);
-    const copy = await findCopy(profile, document);
-    if (copy.isCurrent && !copy.oversizedVersion) return copy;
-    const key = transferKey(profileId, document);
-    const downloadWhole = () =>
-      shareRun(key, () => download(profile, document, { limit: Infinity }));
-    try {
-      if (!isServed(profile)) throw new Failure('missing');
-      if (connection.isOffline.get()) throw new Failure('offlineDocument');
-      // The tap may have joined an automatic download, which stops at the limit.
-      return await downloadWhole().catch((error) =>
-        error.code === 'tooLarge' ? downloadWhole() : Promise.reject(error),
-      );
-    } catch (error) {
-      if (copy.isThere) return { ...copy, isOutdated: true };
-      throw error;
-    }
+    const stored = await findCopy(profile, document);
+    if (!stored.isThere) return download(profileId, document);
+    if (!isServed(profile) || profile.isClosed || connection.isOffline.get()) return stored;
+    const remote = await describeQuickly(profile, document);
+    const copy = await compare(profile, document, stored, remote?.version);
+    if (!remote || (remote.isExact && !copy.isOutdated)) return copy;
+    return download(profileId, document, { version: remote.version, retries: false }).catch(
+      (error) => (error.code === 'cancelled' ? Promise.reject(error) : copy),
+    );
   }
 
-  return { transfers, afterSync, obtain };
+  /** The stored copies of the documents that the register lists. */
+  async function listCopies(profileId) {
+    const sections = SECTIONS.filter((section) => section.documentsOf);
+    const read = (sql) => Promise.all(sections.map((each) => readDocuments(sql, profileId, each)));
+    return (await db.read(read)).flat().filter(({ path }) => path);
+  }
+
+  /** Whether the register could send a document again. */
+  const isAvailable = (profileId, document) =>
+    transfers.describe(household.find(profileId), document).then(
+      () => true,
+      () => false,
+    );
+
+  return { transfers, afterSync, obtain, download, listCopies, isAvailable };
 }

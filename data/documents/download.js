@@ -1,34 +1,44 @@
-import { extensionOf } from '../../utils/fileNames';
+import { documentTypeOf, HEAD_BYTES } from '../../utils/fileContents';
 import { declaredSize, readChunks } from '../api/request';
 import { Failure } from '../Failure';
 
-/** Changes when the server's copy does. */
-export const versionOf = (response) =>
-  [
-    response.headers.get('etag'),
-    response.headers.get('last-modified'),
-    declaredSize(response),
-  ].join(' ');
-
-export const contentTypeOf = ({ headers }) =>
-  headers.get('content-type')?.split(';')[0].trim().toLowerCase() ?? null;
-
-const WEB_PAGE_START = /^\s*<(!doctype html|html|head|body)/i;
-
-/** Appends a document's bytes, and refuses a Wi-Fi portal's page that came in its place. */
-export async function copyDocument(response, { name, limit, append, onProgress }) {
-  const mayBeWebPage = /^html?$/.test(extensionOf(name));
+/** What a reply's headers tell of the file. Its `version` changes with it, for sure if `isExact`. */
+export function describeFile(response) {
+  const validators = ['etag', 'last-modified'].map((name) => response.headers.get(name));
   const size = declaredSize(response);
-  let isEmpty = true;
+  return { size, version: [...validators, size].join(' '), isExact: validators.some(Boolean) };
+}
+
+const declaredTypeOf = ({ headers }) =>
+  headers.get('content-type')?.split(';')[0].trim().toLowerCase();
+
+/**
+ * Reads enough of a document to know its `type`, and refuses whatever came in its place. `fill` then
+ * appends all of its bytes to a file.
+ */
+export async function startDownload(response, { name, limit, onProgress }) {
+  const size = declaredSize(response);
+  const first = [];
+  let append = (bytes) => first.push(bytes);
+  let onHead;
+  const headArrived = new Promise((resolve) => (onHead = resolve));
   const onChunk = (bytes, received) => {
-    const isWebPage = () =>
-      contentTypeOf(response) === 'text/html' ||
-      WEB_PAGE_START.test(new TextDecoder().decode(bytes.subarray(0, 64)));
-    if (isEmpty && !mayBeWebPage && isWebPage()) throw new Failure('notADocument');
-    isEmpty = false;
     append(bytes);
     onProgress({ received, size });
+    if (received >= HEAD_BYTES) onHead();
   };
-  await readChunks(response, { limit, onChunk });
-  if (isEmpty) throw new Failure('notADocument');
+  const whole = readChunks(response, { limit, onChunk });
+  await Promise.race([headArrived, whole]);
+
+  const head = first
+    .map((bytes) => new TextDecoder().decode(bytes.subarray(0, HEAD_BYTES)))
+    .join('');
+  const type = documentTypeOf(head, { name, declaredType: declaredTypeOf(response) });
+  if (!type) throw new Failure('notADocument');
+  function fill(appendToFile) {
+    first.forEach((bytes) => appendToFile(bytes));
+    append = appendToFile;
+    return whole;
+  }
+  return { type, fill };
 }

@@ -34,5 +34,7 @@ export function createFileStore({ db }) {
     }
   }
 
-  return { add, sweep };
+  const remove = (paths) => Promise.all(paths.map((path) => files.removeFolder(folderOf(path))));
+
+  return { add, remove, sweep };
 }

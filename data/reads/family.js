@@ -1,19 +1,19 @@
 import { parseISO } from 'date-fns/parseISO';
 import { FEED_DAYS, RECENT_DAYS } from '../../config/limits';
 import { dayOf, shiftDay } from '../../utils/days';
-import { isFlagged, withSubjectName } from '../db/fragments';
+import { isNew, withSubjectName } from '../db/fragments';
 import { selectHomework } from './homework';
-import { unreadCounts } from './status';
+import { newsCounts } from './status';
 
 /** What a parent should look at for one child, and the child's last days. It marks nothing. */
 export const childDigest = {
-  tables: [...unreadCounts.tables, 'subjects', 'attendance', 'homework'],
+  tables: [...newsCounts.tables, 'subjects', 'attendance', 'homework'],
   async load(sql, profileId, { today }) {
     const since = shiftDay(today, 1 - RECENT_DAYS);
     const feedStart = shiftDay(today, 1 - FEED_DAYS);
     const recent = (table, columns, { from = table, start = since } = {}) =>
       sql.all(
-        `SELECT '${table}' AS section, key, date, ${columns}, NOT ${isFlagged(table)} AS isUnread
+        `SELECT '${table}' AS section, key, date, ${columns}, ${isNew(table)} AS isUnread
          FROM ${from} WHERE profileId = $profileId AND date >= $start ORDER BY date DESC, key DESC`,
         { profileId, start },
       );

@@ -1,11 +1,11 @@
 import { shiftDay } from '../../utils/days';
-import { isFlagged, withSubjectName } from '../db/fragments';
+import { hasFlag, withSubjectName } from '../db/fragments';
 
-export const HOMEWORK_TABLES = ['homework', 'homework.flags', 'subjects'];
+export const HOMEWORK_TABLES = ['homework', 'flags', 'subjects'];
 
 export const selectHomework = (sql, condition, parameters) =>
   sql.all(
-    `SELECT key, subjectKey, subject, dueOn, assignedOn, text, ${isFlagged('homework')} AS isDone
+    `SELECT key, subjectKey, subject, dueOn, assignedOn, text, ${hasFlag('homework', 'done')} AS isDone
      FROM ${withSubjectName('homework')} WHERE profileId = $profileId AND ${condition}
      ORDER BY +dueOn, subjectKey, key`,
     parameters,

@@ -2,9 +2,16 @@ import { annotateLessons } from '../../utils/annotations';
 import { mergeLessons } from '../../utils/lessons';
 import { groupBy } from '../../utils/lists';
 import { missedPartOf } from '../../utils/missed';
-import { inList, withSubjectName } from '../db/fragments';
+import { hasFlag, inList, withSubjectName } from '../db/fragments';
 
-export const LESSON_TABLES = ['topics', 'subjects', 'annotations', 'attendance', 'homework'];
+export const LESSON_TABLES = [
+  'topics',
+  'subjects',
+  'annotations',
+  'flags',
+  'attendance',
+  'homework',
+];
 
 /**
  * Events with their day's last recorded hour, from which an early exit counts back.
@@ -28,8 +35,9 @@ export async function loadLessonDays(sql, profileId, days, subjectKey = null) {
   const inScope = `${onTheDays} AND ($subjectKey IS NULL OR subjectKey = $subjectKey)`;
   const [rows, annotations, events] = await Promise.all([
     sql.all(
-      `SELECT date, hour, subjectKey, subject, topic, teacher, EXISTS (
-         SELECT 1 FROM homework WHERE homework.profileId = topics.profileId
+      `SELECT key, date, hour, subjectKey, subject, topic, teacher,
+         ${hasFlag('topics', 'caughtUp')} AS isCaughtUp, EXISTS (
+         SELECT 1 FROM homework INDEXED BY homeworkByDaySet WHERE homework.profileId = topics.profileId
          AND assignedOn = topics.date AND homework.subjectKey = topics.subjectKey) AS hasHomework
        FROM ${withSubjectName('topics')} WHERE ${inScope}`,
       parameters,
@@ -40,9 +48,11 @@ export async function loadLessonDays(sql, profileId, days, subjectKey = null) {
   const eventsByDay = groupBy(events, (event) => event.date);
   const subjectDay = (each) => each.date + each.subjectKey;
   const withHomework = new Set(rows.filter((row) => row.hasHomework).map(subjectDay));
+  const caughtUp = new Set(rows.filter((row) => row.isCaughtUp).map((row) => row.key));
   const withOrphans = annotateLessons(mergeLessons(rows), annotations).map((lesson) => ({
     ...lesson,
     ...missedPartOf(lesson, lesson.isOrphan ? [] : (eventsByDay.get(lesson.date) ?? [])),
+    isCaughtUp: lesson.keys.some((key) => caughtUp.has(key)),
     hasHomework: withHomework.has(subjectDay(lesson)),
   }));
   return { lessons: withOrphans.filter((lesson) => !lesson.isOrphan), withOrphans, events };

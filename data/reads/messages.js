@@ -1,11 +1,11 @@
-import { isFlagged } from '../db/fragments';
+import { isNew } from '../db/fragments';
 import { attachmentDocuments } from '../sections';
 
 const newestPage = (table, columns) => ({
-  tables: [table, `${table}.flags`],
+  tables: [table, 'flags'],
   async load(sql, profileId, { limit }) {
     const items = await sql.all(
-      `SELECT profileId, key, date, ${columns}, NOT ${isFlagged(table)} AS isUnread FROM ${table}
+      `SELECT key, revision, changedAt, date, ${columns}, ${isNew(table)} AS isNew FROM ${table}
        WHERE profileId = $profileId ORDER BY date DESC, key DESC LIMIT $limit`,
       { profileId, limit },
     );
@@ -21,10 +21,11 @@ export const communicationsPage = newestPage(
 );
 
 export const oneCommunication = {
-  tables: ['communications'],
+  tables: ['communications', 'flags'],
   async load(sql, profileId, { key }) {
     const row = await sql.first(
-      'SELECT * FROM communications WHERE profileId = $profileId AND key = $key',
+      `SELECT *, ${isNew('communications')} AS isNew FROM communications
+       WHERE profileId = $profileId AND key = $key`,
       { profileId, key },
     );
     if (!row) return null;

@@ -7,11 +7,12 @@ function candidateDays(sql, profileId, { words, subjectKey, limit }) {
   const inScope = `profileId = $profileId AND ($subjectKey IS NULL OR subjectKey = $subjectKey)`;
   return sql.column(
     `SELECT * FROM (
-       SELECT DISTINCT date FROM topics WHERE ${holdsAll('search')} AND ${inScope}
+       SELECT DISTINCT date FROM topics WHERE ${inScope}
+       GROUP BY date, subjectKey HAVING ${holdsAll('group_concat(search)')}
        ORDER BY date DESC LIMIT $limit)
      UNION SELECT date FROM (
        SELECT date, group_concat(search) || ' ' || subjectKey || ' ' || coalesce((
-         SELECT search FROM topics WHERE topics.profileId = annotations.profileId
+         SELECT group_concat(search) FROM topics WHERE topics.profileId = annotations.profileId
          AND topics.date = annotations.date AND topics.subjectKey = annotations.subjectKey), '') AS text
        FROM annotations WHERE note != '' AND ${inScope} GROUP BY date, subjectKey)
      WHERE ${holdsAll('text')}

@@ -15,7 +15,8 @@ export function startAutoSync({ sync, connection, preferences, timing }) {
   const foreground = AppState.addEventListener('change', async (state) => {
     if (state !== 'active') return;
     await connection.refresh();
-    if (Date.now() - lastRunAt >= timing.resyncAfterMs) run();
+    // The last run lies ahead if the clock was set forward and then corrected.
+    if (Math.abs(Date.now() - lastRunAt) >= timing.resyncAfterMs) run();
   });
   run();
 

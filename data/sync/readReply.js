@@ -1,7 +1,9 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { MAX_REPLY_RECORDS } from '../../contract/limits';
+import { groupBy } from '../../utils/lists';
 import { parseReply } from '../api/register';
 import { Failure } from '../Failure';
+import { readSent } from '../records/readSent';
 
 const SLICE_MS = 8;
 const LONG_TEXT = 200_000;
@@ -31,20 +33,26 @@ async function forEachInSlices(items, visit) {
   }
 }
 
-/** A section's reply as rows, and the number of records that could not be read. */
+function commonestField(unreadable) {
+  const groups = [...groupBy(unreadable, ({ field }) => field).values()];
+  return groups.sort((a, b) => b.length - a.length)[0]?.[0].field ?? null;
+}
+
+/** A section's reply as `records`, and those that are `unreadable`, mostly for their `skippedField`. */
 export async function readReply(section, text) {
-  const records = await inOwnTurn(text, parseReply);
-  if (!Array.isArray(records)) throw new Failure('unreadable');
-  if (records.length > MAX_REPLY_RECORDS) throw new Failure('tooLarge');
-  const distinctRows = new Map();
-  let skippedCount = 0;
-  await forEachInSlices(records, (record) => {
-    const { success, data } = section.schema.safeParse(record);
-    if (success) distinctRows.set(JSON.stringify(data), section.toRow(data));
-    else skippedCount++;
+  const values = await inOwnTurn(text, parseReply);
+  if (!Array.isArray(values)) throw new Failure('notAList');
+  if (values.length > MAX_REPLY_RECORDS) throw new Failure('tooLarge');
+  const distinctRecords = new Map();
+  const unreadable = [];
+  await forEachInSlices(values, (value) => {
+    const record = readSent(section, value);
+    if (record.row) distinctRecords.set(`${record.id} ${record.contentPrint}`, record);
+    else unreadable.push({ value, field: record.field });
   });
-  if (skippedCount && !distinctRows.size) throw new Failure('unreadable');
-  const rows = [...distinctRows.values()];
-  await forEachInSlices(section.batches(rows), section.completeBatch);
-  return { rows, skippedCount };
+  const skippedField = commonestField(unreadable);
+  if (unreadable.length && !distinctRecords.size) {
+    throw Object.assign(new Failure('unreadableRecords'), { field: skippedField });
+  }
+  return { records: [...distinctRecords.values()], unreadable, skippedField };
 }

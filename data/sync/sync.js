@@ -1,12 +1,15 @@
 import { canSync, isServed, profilesOfAccount } from '../../utils/profiles';
 import { createStore } from '../../utils/store';
-import { withRetries } from '../api/retry';
-import { readSyncStates, recordFailure } from '../db/syncStates';
+import { createBackoff, withRetries } from '../api/retry';
+import { findServedProfile } from '../db/household';
+import { readSyncState, updateSyncState } from '../db/syncStates';
 import { failureCode } from '../Failure';
+import { settleYear } from '../records/settleYear';
 import { SECTIONS } from '../sections';
 import { hashOf, readReply } from './readReply';
-import { IN_BACKGROUND, storeReply, writeIfServed } from './storeReply';
-import { holdsBothWitnesses, judgeYear, WITNESS_SECTIONS } from './yearEnd';
+import { storeReply } from './storeReply';
+
+const IN_BACKGROUND = { isBackground: true };
 
 export const jobKey = (profileId, section) => `${profileId} ${section}`;
 
@@ -16,96 +19,99 @@ export function createSync({ db, api, household, sessions, documents, connection
   /** Failures that the database had no room to record, by job. */
   const unrecordedFailures = createStore({});
 
-  async function download(profile, section, known) {
-    const { remoteStudentId, accountId } = profile;
-    const signal = sessions.signalOf(accountId);
-    const attempt = () =>
-      sessions.withToken(profile, (token) =>
-        api.readSection({
-          remoteStudentId,
-          section: section.name,
-          etag: known?.etag,
-          token,
-          signal,
-        }),
-      );
-    const { text, etag } = await withRetries(attempt, timing, signal);
-    const hash = text === null ? known.hash : await hashOf(text);
-    return { etag, hash, ...(hash !== known?.hash && (await readReply(section, text))) };
-  }
+  /** A transaction that does nothing if the profile was removed or became a past year. */
+  const writeIfServed = (profileId, work) =>
+    db.write(async (sql) => (await findServedProfile(sql, profileId)) && work(sql), IN_BACKGROUND);
 
-  async function finish(profileId, section, reply, yearVerdict) {
-    let unrecorded = null;
+  async function download(profile, section, backoff) {
+    const { id, remoteStudentId, accountId } = profile;
+    const signal = sessions.signalOf(accountId);
+    const known = await db.read((sql) => readSyncState(sql, id, section.name), IN_BACKGROUND);
+    const request = { remoteStudentId, section: section.name, etag: known?.etag, signal };
+    const attempt = () =>
+      sessions.withToken(profile, (token) => api.readSection({ ...request, token }));
     try {
-      const stored = { db, profileId, section, reply: await reply, yearVerdict };
-      if (await storeReply(stored)) await household.reload();
-      if (section.documentsOf) await documents.afterSync(profileId, section);
+      const { text, etag } = await withRetries(attempt, timing, signal, backoff);
+      const hash = text === null ? known.hash : await hashOf(text);
+      if (hash === known?.hash) return { etag, hash, isUnchanged: true };
+      return { etag, hash, ...(await readReply(section, text)) };
     } catch (error) {
-      const code = failureCode(error);
-      // The account itself shows "Sign in again", and a cancelled job has no one left to tell.
-      if (['cancelled', 'rejected'].includes(code)) return;
-      const record = (sql) => recordFailure(sql, profileId, section.name, code);
-      await writeIfServed(db, profileId, record).catch(() => (unrecorded = code));
-    } finally {
-      const key = jobKey(profileId, section.name);
-      if ((unrecordedFailures.get()[key] ?? null) !== unrecorded) {
-        unrecordedFailures.set({ ...unrecordedFailures.get(), [key]: unrecorded });
-      }
-      jobs.set({ ...jobs.get(), [key]: undefined });
+      if (error.code === 'unused') return { isUnused: true };
+      throw error;
     }
   }
 
-  /** Syncs all sections of a profile side by side. Never rejects: a failure is its section's state. */
+  /** Gives the failure if it could not be recorded. */
+  async function recordFailure(profileId, section, error) {
+    const failure = { errorCode: failureCode(error), errorField: error.field ?? null };
+    // The account itself shows "Sign in again", and a cancelled job has no one left to tell.
+    if (['cancelled', 'rejected'].includes(failure.errorCode)) return undefined;
+    return writeIfServed(profileId, (sql) =>
+      updateSyncState(sql, profileId, section, failure),
+    ).then(
+      () => undefined,
+      () => failure,
+    );
+  }
+
+  /** Says whether the register serves the section as it is now stored. Never rejects. */
+  async function syncSection(profile, section, backoff) {
+    const key = jobKey(profile.id, section.name);
+    let isConfirmed = false;
+    let unrecorded;
+    try {
+      const reply = await download(profile, section, backoff);
+      // This holds even if a full disk keeps the time from being stored.
+      isConfirmed = Boolean(reply.isUnchanged);
+      const hasYearChanged = await writeIfServed(profile.id, async (sql) => {
+        await storeReply(sql, profile.id, section, reply);
+        return settleYear(sql, profile.id);
+      });
+      isConfirmed = !reply.isUnused;
+      if (hasYearChanged) await household.reload();
+      if (section.documentsOf) await documents.afterSync(profile.id, section);
+    } catch (error) {
+      unrecorded = await recordFailure(profile.id, section.name, error);
+    }
+    if (unrecordedFailures.get()[key] !== unrecorded) {
+      unrecordedFailures.set({ ...unrecordedFailures.get(), [key]: unrecorded });
+    }
+    jobs.set({ ...jobs.get(), [key]: undefined });
+    return isConfirmed;
+  }
+
+  function startJob(profile, section) {
+    const backoff = createBackoff();
+    return { backoff, done: syncSection(profile, section, backoff) };
+  }
+
+  /** Syncs all sections of a profile side by side, and gives the names of those confirmed. */
   async function syncProfile(profileId) {
     const profile = household.find(profileId);
-    if (!profile || !canSync(profile) || connection.isOffline.get()) return;
-    const before = db.read(
-      async (sql) => ({
-        states: await readSyncStates(sql, profileId),
-        couldClose: await holdsBothWitnesses(sql, profileId),
-      }),
-      IN_BACKGROUND,
-    );
-    // Each job reports this failure, unless all of them were running already.
-    before.catch(() => {});
+    if (!profile || !canSync(profile) || connection.isOffline.get()) return [];
     const running = { ...jobs.get() };
-    const jobOf = (name) => running[jobKey(profileId, name)];
-    const yearVerdict = async () =>
-      (await before).couldClose
-        ? judgeYear(WITNESS_SECTIONS.map((name) => jobOf(name).reply))
-        : 'open';
-
-    for (const section of SECTIONS.filter(({ name }) => !jobOf(name))) {
-      const reply = before.then(({ states }) =>
-        download(
-          profile,
-          section,
-          states.find((state) => state.section === section.name),
-        ),
-      );
-      const done = finish(profileId, section, reply, yearVerdict);
-      running[jobKey(profileId, section.name)] = { reply, done };
-    }
+    const outcomes = SECTIONS.map((section) => {
+      const job = (running[jobKey(profileId, section.name)] ??= startJob(profile, section));
+      job.backoff.skipWait();
+      return job.done.then((isConfirmed) => isConfirmed && section.name);
+    });
     jobs.set(running);
-    await Promise.all(SECTIONS.map(({ name }) => jobOf(name).done));
+    return (await Promise.all(outcomes)).filter(Boolean);
   }
 
-  /** An account with no student left reads nothing, so no expired token would ever sign it in. */
-  async function lookForStudents(account, profiles) {
-    if (profilesOfAccount(profiles, account).some(isServed) || connection.isOffline.get()) return;
-    // No section is there to show a failure, and the next sync asks again.
-    await sessions.askForStudents(account.id).catch(() => {});
-  }
-
-  /** The active profile first, and then the others. */
-  async function syncEveryone() {
-    const activeId = household.active()?.id;
-    await syncProfile(activeId);
-    const { accounts, profiles } = household.state.get();
-    const others = profiles.filter((profile) => profile.id !== activeId);
+  /**
+   * Syncs every profile side by side, starting with the active one. Only a sign-in tells who is on
+   * an account, so one is made where the user `asksForStudents`, or no student is left to read.
+   */
+  async function syncEveryone({ asksForStudents = false } = {}) {
+    if (connection.isOffline.get()) return;
+    const { accounts, profiles, activeId } = household.state.get();
+    const hasStudents = (account) => profilesOfAccount(profiles, account).some(isServed);
     await Promise.all([
-      ...others.map((profile) => syncProfile(profile.id)),
-      ...accounts.map((account) => lookForStudents(account, profiles)),
+      ...[...new Set([activeId, ...profiles.map(({ id }) => id)])].map(syncProfile),
+      ...accounts
+        .filter((account) => asksForStudents || !hasStudents(account))
+        .map((account) => sessions.askForStudents(account.id).catch(() => {})),
     ]);
   }
 

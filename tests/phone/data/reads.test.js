@@ -9,6 +9,7 @@ import { lessonSearch } from '../../../data/reads/search';
 import { revisionList } from '../../../data/reads/revision';
 import { searchWords } from '../../../utils/search';
 import { signedIn } from '../harness/diary';
+import { flag } from '../harness/records';
 import { absence, controls, fillRegisters, grade, homework, note } from '../harness/register';
 import { notice, PARENT, serve, topic } from '../harness/register';
 
@@ -28,17 +29,21 @@ const week = async () => (await diary.read(lessonWeek, { monday: march(2) })).le
 
 test('L4: a note, bookmark and "Caught up" follow a lesson through new ids, splits and merges', async () => {
   const added = { note: 'Ask why', isBookmarked: true, isCaughtUp: true };
+  async function addTo([{ keys }]) {
+    await diary.write(annotate, { keys, note: added.note, isBookmarked: true });
+    await diary.write(setFlags, { section: 'topics', kind: 'caughtUp', keys });
+  }
   async function weekAfter(...topics) {
     await serve('s-1', { topics });
     await diary.refresh();
     return week();
   }
   await synced({ topics: [taught(2, 3, 'Limits')] });
-  await diary.write(annotate, { lessons: await week(), ...added });
+  await addTo(await week());
   expect(await weekAfter(taught(2, 3, 'Limits, edited'))).toMatchObject([added]);
   const merged = await weekAfter(taught(2, 4, 'Series'), taught(2, 3, 'Series'));
   expect(merged).toMatchObject([{ ...added, hours: [3, 4] }]);
-  await diary.write(annotate, { lessons: merged, ...added });
+  await addTo(merged);
   expect(await weekAfter(taught(2, 3, 'One'), taught(2, 4, 'Two'))).toMatchObject([added, added]);
   expect(await weekAfter(taught(3, 1, 'Other'))).toMatchObject([{ note: '' }]);
   expect(await diary.read(savedLessons)).toMatchObject([{ note: 'Ask why', isOrphan: true }]);
@@ -108,7 +113,7 @@ test('search folds accents, takes signs literally, reads notes and stays with on
     taught(4, 1, '100 ab'),
   ];
   await synced({ topics });
-  await diary.write(annotate, { lessons: (await week()).slice(-1), note: 'Così così' });
+  await diary.write(annotate, { keys: (await week()).at(-1).keys, note: 'Così così' });
   const found = async (query, subjectKey = null) =>
     topicsOf(
       (await diary.read(lessonSearch, { words: searchWords(query), subjectKey, limit: 9 })).lessons,
@@ -176,7 +181,7 @@ test('the Family digest holds what needs attention, and marks nothing as read', 
     communications: [6, 7].map((day) => notice(day, { date: late(day) })),
     homework: [20, 23, 23, 24].map((day, id) => homework(id, { dueOn: march(day) })),
   });
-  await diary.write(setFlags, { section: 'notes', keys: ['19#0'] });
+  await flag(diary, 'notes', 'seen', 19);
   const digest = await diary.read(childDigest, { today: march(20) });
   const days = (items) => items.map((item) => Number((item.date ?? item.dueOn).slice(8)));
   expect(

@@ -2,7 +2,7 @@ import { SECTION_NAMES } from '../../../contract/records';
 import { annotate } from '../../../data/db/annotations';
 import { markAllRead, setFlags } from '../../../data/db/flags';
 import { savedLessons } from '../../../data/reads/lessons';
-import { unreadCounts } from '../../../data/reads/status';
+import { newsCounts } from '../../../data/reads/status';
 import { afterThisTest } from '../harness/cleanups';
 import { launch, settle, signedIn } from '../harness/diary';
 import { everythingStored, filesUnder, phone, setAppState, setConnected } from '../harness/phone';
@@ -107,7 +107,7 @@ test('only marks that were not there before are new', async () => {
   await diary.write(markAllRead, { section: 'grades' });
   await serve('s-1', { grades: [grade(1, { valueText: '8' }), grade(2)] });
   await diary.refresh();
-  expect(await diary.read(unreadCounts)).toEqual({ grades: 1, notes: 1, communications: 1 });
+  expect(await diary.read(newsCounts)).toEqual({ grades: 1, notes: 1, communications: 1 });
 });
 
 test('Clear cache removes what can be downloaded again, and nothing else', async () => {
@@ -133,7 +133,7 @@ test('Clear cache removes what can be downloaded again, and nothing else', async
 
   await diary.refresh();
   expect(await rowsOf()).toEqual(hers);
-  expect((await diary.read(unreadCounts)).notes).toBe(0);
+  expect((await diary.read(newsCounts)).notes).toBe(0);
   expect(filesUnder('documents').size).toBe(3);
 });
 
