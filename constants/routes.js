@@ -26,6 +26,7 @@ export const PATHS = {
   reportCards: '/report-cards',
   communications: '/communications',
   settings: '/settings',
+  privacy: '/privacy',
   taughtSubjects: '/lessons/subjects',
   saved: '/lessons/saved',
   homeworkNews: '/homework/new',

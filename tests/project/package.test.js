@@ -11,6 +11,12 @@ import { folderOf, readJson } from './helpers.js';
 const IMPORT = /(?: from |import\()'([^']+)'[);]/g;
 const manifest = await readJson('package.json');
 
+const importsOf = (file) =>
+  [...readFileSync(inProject(file), 'utf8').matchAll(IMPORT)].map(([, source]) => source);
+
+const assertDependency = (source) =>
+  assert.ok(/^(@[^/]+\/)?[^/]+/.exec(source)[0] in manifest.dependencies, source);
+
 async function packedFiles(t) {
   // A copy without scripts, since npm runs `prepare` even for a dry run.
   const copy = await folderOf(t, { 'app/index.jsx': '', 'tests/a.test.js': '', '.env': '' });
@@ -30,14 +36,12 @@ test('the package holds the server, all that it imports and the whole web build'
     assert.ok(files.includes(file), file);
   }
 
-  const imported = new Set();
   for (const file of files.filter((path) => /^(?!dist).*\.js$/.test(path))) {
-    for (const [, source] of readFileSync(inProject(file), 'utf8').matchAll(IMPORT)) {
+    for (const source of importsOf(file)) {
       if (source.startsWith('.')) assert.ok(files.includes(posix.join(file, '..', source)), source);
-      else if (!isBuiltin(source)) imported.add(/^(@[^/]+\/)?[^/]+/.exec(source)[0]);
+      else if (!isBuiltin(source)) assertDependency(source);
     }
   }
-  for (const name of imported) assert.ok(name in manifest.dependencies, name);
 });
 
 test('the lockfile agrees with package.json, and names no registry', async () => {
@@ -49,4 +53,14 @@ test('the lockfile agrees with package.json, and names no registry', async () =>
     Object.keys(packages).filter((name) => packages[name].resolved),
     [],
   );
+});
+
+test('every library that the app imports is a dependency, where Expo looks for native code', () => {
+  const folders = ['app', 'components', 'config', 'constants', 'context', 'data', 'hooks', 'theme'];
+  const imported = folders
+    .flatMap((folder) => filesUnder(ROOT, folder))
+    .flatMap(importsOf)
+    .filter((source) => !source.startsWith('.'));
+  assert.ok(imported.includes('expo-sqlite'));
+  for (const source of imported) assertDependency(source);
 });

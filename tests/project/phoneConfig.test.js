@@ -16,7 +16,7 @@ const config = JSON.parse(
 const { android, ios } = config._internal.modResults;
 const { manifest } = android.manifest;
 const application = manifest.application[0].$;
-const { dependencies, devDependencies, version } = await readJson('package.json');
+const { dependencies, version } = await readJson('package.json');
 
 const permissions = (isBlocked) =>
   manifest['uses-permission']
@@ -35,9 +35,7 @@ function permissionsOfLibrary(name) {
 }
 
 test('Android asks for the network and for haptics, whatever the libraries bring', () => {
-  const brought = Object.keys({ ...dependencies, ...devDependencies }).flatMap(
-    permissionsOfLibrary,
-  );
+  const brought = Object.keys(dependencies).flatMap(permissionsOfLibrary);
   const left = [...permissions(false), ...brought].filter(
     (name) => !permissions(true).includes(name),
   );
@@ -52,14 +50,23 @@ test('Android makes no backup, and moves no database or secret to a new phone', 
   );
 });
 
-test('a release allows no cleartext', () => {
+test('cleartext is off, but for the local network on iOS, where a debug build finds the stand-in', () => {
   assert.notEqual(application['android:usesCleartextTraffic'], 'true');
-  assert.deepEqual(ios.infoPlist.NSAppTransportSecurity, { NSAllowsArbitraryLoads: false });
+  assert.deepEqual(ios.infoPlist.NSAppTransportSecurity, {
+    NSAllowsArbitraryLoads: false,
+    NSAllowsLocalNetworking: true,
+  });
 });
 
-test('iOS names photos alone, and does not show the documents in Files', () => {
+test('iOS uses the scene life cycle, without which a build with the iOS 27 SDK closes', () => {
+  const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+  const [scene] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  assert.equal(scene.UISceneDelegateClassName, 'EXExpoAppSceneDelegate');
+});
+
+test('iOS explains only the photos and camera that the picker links, and does not show the documents in Files', () => {
   const usages = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
-  assert.deepEqual(usages, ['NSPhotoLibraryUsageDescription']);
+  assert.deepEqual(usages.sort(), ['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
   assert.ok(!ios.infoPlist.UIFileSharingEnabled);
 });
 
