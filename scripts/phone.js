@@ -1,12 +1,12 @@
 import { networkInterfaces } from 'node:os';
 import { runScript } from './lib/commands.js';
-import { startExpoWithStandIn } from './lib/expo.js';
 import { installPackages } from './lib/install.js';
 import { choosePhoneAddress } from './lib/phoneAddress.js';
 
 await runScript(async () => {
   const address = choosePhoneAddress(networkInterfaces(), process.env);
   await installPackages();
+  const { startExpoWithStandIn } = await import('./lib/devServer.js');
   await startExpoWithStandIn(['--lan', '--go'], {
     host: '0.0.0.0',
     address,

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
+import { isBuiltin } from 'node:module';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { findChromium } from '../../scripts/chromium.js';
+import { inProject } from '../../scripts/lib/commands.js';
 import { choosePhoneAddress } from '../../scripts/lib/phoneAddress.js';
 import { hashSources } from '../../scripts/lib/sources.js';
 import { buildWeb } from '../../scripts/lib/webBuild.js';
@@ -64,4 +66,16 @@ test('a build does not replace a folder of other files', async (t) => {
   const outDir = await folderOf(t, { 'essay.txt': 'mine' });
   await assert.rejects(buildWeb({ outDir }), /other than a web build/);
   assert.deepEqual(readdirSync(outDir), ['essay.txt']);
+});
+
+test('a command that installs the packages imports none before it has', () => {
+  const packagesOf = (file) =>
+    [...readFileSync(file, 'utf8').matchAll(/ from '([^']+)';/g)].flatMap(([, source]) => {
+      if (source.startsWith('.')) return packagesOf(join(file, '..', source));
+      return isBuiltin(source) ? [] : source;
+    });
+  assert.ok(packagesOf(inProject('scripts/lib/devServer.js')).includes('fastify'));
+  for (const name of ['start', 'dev', 'phone', 'test', 'install', 'build-web', 'export-phones']) {
+    assert.deepEqual(packagesOf(inProject(`scripts/${name}.js`)), [], name);
+  }
 });

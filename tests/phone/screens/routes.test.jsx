@@ -36,6 +36,7 @@ const PAGES = () => [
   ['(household)/accounts', PATHS.accounts, 'Signed in'],
   ['(household)/settings', PATHS.settings, /^App version \d/],
   ['(household)/sign-in', PATHS.signInAgain(accountId()), /^Enter the current password/],
+  ['privacy', PATHS.privacy, 'What is sent'],
   ['add-account', PATHS.addAccount, 'School code'],
   ['+not-found', '/nowhere', 'There is no such page'],
 ];
