@@ -1,6 +1,5 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { useProfile } from '../context/profile';
 import { dayOf } from '../utils/days';
 import { firstDayAhead } from '../utils/homework';
 
@@ -30,12 +29,6 @@ function subscribe(listener) {
 const currentDay = () => dayOf(new Date());
 
 export const useToday = () => useSyncExternalStore(subscribe, currentDay);
-
-/** Today, or null in a past school year, to which no day is still to come. */
-export function useSchoolToday() {
-  const today = useToday();
-  return useProfile().isPast ? null : today;
-}
 
 const currentFirstDayAhead = () => firstDayAhead(new Date());
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AGENDA } from '../../constants/labels/agenda';
 import { SECTION_TITLES } from '../../constants/labels/common';
 import { useAgendaWeek } from '../../hooks/useAgendaWeek';
+import { useHomeworkAhead } from '../../hooks/useHomework';
 import { useShownSection } from '../../hooks/useShownSection';
 import { SPACE } from '../../theme/metrics';
 import { isCalendarDay } from '../../utils/days';
@@ -12,46 +13,50 @@ import { Segments } from '../ui/Choices';
 import { Column } from '../ui/Layout';
 import { HomeworkWeek } from './HomeworkWeek';
 
-const VIEWS = { homework: SECTION_TITLES.homework, topics: SECTION_TITLES.topics };
+const VIEWS = ['homework', 'topics'];
 
 const styles = StyleSheet.create({
   views: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.xs },
 });
 
-/** A link may name the `view` and the `day` to show. */
-export function AgendaScreen({ view: linkedView, day: linkedDay }) {
+/** A link may name the `view` and the `day` to show, and an `item` of that day. */
+export function AgendaScreen({ view: linkedView, day: linkedDay, item: linkedItem }) {
   const [view, setView] = useState('homework');
   const [query, setQuery] = useState('');
-  const week = useAgendaWeek();
+  const ahead = useHomeworkAhead();
+  const week = useAgendaWeek(view === 'homework' ? ahead?.day : null);
   useShownSection(view);
 
   const link =
-    Object.hasOwn(VIEWS, linkedView) && isCalendarDay(linkedDay) && linkedView + linkedDay;
+    VIEWS.includes(linkedView) && isCalendarDay(linkedDay) && linkedView + linkedDay + linkedItem;
   const [followed, setFollowed] = useState(false);
   if (link !== followed) {
     setFollowed(link);
     if (link) {
       setView(linkedView);
       setQuery('');
-      week.showDay(linkedDay);
+      week.showDay(linkedDay, linkedItem);
     }
   }
   const navigation = useNavigation();
   useEffect(() => {
     // Used up, so that the same link works a second time.
-    if (link) navigation.setParams({ view: undefined, day: undefined });
+    if (link) navigation.setParams({ view: undefined, day: undefined, item: undefined });
   }, [link, navigation]);
 
   return (
     <Column fills>
       <View style={styles.views}>
-        <Segments label={AGENDA.view} options={VIEWS} value={view} onChange={setView} />
+        <Segments
+          label={AGENDA.view}
+          options={Object.fromEntries(VIEWS.map((name) => [name, SECTION_TITLES[name]]))}
+          value={view}
+          onChange={setView}
+        />
       </View>
-      {view === 'homework' ? (
-        <HomeworkWeek week={week} />
-      ) : (
-        <LessonsView week={week} query={query} onSearch={setQuery} />
-      )}
+      {view === 'topics' && <LessonsView week={week} query={query} onSearch={setQuery} />}
+      {/* Until the opening day is known, another week would flash by and count as seen. */}
+      {view === 'homework' && ahead && <HomeworkWeek week={week} tests={ahead.tests} />}
     </Column>
   );
 }

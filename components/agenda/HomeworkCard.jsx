@@ -1,53 +1,115 @@
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { AGENDA } from '../../constants/labels/agenda';
-import { metaLine, accessibleName } from '../../constants/labels/common';
+import { accessibleName, metaLine } from '../../constants/labels/common';
+import { HOMEWORK } from '../../constants/labels/homework';
+import { PATHS } from '../../constants/routes';
+import { themedStyles } from '../../context/appearance';
 import { useProfile } from '../../context/profile';
-import { setFlags } from '../../data/db/flags';
+import { setDone } from '../../data/db/homework';
+import { openPage } from '../../hooks/navigation';
 import { useInstantToggle, useWrite } from '../../hooks/useWrite';
-import { SPACE } from '../../theme/metrics';
+import { SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import { subjectLook } from '../../theme/subjects';
+import { Pill } from '../ui/Accented';
+import { GlyphButton } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Column } from '../ui/Layout';
-import { LinkedText } from '../ui/RichText';
+import { Column, Row } from '../ui/Layout';
+import { Highlighted, LinkedText } from '../ui/RichText';
 import { Meta, Text } from '../ui/Text';
 import { Tick } from '../ui/Tick';
 
-const styles = StyleSheet.create({
-  card: { alignItems: 'flex-start', gap: SPACE.xs, padding: SPACE.xs, paddingRight: SPACE.gutter },
-  words: { paddingVertical: SPACE.md },
+const useStyles = themedStyles((palette) => ({
+  card: {
+    alignItems: 'flex-start',
+    gap: 0,
+    padding: SPACE.hair,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  own: { backgroundColor: palette.page, borderStyle: 'dashed', borderColor: palette.hairline },
+  test: { borderColor: palette.accents.orange.ink },
+  sought: { borderColor: palette.primary },
+  words: { paddingTop: SPACE.md, paddingBottom: SPACE.sm, paddingRight: SPACE.md },
+  top: { paddingRight: TOUCH_TARGET - SPACE.md, rowGap: SPACE.hair },
+  subject: { flexShrink: 1 },
+  // In the corner, so that the text below has the card's whole width.
+  corner: { position: 'absolute', top: 0, right: 0 },
   done: { textDecorationLine: 'line-through' },
-});
+}));
 
-/** Away from Agenda no heading gives the due day, so `showsDueDay` adds it. */
-export function HomeworkCard({ homework, showsDueDay, remark }) {
-  const { key, subject, subjectKey, text, dueOn, assignedOn } = homework;
-  const { isPast } = useProfile();
-  const flag = useWrite(setFlags);
-  const [isDone, toggle] = useInstantToggle(key, homework.isDone, (isOn) =>
-    flag({ section: 'homework', kind: 'done', keys: [key], isOn }),
-  );
+function DetailsButton({ homework: { key, text, isOwn } }) {
   return (
-    <Card row style={styles.card}>
+    <GlyphButton
+      icon={isOwn ? 'edit' : 'more-horiz'}
+      tone="secondary"
+      label={isOwn ? HOMEWORK.edit(text) : HOMEWORK.options(text)}
+      onPress={() => openPage(isOwn ? PATHS.task({ key }) : PATHS.homework(key))}
+    />
+  );
+}
+
+/**
+ * A school's entry, or the user's own task. Away from Agenda no heading gives the due day, so
+ * `showsDueDay` adds it. `isNew` may outlast the item's own, for as long as its screen is open.
+ * A search passes the `words` to mark.
+ */
+export function HomeworkCard(props) {
+  const { homework, showsDueDay, remark, words, isSought, isOnOwnPage } = props;
+  const { isNew = homework.isNew } = props;
+  const { key, subject, subjectKey, text, assignedOn, isOwn, isTest, isInferred } = homework;
+  const styles = useStyles();
+  const { isPast } = useProfile();
+  const save = useWrite(setDone);
+  const [isDone, toggle] = useInstantToggle(key, homework.isDone, (isOn) =>
+    save({ key, isOwn, isOn }),
+  );
+  const Words = words ? Highlighted : LinkedText;
+  const looks = [isOwn && styles.own, isTest && styles.test, isSought && styles.sought];
+  return (
+    <Card row style={[styles.card, looks]}>
       <Tick
-        label={accessibleName(text, subject, AGENDA.due(dueOn))}
+        label={accessibleName(text, subject, AGENDA.due(homework))}
         isChecked={isDone}
         onToggle={toggle}
         disabled={isPast}
       />
       <Column fills style={styles.words}>
-        <Text variant="strong" tone={subjectLook(subjectKey).accent}>
-          {subject ?? AGENDA.noSubject}
-        </Text>
-        <LinkedText tone={isDone ? 'secondary' : 'text'} style={isDone && styles.done}>
-          {text}
-        </LinkedText>
-        <Meta>
-          {metaLine(
-            showsDueDay ? AGENDA.due(dueOn) : assignedOn && AGENDA.setOn(assignedOn),
-            remark,
+        <Row wraps gap="sm" style={styles.top}>
+          <Highlighted
+            variant="strong"
+            tone={subjectLook(subjectKey).accent}
+            words={words}
+            style={styles.subject}
+          >
+            {subject ?? AGENDA.noSubject}
+          </Highlighted>
+          {isTest && <Pill accent="orange">{HOMEWORK.test}</Pill>}
+          {isOwn && <Pill>{HOMEWORK.own}</Pill>}
+          {isNew && (
+            <Pill accent="violet">{homework.changedAt ? HOMEWORK.isChanged : HOMEWORK.isNew}</Pill>
           )}
-        </Meta>
+        </Row>
+        <Words
+          {...(words && { words })}
+          variant="large"
+          tone={isDone ? 'secondary' : 'text'}
+          style={isDone && styles.done}
+        >
+          {text}
+        </Words>
+        {showsDueDay ? (
+          <Text tone="secondary">{metaLine(AGENDA.due(homework), remark)}</Text>
+        ) : (
+          <Meta>
+            {metaLine(assignedOn && AGENDA.setOn(assignedOn), isInferred && HOMEWORK.inferred)}
+          </Meta>
+        )}
       </Column>
+      {!isPast && !isOnOwnPage && (
+        <View style={styles.corner}>
+          <DetailsButton homework={homework} />
+        </View>
+      )}
     </Card>
   );
 }

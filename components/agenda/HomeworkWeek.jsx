@@ -1,55 +1,74 @@
 import { AGENDA } from '../../constants/labels/agenda';
+import { HOMEWORK } from '../../constants/labels/homework';
+import { STATUS } from '../../constants/labels/status';
 import { useProfile } from '../../context/profile';
 import { homeworkWeek } from '../../data/reads/homework';
 import { useWeekRead } from '../../hooks/useAgendaWeek';
+import { useSectionHealth } from '../../hooks/useSyncStatus';
 import { mondayOf } from '../../utils/days';
+import { dotOf } from '../../utils/homework';
+import { groupBy } from '../../utils/lists';
 import { LinkRow } from '../ui/LinkRow';
 import { Spaced } from '../ui/List';
+import { Notice } from '../ui/Notice';
 import { Meta } from '../ui/Text';
-import { DayHeading, rowsByDay } from './dayRows';
-import { HomeworkCard } from './HomeworkCard';
+import { HomeworkActions, RoomForActions } from './HomeworkActions';
+import { useHomeworkRows } from './homeworkRows';
+import { NextTest } from './NextTest';
 import { WeekList } from './WeekList';
 
-const renderRow = (row) =>
-  row.type === 'day' ? <DayHeading day={row.day} /> : <HomeworkCard homework={row} />;
+const dotsOf = (items) =>
+  Object.fromEntries(
+    [...groupBy(items, (item) => item.dueOn)].map(([day, own]) => [day, dotOf(own)]),
+  );
 
-export function HomeworkWeek({ week }) {
-  const { monday, today } = week;
-  const loaded = useWeekRead(homeworkWeek, monday);
-  const items = loaded?.items ?? [];
+/** The user's own tasks must not pass for all the work that there is. */
+function NotDownloadedNotice() {
+  const health = useSectionHealth()?.homework;
+  if (!health || health.isDownloaded || health.isUnused) return null;
+  return <Notice>{STATUS.sectionMissing('homework')}</Notice>;
+}
+
+function WeekFooter({ week, loaded }) {
   const isParent = useProfile().account.role === 'parent';
-
-  const nextWeek = loaded?.monday === mondayOf(today) && loaded.dueNextWeek > 0 && (
+  return (
     <Spaced>
-      <LinkRow
-        icon="update"
-        title={AGENDA.dueNextWeek(loaded.dueNextWeek)}
-        onPress={() => week.step(1)}
-      />
+      <NotDownloadedNotice />
+      {loaded.monday === mondayOf(week.today) && loaded.dueNextWeek > 0 && (
+        <LinkRow
+          icon="update"
+          title={AGENDA.dueNextWeek(loaded.dueNextWeek)}
+          onPress={() => week.showDay(loaded.nextDay)}
+        />
+      )}
+      {isParent && <Meta centred>{AGENDA.parentTicks}</Meta>}
     </Spaced>
   );
-  // With nothing left to do in this week, the next is what matters.
-  const leadsWithNextWeek = items.every((item) => item.dueOn < today);
+}
 
+export function HomeworkWeek({ week, tests }) {
+  const loaded = useWeekRead(homeworkWeek, week.monday);
+  const { items, nextDay } = loaded ?? {};
   return (
-    <WeekList
-      section="homework"
-      week={week}
-      dots={Object.fromEntries(items.map((item) => [item.dueOn, 'homework']))}
-      rows={loaded && rowsByDay(items, (item) => item.dueOn)}
-      shownMonday={loaded?.monday}
-      renderRow={renderRow}
-      header={leadsWithNextWeek && nextWeek}
-      footer={
-        <>
-          {!leadsWithNextWeek && nextWeek}
-          {isParent && items.length > 0 && (
-            <Spaced>
-              <Meta centred>{AGENDA.parentTicks}</Meta>
-            </Spaced>
-          )}
-        </>
-      }
-    />
+    <>
+      <WeekList
+        section="homework"
+        week={week}
+        dots={dotsOf(items ?? [])}
+        shownMonday={loaded?.monday}
+        {...useHomeworkRows(items, week.itemKey)}
+        above={tests.length > 0 && <NextTest tests={tests} />}
+        emptyAction={
+          nextDay && { title: HOMEWORK.nextWork(nextDay), onPress: () => week.showDay(nextDay) }
+        }
+        footer={
+          <>
+            {items?.length > 0 && <WeekFooter week={week} loaded={loaded} />}
+            <RoomForActions />
+          </>
+        }
+      />
+      <HomeworkActions day={week.day} newCount={loaded?.newElsewhere} />
+    </>
   );
 }

@@ -1,14 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Week from 'react-native-calendars/src/expandableCalendar/week';
 import { AGENDA } from '../../constants/labels/agenda';
 import { COMMON } from '../../constants/labels/common';
 import { weekSpan } from '../../constants/labels/dates';
-import { useSidewaysSwipe } from '../../hooks/useSidewaysSwipe';
 import { SPACE } from '../../theme/metrics';
 import { hasLargeText } from '../../theme/typography';
 import { daysOfWeek, shiftDay } from '../../utils/days';
 import { Button, GlyphButton } from '../ui/Button';
 import { Row } from '../ui/Layout';
+import { Swipeable } from '../ui/Swipeable';
 import { Text } from '../ui/Text';
 import { StripDay } from './StripDay';
 
@@ -30,7 +30,7 @@ export function WeekBar({ week, dots }) {
     ]),
   );
   return (
-    <View style={styles.bar} {...useSidewaysSwipe(week.step)}>
+    <Swipeable onSwipe={week.step} style={styles.bar}>
       <Row gap="hair">
         <GlyphButton
           icon="chevron-left"
@@ -60,6 +60,6 @@ export function WeekBar({ week, dots }) {
         theme={CALENDAR_THEME}
         style={styles.strip}
       />
-    </View>
+    </Swipeable>
   );
 }

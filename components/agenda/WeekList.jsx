@@ -12,19 +12,22 @@ const ROOM_TO_PIN = 480;
 
 const styles = StyleSheet.create({ pinned: { paddingHorizontal: SPACE.gutter } });
 
-/** The heading of the first day from `day` on, or else the last. One with no day comes after all. */
-function rowOfDay(rows, day) {
-  const index = rows.findIndex((row) => row.type === 'day' && (row.day ?? day) >= day);
-  return index >= 0 ? index : Math.max(0, rows.map((row) => row.type).lastIndexOf('day'));
+/** The heading over the item sought, or of the first day from `day` on, or else the last. */
+function soughtRow(rows, { day, itemKey }) {
+  const headings = rows.filter((row) => row.type === 'day');
+  const heading =
+    (itemKey && headings.find((row) => row.items?.some((item) => item.key === itemKey))) ||
+    headings.find((row) => !row.day || row.day >= day) ||
+    headings.at(-1);
+  return Math.max(0, rows.indexOf(heading));
 }
 
 /**
  * A week of one section, from the chosen day. `rows` are those of `shownMonday`, which may still be
- * the week before. `above` and `below` stand with the strip.
+ * the week before. What is `above` the strip stays in place with it.
  */
 export function WeekList(props) {
-  const { section, week, dots, rows, shownMonday, above, below, header, emptyAction, ...rest } =
-    props;
+  const { section, week, dots, rows, shownMonday, above, header, emptyAction, ...rest } = props;
   const isPinned = useWindowDimensions().height / textScale() >= ROOM_TO_PIN;
   // Controls that scroll stay in view until the user asks for a day.
   const seeksDay = shownMonday === week.monday && (isPinned || week.move > 0);
@@ -33,7 +36,6 @@ export function WeekList(props) {
     <>
       {above}
       <WeekBar week={week} dots={dots} />
-      {below}
       <SectionNotices isInline section={section} />
     </>
   );
@@ -43,7 +45,7 @@ export function WeekList(props) {
       <List
         rows={rows}
         showing={`${shownMonday} ${week.day} ${week.move}`}
-        startRow={seeksDay ? rowOfDay(rows, week.day) : 0}
+        startRow={seeksDay ? soughtRow(rows, week) : 0}
         header={
           <>
             {!isPinned && <Spaced>{controls}</Spaced>}

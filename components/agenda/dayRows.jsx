@@ -8,7 +8,7 @@ import { GroupHeading } from '../ui/GroupHeading';
 /** Items as list rows, under a row for each day. */
 export const rowsByDay = (items, dayOfItem) =>
   [...groupBy(items, dayOfItem)].flatMap(([day, own]) => [
-    { type: 'day', key: day, day, items: own },
+    { type: 'day', key: `${day}`, day, items: own },
     ...own,
   ]);
 

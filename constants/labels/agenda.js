@@ -10,7 +10,11 @@ export const AGENDA = {
   emptyHint: 'Use the arrows to look at another week.',
   dueNextWeek: (count) => `${counted(count, 'homework item')} due next week`,
   noSubject: 'No subject',
-  due: (day) => `Due ${shortDay(day)}`,
+  nextLesson: 'For the next lesson',
+  due({ dueOn, isInferred }) {
+    if (!dueOn) return AGENDA.nextLesson;
+    return isInferred ? `Due ${shortDay(dueOn)} (inferred)` : `Due ${shortDay(dueOn)}`;
+  },
   setOn: (day) => `Set ${shortDay(day)}`,
   parentTicks: 'Ticks are kept on this device. They do not show what your child has done.',
   currentDay: 'current day',

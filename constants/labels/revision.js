@@ -1,24 +1,50 @@
 import { metaLine } from './common';
 import { shortDay } from './dates';
-import { block, blocks, flaggedLine } from './sharedText';
+import { LESSONS } from './lessons';
+import { block, blocks, bullet } from './sharedText';
+
+const when = (lesson) =>
+  metaLine(shortDay(lesson.date), LESSONS.hours(lesson.hours), lesson.away && LESSONS.away(lesson));
 
 export const REVISION = {
   title: 'Revise',
   range: 'What to revise',
-  kinds: { lastMark: 'Since last mark', mark: 'Since a mark', dates: 'Between dates' },
+  change: 'Change',
+  changeName: 'Change what to revise',
+  kinds: {
+    lastTest: 'Since the last written test',
+    lastMark: 'Since the newest mark of any kind',
+    mark: 'From a mark that I pick',
+    dates: 'Between two dates',
+  },
   mark: 'Mark',
+  markOption: (valueText, kind) => `${valueText} (${kind})`,
   from: 'From',
   to: 'To',
-  span({ from, to }) {
-    if (!from) return 'The whole year, since there is no mark yet';
-    return to ? `From ${shortDay(from)} to ${shortDay(to)}` : `From ${shortDay(from)} on`;
+  span({ range, from, to }) {
+    if (to) return `From ${shortDay(from)} to ${shortDay(to)}`;
+    if (from) return `From ${shortDay(from)} on`;
+    return range.kind === 'lastTest'
+      ? 'The whole year, since no written test has a mark yet'
+      : 'The whole year, since there is no mark yet';
   },
-  empty: 'No lessons in this range',
-  emptyHint: 'Choose an earlier mark, or other dates.',
+  progressTitle: 'Topics revised',
+  progress: ({ revised, total }) => `${revised} of ${total}`,
+  revised: ({ revised, total }) => `${revised} of ${total} revised`,
+  lessonDates: (lessons) => lessons.map(when).join('; '),
+  homework: (text) => `Homework: ${text}`,
+  note: (text) => `My note: ${text}`,
+
+  toCatchUp: 'To catch up',
+  empty: 'No topics in this range',
+  emptyHint: 'Change it to an earlier mark, or to other dates.',
 };
 
 export const revisionText = (subject, revision) =>
   blocks(
     metaLine(REVISION.title, subject),
-    block(REVISION.span(revision), revision.lessons.map(flaggedLine)),
+    block(
+      REVISION.span(revision),
+      revision.topics.map(({ lessons, topic }) => bullet(REVISION.lessonDates(lessons), topic)),
+    ),
   );

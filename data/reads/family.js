@@ -2,12 +2,12 @@ import { parseISO } from 'date-fns/parseISO';
 import { FEED_DAYS, RECENT_DAYS } from '../../config/limits';
 import { dayOf, shiftDay } from '../../utils/days';
 import { isNew, withSubjectName } from '../db/fragments';
-import { selectHomework } from './homework';
+import { homeworkAhead } from './homework';
 import { newsCounts } from './status';
 
 /** What a parent should look at for one child, and the child's last days. It marks nothing. */
 export const childDigest = {
-  tables: [...newsCounts.tables, 'subjects', 'attendance', 'homework'],
+  tables: [...newsCounts.tables, ...homeworkAhead.tables, 'attendance'],
   async load(sql, profileId, { today }) {
     const since = shiftDay(today, 1 - RECENT_DAYS);
     const feedStart = shiftDay(today, 1 - FEED_DAYS);
@@ -26,11 +26,7 @@ export const childDigest = {
          WHERE profileId = $profileId AND (date >= $feedStart OR NOT justified) ORDER BY date DESC`,
         { profileId, feedStart },
       ),
-      selectHomework(
-        sql,
-        'dueOn = (SELECT min(dueOn) FROM homework WHERE profileId = $profileId AND dueOn > $today)',
-        { profileId, today },
-      ),
+      homeworkAhead.load(sql, profileId, { today, from: shiftDay(today, 1) }),
     ]);
     const communications = notices.map((each) => ({ ...each, date: dayOf(parseISO(each.date)) }));
     const unread = (items) => items.filter((item) => item.isUnread);
@@ -39,7 +35,7 @@ export const childDigest = {
       newMarks: unread(marks),
       unreadNotes: unread(notes),
       unreadCommunications: unread(communications),
-      nextHomework: homework.map(({ dueOn, subject }) => ({ dueOn, subject })),
+      nextHomework: homework.items.filter((item) => item.dueOn && item.dueOn === homework.day),
       feed: [...events, ...notes, ...marks, ...communications].filter(
         (item) => item.date >= feedStart && item.date <= today,
       ),

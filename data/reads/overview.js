@@ -4,7 +4,7 @@ import { shiftDay } from '../../utils/days';
 import { ascending, groupBy } from '../../utils/lists';
 import { missedPartOf } from '../../utils/missed';
 import { selectEvents } from './attendance';
-import { HOMEWORK_TABLES, selectHomework } from './homework';
+import { HOMEWORK_TABLES, loadHomework } from './homework';
 import { LESSON_TABLES, loadLessonDays, selectEventsWithLastHour } from './lessonDays';
 import { taughtSubjects, teacherList } from './subjectLessons';
 
@@ -14,7 +14,7 @@ export const studentFigures = {
   async load(sql, profileId, { today }) {
     const [events, due] = await Promise.all([
       selectEvents(sql, profileId),
-      selectHomework(sql, 'dueOn >= $today', { profileId, today }),
+      loadHomework(sql, profileId, { today, due: [today, null] }),
     ]);
     const since = shiftDay(today, 1 - RECENT_DAYS);
     const recentDays = daysWithEvents(events).filter((day) => day >= since);

@@ -1,4 +1,4 @@
-import { RevisionPage } from '../../../components/lessons/RevisionPage';
+import { RevisionPage } from '../../../components/revision/RevisionPage';
 import { useRouteText } from '../../../hooks/navigation';
 
 export default function Route() {

@@ -1,0 +1,1 @@
+export { NewHomeworkPage as default } from '../../../components/agenda/NewHomeworkPage';

@@ -1,0 +1,1 @@
+export { ComingTestsPage as default } from '../../../components/agenda/ComingTestsPage';

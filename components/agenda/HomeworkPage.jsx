@@ -1,0 +1,78 @@
+import { SECTION_TITLES } from '../../constants/labels/common';
+import { HOMEWORK, TESTS } from '../../constants/labels/homework';
+import { REVISION } from '../../constants/labels/revision';
+import { PATHS } from '../../constants/routes';
+import { useProfile } from '../../context/profile';
+import { pickSubject, setIsTest } from '../../data/db/homework';
+import { oneHomework } from '../../data/reads/homework';
+import { openPage } from '../../hooks/navigation';
+import { useStudyProgress } from '../../hooks/useHomework';
+import { useRead } from '../../hooks/useRead';
+import { useTodayInYear } from '../../hooks/useTodayInYear';
+import { useInstantToggle, useWrite } from '../../hooks/useWrite';
+import { StudentPage } from '../shell/Page';
+import { SectionEmpty } from '../status/SectionEmpty';
+import { Card } from '../ui/Card';
+import { LinkRow } from '../ui/LinkRow';
+import { Scroll } from '../ui/List';
+import { Toggle } from '../ui/Toggle';
+import { HomeworkCard } from './HomeworkCard';
+import { SubjectSelect } from './SubjectSelect';
+
+function Corrections({ homework }) {
+  const { key, canPickSubject, isSubjectGuessed } = homework;
+  const saveIsTest = useWrite(setIsTest);
+  const saveSubject = useWrite(pickSubject);
+  const [isTest, toggle] = useInstantToggle(key, homework.isTest, (isOn) =>
+    saveIsTest({ key, isTest: isOn }),
+  );
+  return (
+    <Card>
+      <Toggle label={HOMEWORK.isTest} hint={HOMEWORK.isTestHint} isOn={isTest} onChange={toggle} />
+      {canPickSubject && (
+        <SubjectSelect
+          value={homework}
+          hint={isSubjectGuessed ? HOMEWORK.subjectGuessedHint : HOMEWORK.subjectHint}
+          onChange={({ subjectKey }) => saveSubject({ key, subjectKey: subjectKey ?? '' })}
+        />
+      )}
+    </Card>
+  );
+}
+
+function StudyListLink({ subjectKey }) {
+  const progress = useStudyProgress(subjectKey);
+  return (
+    <LinkRow
+      icon="checklist"
+      title={TESTS.studyList}
+      meta={progress?.total > 0 && REVISION.revised(progress)}
+      onPress={() => openPage(PATHS.revise(subjectKey))}
+    />
+  );
+}
+
+/** One of the school's entries, with what the user can correct about it. */
+export function HomeworkPage({ recordKey = '' }) {
+  const { isPast } = useProfile();
+  const homework = useRead(oneHomework, { today: useTodayInYear(), key: recordKey });
+  return (
+    <StudentPage title={SECTION_TITLES.homework} section="homework">
+      <Scroll>
+        {homework === null && (
+          <SectionEmpty
+            section="homework"
+            icon="assignment"
+            title={HOMEWORK.gone}
+            hint={HOMEWORK.goneHint}
+          />
+        )}
+        {homework && <HomeworkCard homework={homework} showsDueDay isOnOwnPage />}
+        {homework && !homework.isOwn && !isPast && <Corrections homework={homework} />}
+        {homework?.isTest && homework.subjectKey && (
+          <StudyListLink subjectKey={homework.subjectKey} />
+        )}
+      </Scroll>
+    </StudentPage>
+  );
+}

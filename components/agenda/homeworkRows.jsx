@@ -1,0 +1,38 @@
+import { AGENDA } from '../../constants/labels/agenda';
+import { longDay, shortDay } from '../../constants/labels/dates';
+import { HOMEWORK } from '../../constants/labels/homework';
+import { useProfile } from '../../context/profile';
+import { useSeen } from '../../hooks/useSeen';
+import { useToday } from '../../hooks/useToday';
+import { countLeft } from '../../utils/homework';
+import { GroupHeading } from '../ui/GroupHeading';
+import { Text } from '../ui/Text';
+import { rowsByDay } from './dayRows';
+import { HomeworkCard } from './HomeworkCard';
+
+function DueDayHeading({ day, items }) {
+  const today = useToday();
+  const { isPast } = useProfile();
+  const nearName = day && AGENDA.nearDay(day, today);
+  const hasHomework = items.some((item) => !item.isTest);
+  return (
+    <GroupHeading
+      level={3}
+      title={day ? (nearName ?? longDay(day)) : AGENDA.nextLesson}
+      tag={nearName && <Text tone="secondary">{shortDay(day)}</Text>}
+      meta={hasHomework && !isPast && HOMEWORK.left(countLeft(items))}
+    />
+  );
+}
+
+/** A list's props for homework under its due days. What comes into view is saved as seen. */
+export function useHomeworkRows(items, soughtKey) {
+  const { onItemsInView, isShownAsNew } = useSeen('homework');
+  const renderRow = (row) =>
+    row.type === 'day' ? (
+      <DueDayHeading day={row.day} items={row.items} />
+    ) : (
+      <HomeworkCard homework={row} isNew={isShownAsNew(row)} isSought={row.key === soughtKey} />
+    );
+  return { rows: items && rowsByDay(items, (item) => item.dueOn), renderRow, onItemsInView };
+}
