@@ -29,6 +29,7 @@ export const PATHS = {
   privacy: '/privacy',
   taughtSubjects: '/lessons/subjects',
   saved: '/lessons/saved',
+  timetable: '/lessons/timetable',
   homeworkNews: '/homework/new',
   tests: '/homework/tests',
   agenda: (view, day, item) => withParams('/agenda', { view, day, item }),

@@ -1,10 +1,12 @@
 import { distinctSpellings, spellingKey } from './folding.js';
 import { ascending, distinct, groupBy, runsOf } from './lists.js';
 
-/** An hour of a subject on a day. What the student adds to a lesson is tied to this. */
-export const slotKey = ({ date, subjectKey }, hour) => `${date} ${hour} ${subjectKey}`;
+const hasHour = (row) => row.hour !== null;
 
-const topicOf = (rows) => distinctSpellings(rows.map((row) => row.topic?.trim())).join('\n');
+/** An hour of a subject on a day. A row without an hour is a slot of its own. */
+const slotOf = (row) => (hasHour(row) ? `${row.date} ${row.hour} ${row.subjectKey}` : row);
+
+export const topicOf = (rows) => distinctSpellings(rows.map((row) => row.topic?.trim())).join('\n');
 
 const byTopicAndTeacher = ascending(
   (row) => row.topic === null,
@@ -13,33 +15,34 @@ const byTopicAndTeacher = ascending(
 );
 
 const bySubjectAndHour = ascending(
-  (row) => row.date,
-  (row) => row.subjectKey,
-  (row) => row.hour,
+  (slot) => slot.date,
+  (slot) => slot.subjectKey,
+  (slot) => slot.hour ?? Infinity,
 );
 
-/** By day and hour. In a shared hour, the lesson with a topic comes first. */
+/** By day and hour, those without an hour last. In a shared hour, a lesson with a topic leads. */
 export const inTimetableOrder = ascending(
   (lesson) => lesson.date,
-  (lesson) => lesson.hours[0],
+  (lesson) => lesson.hours[0] ?? Infinity,
   (lesson) => !lesson.topic,
   (lesson) => lesson.subjectKey,
+  (lesson) => lesson.topic,
+  (lesson) => lesson.key,
 );
 
-/** Runs of neighbouring hours of one subject and day, for which `sameAs` gives one value. */
-export const neighbouringHours = (slots, sameAs) =>
-  runsOf(
-    [...slots].sort(bySubjectAndHour),
-    (before, slot) =>
-      slotKey(before, before.hour + 1) === slotKey(slot, slot.hour) &&
-      sameAs(before) === sameAs(slot),
-  );
+const continues = (before, slot) =>
+  hasHour(before) &&
+  slot.hour === before.hour + 1 &&
+  slot.date === before.date &&
+  slot.subjectKey === before.subjectKey &&
+  spellingKey(slot.topic) === spellingKey(before.topic);
 
-export function lessonOf(slots) {
-  const [{ date, subjectKey, subject, hour }] = slots;
-  const hours = slots.map((slot) => slot.hour);
-  const keys = slots.flatMap((slot) => slot.keys ?? slot.key);
-  return { key: slotKey(slots[0], hour), keys, date, subjectKey, subject, hours };
+/** What names the lesson made of these rows. Its `key` is one of its rows' `keys`. */
+export function lessonOf(rows) {
+  const [{ date, subjectKey, subject }] = rows;
+  const keys = rows.map((row) => row.key).sort();
+  const hours = [...new Set(rows.filter(hasHour).map((row) => row.hour))].sort((a, b) => a - b);
+  return { key: keys[0], keys, date, subjectKey, subject, hours };
 }
 
 /**
@@ -47,25 +50,25 @@ export function lessonOf(slots) {
  * exactly one lesson. Neighbouring slots with one topic join too.
  */
 export function mergeLessons(rows) {
-  const slots = [...groupBy(rows, (row) => slotKey(row, row.hour)).values()].map((signed) => {
+  const slots = [...groupBy(rows, slotOf).values()].map((signed) => {
     signed.sort(byTopicAndTeacher);
-    const teachers = signed.map((row) => row.teacher?.trim());
-    return {
-      ...signed[0],
-      keys: signed.map((row) => row.key).sort(),
-      topic: topicOf(signed),
-      teachers,
-    };
+    return { ...signed[0], signed, topic: topicOf(signed) };
   });
-  return neighbouringHours(slots, (slot) => spellingKey(slot.topic))
-    .map((run) => ({
-      ...lessonOf(run),
-      topic: run[0].topic || null,
-      teachers: distinctSpellings(run.flatMap((slot) => slot.teachers)),
-    }))
+  return runsOf(slots.sort(bySubjectAndHour), continues)
+    .map((run) => {
+      const signed = run.flatMap((slot) => slot.signed);
+      return {
+        ...lessonOf(signed),
+        topic: run[0].topic || null,
+        teachers: distinctSpellings(signed.map((row) => row.teacher?.trim())),
+      };
+    })
     .sort(inTimetableOrder);
 }
 
-/** Hours on the clock: one that two subjects share counts once. */
-export const countHours = (lessons) =>
-  distinct(lessons.flatMap(({ date, hours }) => hours.map((hour) => `${date} ${hour}`))).length;
+/** Hours on the clock, where one that two subjects share counts once, and the lessons that have none. */
+export const totalOf = (lessons) => ({
+  hours: distinct(lessons.flatMap(({ date, hours }) => hours.map((hour) => `${date} ${hour}`)))
+    .length,
+  lessonsWithoutHour: lessons.filter((lesson) => !lesson.hours.length).length,
+});

@@ -9,7 +9,7 @@ import { openPage } from '../../hooks/navigation';
 import { useWeekRead } from '../../hooks/useAgendaWeek';
 import { useMissedTitle } from '../../hooks/useMissedTitle';
 import { useReadAhead } from '../../hooks/useRead';
-import { countHours } from '../../utils/lessons';
+import { totalOf } from '../../utils/lessons';
 import { DayHeading, rowsByDay } from '../agenda/dayRows';
 import { WeekList } from '../agenda/WeekList';
 import { Chip } from '../ui/Choices';
@@ -33,7 +33,7 @@ function Shortcuts() {
 
 function LessonDayHeading({ day, items }) {
   return (
-    <DayHeading day={day} meta={LESSONS.hourCount(countHours(items))}>
+    <DayHeading day={day} meta={LESSONS.hourCount(totalOf(items).hours)}>
       <ShareButton label={LESSONS.shareDay(longDay(day))} compose={() => dayText(day, items)} />
     </DayHeading>
   );

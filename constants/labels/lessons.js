@@ -2,13 +2,14 @@ import { counted } from './common';
 
 const hourSpan = (hours) => (hours.length > 1 ? `${hours[0]}–${hours.at(-1)}` : `${hours[0]}`);
 const hourWord = (hours) => (hours.length > 1 ? 'Hours' : 'Hour');
-const hoursText = (hours) => `${hourWord(hours)} ${hourSpan(hours)}`;
+const hoursText = (hours) => (hours.length ? `${hourWord(hours)} ${hourSpan(hours)}` : '');
 
 export const LESSONS = {
   hours: hoursText,
   hourWord,
   hourSpan,
   hourCount: (count) => counted(count, 'hour'),
+  subjectName: ({ subject }) => subject || 'No subject',
   noTopic: 'No topic recorded',
   orphan: 'This lesson is not among those downloaded from the register.',
   homeworkSet: 'Homework set',

@@ -25,9 +25,12 @@ export async function annotate(sql, profileId, { keys, ...change }) {
        AND NOT EXISTS (SELECT 1 FROM topics WHERE profileId = $profileId AND key = annotations.key)`,
     { profileId, keys, groupId, ...change },
   );
+  // This lesson's own empty rows wait for the next change: they may be all that is left of it, and
+  // its page is still open to type in.
   await sql.run(
-    `DELETE FROM annotations WHERE profileId = $profileId AND note = '' AND NOT isBookmarked`,
-    { profileId },
+    `DELETE FROM annotations WHERE profileId = $profileId AND note = '' AND NOT isBookmarked
+     AND groupId != $groupId`,
+    { profileId, groupId },
   );
   sql.changed(profileId, 'annotations');
 }

@@ -49,3 +49,8 @@ test('lessons that merge keep the notes of both', () => {
 test('a note outlives its lesson', () => {
   assert.deepEqual(shown({}, everything), [[[3, 4], ...kept, 'isOrphan']]);
 });
+
+test('a lesson keeps the note of an hour that it has lost', () => {
+  const [noted, bare] = written([3, 4], { isBookmarked: true });
+  assert.deepEqual(shown({ 4: 'One' }, [{ ...noted, note: 'Ask' }, bare]), [[[4], ...kept]]);
+});

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { spellingKey } from '../../utils/folding.js';
-import { countHours, mergeLessons } from '../../utils/lessons.js';
+import { mergeLessons, totalOf } from '../../utils/lessons.js';
 import { anyLessonRows, forAll, lessonRow, withShuffle } from './helpers.js';
 
 const cards = (rows) =>
@@ -29,7 +29,7 @@ test('neighbouring hours with one topic are one lesson, in whatever order they a
 test('two teachers of one hour share a lesson, which counts once', () => {
   const rows = [lessonRow(2, 'Limits'), lessonRow(2, 'Limits', { teacher: 'Neri' })];
   assert.deepEqual(cards(rows), [['Maths', [2], 'Limits', ['Neri', 'Rossi']]]);
-  assert.equal(countHours(mergeLessons(rows)), 1);
+  assert.equal(totalOf(mergeLessons(rows)).hours, 1);
 });
 
 test("a support teacher's row without a topic is kept, after the lesson of its hour", () => {
@@ -41,7 +41,7 @@ test("a support teacher's row without a topic is kept, after the lesson of its h
     ['Maths', [2], 'Limits', ['Rossi']],
     ['Learning support', [2], null, ['Neri']],
   ]);
-  assert.equal(countHours(mergeLessons(rows)), 1);
+  assert.equal(totalOf(mergeLessons(rows)).hours, 1);
 });
 
 test('merging loses no row, invents no hour and counts none twice', () => {
@@ -63,7 +63,7 @@ test('merging loses no row, invents no hour and counts none twice', () => {
       countOf(rows, (row) => row.date + row.subject + row.hour),
     );
     assert.equal(
-      countHours(lessons),
+      totalOf(lessons).hours,
       countOf(rows, (row) => row.date + row.hour),
     );
   });
@@ -78,4 +78,14 @@ test("the rows' order changes no lesson", () => {
 test('spellings of a subject are one subject', () => {
   assert.equal(new Set(['MATEMATICA', 'Matematica', 'Matematica '].map(spellingKey)).size, 1);
   assert.equal(spellingKey("ATTIVITA'  ALTERNATIVA"), spellingKey('Attività alternativa'));
+});
+
+test('rows without an hour never join, come last in their day and count as lessons', () => {
+  const rows = [null, 1, null, 0].map((hour) => lessonRow(hour, 'Limits'));
+  const lessons = mergeLessons(rows);
+  assert.deepEqual(
+    lessons.map((lesson) => lesson.hours),
+    [[0, 1], [], []],
+  );
+  assert.deepEqual(totalOf(lessons), { hours: 2, lessonsWithoutHour: 2 });
 });
