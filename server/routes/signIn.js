@@ -1,16 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { credentialsSchema, sessionSchema } from '../../contract/signIn.js';
+import { sessionSchema } from '../../contract/signIn.js';
 import { askRegister } from '../askRegister.js';
+import { readCredentials } from '../credentials.js';
 import { createGuessLimit } from '../guessLimit.js';
-import { Refusal } from '../refusals.js';
 import { bearerToken } from '../tokens.js';
-
-function readCredentials(body) {
-  const { data, error } = credentialsSchema.safeParse(body);
-  if (data) return data;
-  const [{ path, message }] = error.issues;
-  throw new Refusal('bad_request', { message: `${path[0] ?? 'body'}: ${message}` });
-}
 
 export async function signInRoute(app, { connector, tokens, limits, limitEpoch }) {
   const limitGuesses = createGuessLimit(app, { limits, limitEpoch });

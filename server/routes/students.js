@@ -17,7 +17,17 @@ function requireSameYear(request, year) {
   if (yearSchema.parse(year) !== studentOf(request).year) throw new Refusal('year_changed');
 }
 
+function logFaults(log, section, records) {
+  const { leftOut, dropped } = checkRecords(section, records);
+  for (const each of leftOut) log.warn({ section, ...each }, 'unreadable records');
+  for (const each of dropped) log.info({ section, ...each }, 'unreadable optional values');
+}
+
 export async function studentRoutes(app, { connector, tokens, limits, limitEpoch }) {
+  // The plugin tags errors too, and would answer a repeated one with 304, which means success.
+  app.addHook('onSend', async (request, reply) => {
+    if (reply.statusCode >= 400) delete request.headers['if-none-match'];
+  });
   await app.register(etag, { weak: true });
 
   const countRead = app.createRateLimit({
@@ -39,7 +49,7 @@ export async function studentRoutes(app, { connector, tokens, limits, limitEpoch
       read(await connector[method]({ session: claims.session, ...params, signal }), signal),
     );
 
-  app.get('/students/:studentId/:section', async (request) => {
+  app.get('/students/:studentId/:section', async (request, reply) => {
     const { section } = request.params;
     if (!SECTION_NAMES.includes(section)) throw new Refusal('unknown_address');
     const { year, records } = await ask('readSection', request, (answer) => ({
@@ -47,12 +57,10 @@ export async function studentRoutes(app, { connector, tokens, limits, limitEpoch
       records: prepareRecords(section, answer.records),
     }));
     requireSameYear(request, year);
-
-    const { leftOut, dropped } = checkRecords(section, records);
-    for (const each of leftOut) request.log.warn({ section, ...each }, 'unreadable records');
-    for (const each of dropped)
-      request.log.info({ section, ...each }, 'unreadable optional values');
-    return records;
+    await reply.send(records);
+    // After the reply, so that nobody waits for it, and not again for a section that is unchanged.
+    if (reply.statusCode === 200) logFaults(request.log, section, records);
+    return reply;
   });
 
   app.route({

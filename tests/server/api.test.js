@@ -92,6 +92,13 @@ test('a section is compressed, and answers 304 until it changes', async (t) => {
   }
 });
 
+test('an error that comes again is still an error, whatever ETag is sent', async (t) => {
+  const parent = await (await backend(t)).signIn();
+  const path = '/students/s-1/documents/none';
+  const headers = { 'if-none-match': (await parent.get(path)).headers.get('etag') };
+  assert.equal(await parent.status(path, { headers }), 404);
+});
+
 test('HEAD and GET agree on a document, whose ETag follows its content', async (t) => {
   const api = await standIn(t);
   const parent = await api.signIn();
