@@ -1,6 +1,7 @@
 import { spellingKey } from './folding.js';
 import { distinct, groupBy } from './lists.js';
 import { mentionsTest } from './schoolTests.js';
+import { titleOf } from './topicTitles.js';
 
 export const DEFAULT_RANGE = { kind: 'lastTest' };
 
@@ -17,7 +18,7 @@ export function revisionDays({ kind, from, to }, marks) {
   return from <= to ? { from, to } : { from: to, to: from };
 }
 
-const topicKey = (lesson) => spellingKey(lesson.topic).replace(/[\s.,;:!]+$/, '');
+const topicKey = (lesson) => spellingKey(titleOf(lesson.topic));
 
 /**
  * One item for each topic of `lessons`, which come oldest first. `revisedKeys` is a Set of the rows
@@ -35,7 +36,7 @@ export function studyList({ lessons, homework, revisedKeys, testDay }) {
     return {
       key: keys[0],
       keys,
-      topic: own[0].topic,
+      topic: titleOf(own[0].topic),
       lessons: own,
       homework: homework.filter((item) => own.includes(lastOfDay.get(item.assignedOn))),
       notes: distinct(own.map((lesson) => lesson.note)),

@@ -10,7 +10,7 @@ import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Tap } from '../ui/Tap';
 
-const ADD_SIZE = 56;
+const ADD_SIZE = 52;
 const FLOATING = { position: 'absolute', bottom: SPACE.md, boxShadow: '0 2px 6px #00000040' };
 
 const useStyles = themedStyles((palette) => ({

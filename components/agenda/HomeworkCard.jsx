@@ -54,7 +54,7 @@ function DetailsButton({ homework: { key, text, isOwn } }) {
  * A search passes the `words` to mark.
  */
 export function HomeworkCard(props) {
-  const { homework, showsDueDay, remark, words, isSought, isOnOwnPage } = props;
+  const { homework, showsDueDay, remark, words, isSought, isOnOwnPage, children } = props;
   const { isNew = homework.isNew } = props;
   const { key, subject, subjectKey, text, assignedOn, isOwn, isTest, isInferred } = homework;
   const styles = useStyles();
@@ -75,14 +75,16 @@ export function HomeworkCard(props) {
       />
       <Column fills style={styles.words}>
         <Row wraps gap="sm" style={styles.top}>
-          <Highlighted
-            variant="strong"
-            tone={subjectLook(subjectKey).accent}
-            words={words}
-            style={styles.subject}
-          >
-            {subject ?? AGENDA.noSubject}
-          </Highlighted>
+          {(subject || !isOwn) && (
+            <Highlighted
+              variant="strong"
+              tone={subjectLook(subjectKey).accent}
+              words={words}
+              style={styles.subject}
+            >
+              {subject ?? AGENDA.noSubject}
+            </Highlighted>
+          )}
           {isTest && <Pill accent="orange">{HOMEWORK.test}</Pill>}
           {isOwn && <Pill>{HOMEWORK.own}</Pill>}
           {isNew && (
@@ -91,7 +93,6 @@ export function HomeworkCard(props) {
         </Row>
         <Words
           {...(words && { words })}
-          variant="large"
           tone={isDone ? 'secondary' : 'text'}
           style={isDone && styles.done}
         >
@@ -104,6 +105,7 @@ export function HomeworkCard(props) {
             {metaLine(assignedOn && AGENDA.setOn(assignedOn), isInferred && HOMEWORK.inferred)}
           </Meta>
         )}
+        {children}
       </Column>
       {!isPast && !isOnOwnPage && (
         <View style={styles.corner}>

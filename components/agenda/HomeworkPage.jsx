@@ -1,22 +1,18 @@
 import { SECTION_TITLES } from '../../constants/labels/common';
-import { HOMEWORK, TESTS } from '../../constants/labels/homework';
-import { REVISION } from '../../constants/labels/revision';
-import { PATHS } from '../../constants/routes';
+import { HOMEWORK } from '../../constants/labels/homework';
 import { useProfile } from '../../context/profile';
 import { pickSubject, setIsTest } from '../../data/db/homework';
 import { oneHomework } from '../../data/reads/homework';
-import { openPage } from '../../hooks/navigation';
-import { useStudyProgress } from '../../hooks/useHomework';
 import { useRead } from '../../hooks/useRead';
 import { useTodayInYear } from '../../hooks/useTodayInYear';
 import { useInstantToggle, useWrite } from '../../hooks/useWrite';
 import { StudentPage } from '../shell/Page';
 import { SectionEmpty } from '../status/SectionEmpty';
 import { Card } from '../ui/Card';
-import { LinkRow } from '../ui/LinkRow';
 import { Scroll } from '../ui/List';
 import { Toggle } from '../ui/Toggle';
 import { HomeworkCard } from './HomeworkCard';
+import { StudyListButton } from './StudyListButton';
 import { SubjectSelect } from './SubjectSelect';
 
 function Corrections({ homework }) {
@@ -40,18 +36,6 @@ function Corrections({ homework }) {
   );
 }
 
-function StudyListLink({ subjectKey }) {
-  const progress = useStudyProgress(subjectKey);
-  return (
-    <LinkRow
-      icon="checklist"
-      title={TESTS.studyList}
-      meta={progress?.total > 0 && REVISION.revised(progress)}
-      onPress={() => openPage(PATHS.revise(subjectKey))}
-    />
-  );
-}
-
 /** One of the school's entries, with what the user can correct about it. */
 export function HomeworkPage({ recordKey = '' }) {
   const { isPast } = useProfile();
@@ -67,11 +51,12 @@ export function HomeworkPage({ recordKey = '' }) {
             hint={HOMEWORK.goneHint}
           />
         )}
-        {homework && <HomeworkCard homework={homework} showsDueDay isOnOwnPage />}
-        {homework && !homework.isOwn && !isPast && <Corrections homework={homework} />}
-        {homework?.isTest && homework.subjectKey && (
-          <StudyListLink subjectKey={homework.subjectKey} />
+        {homework && (
+          <HomeworkCard homework={homework} showsDueDay isOnOwnPage>
+            <StudyListButton homework={homework} />
+          </HomeworkCard>
         )}
+        {homework && !homework.isOwn && !isPast && <Corrections homework={homework} />}
       </Scroll>
     </StudentPage>
   );

@@ -22,10 +22,15 @@ const DOTS = {
 };
 
 const useStyles = themedStyles((palette) => ({
-  day: { alignItems: 'center', borderRadius: RADIUS.chip },
-  today: { backgroundColor: palette.chosen },
+  day: {
+    alignItems: 'center',
+    borderRadius: RADIUS.chip,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  today: { borderColor: palette.primary },
   chosen: { backgroundColor: palette.primary },
-  weekday: { marginTop: 2, marginBottom: -2 },
+  weekday: { marginBottom: -2 },
   dotLine: { height: 12, marginTop: -2, justifyContent: 'center' },
   solid: { width: 6, height: 6, borderRadius: 3 },
   ring: { width: 6, height: 6, borderRadius: 3, borderWidth: 1.5, backgroundColor: 'transparent' },

@@ -1,5 +1,6 @@
+import { useWindowDimensions } from 'react-native';
 import { AGENDA } from '../../constants/labels/agenda';
-import { longDay } from '../../constants/labels/dates';
+import { longDay, shortDay } from '../../constants/labels/dates';
 import { useToday } from '../../hooks/useToday';
 import { groupBy } from '../../utils/lists';
 import { Pill } from '../ui/Accented';
@@ -12,8 +13,15 @@ export const rowsByDay = (items, dayOfItem) =>
     ...own,
   ]);
 
+const WIDTH_FOR_LONG_DAY = 360;
+
+/** How to write a day in a heading, so that its tags stay on the same line. */
+export const useDayTitle = () =>
+  useWindowDimensions().width < WIDTH_FOR_LONG_DAY ? shortDay : longDay;
+
 export function DayHeading({ day, tag, ...props }) {
   const today = useToday();
+  const titleOf = useDayTitle();
   const nearName = AGENDA.nearDay(day, today);
   const tags = (
     <>
@@ -21,5 +29,5 @@ export function DayHeading({ day, tag, ...props }) {
       {tag}
     </>
   );
-  return <GroupHeading title={longDay(day)} tag={tags} level={3} {...props} />;
+  return <GroupHeading title={titleOf(day)} tag={tags} level={3} {...props} />;
 }

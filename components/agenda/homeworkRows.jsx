@@ -1,5 +1,5 @@
 import { AGENDA } from '../../constants/labels/agenda';
-import { longDay, shortDay } from '../../constants/labels/dates';
+import { shortDay } from '../../constants/labels/dates';
 import { HOMEWORK } from '../../constants/labels/homework';
 import { useProfile } from '../../context/profile';
 import { useSeen } from '../../hooks/useSeen';
@@ -7,18 +7,20 @@ import { useToday } from '../../hooks/useToday';
 import { countLeft } from '../../utils/homework';
 import { GroupHeading } from '../ui/GroupHeading';
 import { Text } from '../ui/Text';
-import { rowsByDay } from './dayRows';
+import { rowsByDay, useDayTitle } from './dayRows';
 import { HomeworkCard } from './HomeworkCard';
+import { StudyListButton } from './StudyListButton';
 
 function DueDayHeading({ day, items }) {
   const today = useToday();
   const { isPast } = useProfile();
   const nearName = day && AGENDA.nearDay(day, today);
+  const titleOf = useDayTitle();
   const hasHomework = items.some((item) => !item.isTest);
   return (
     <GroupHeading
       level={3}
-      title={day ? (nearName ?? longDay(day)) : AGENDA.nextLesson}
+      title={day ? (nearName ?? titleOf(day)) : AGENDA.nextLesson}
       tag={nearName && <Text tone="secondary">{shortDay(day)}</Text>}
       meta={hasHomework && !isPast && HOMEWORK.left(countLeft(items))}
     />
@@ -32,7 +34,9 @@ export function useHomeworkRows(items, soughtKey) {
     row.type === 'day' ? (
       <DueDayHeading day={row.day} items={row.items} />
     ) : (
-      <HomeworkCard homework={row} isNew={isShownAsNew(row)} isSought={row.key === soughtKey} />
+      <HomeworkCard homework={row} isNew={isShownAsNew(row)} isSought={row.key === soughtKey}>
+        <StudyListButton homework={row} />
+      </HomeworkCard>
     );
   return { rows: items && rowsByDay(items, (item) => item.dueOn), renderRow, onItemsInView };
 }

@@ -15,7 +15,7 @@ import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 import { Tick } from '../ui/Tick';
 
-const ASIDE_LINES = 3;
+const ASIDE_LINES = 2;
 
 const styles = StyleSheet.create({
   card: { alignItems: 'flex-start', gap: 0, padding: SPACE.xs },
@@ -38,7 +38,7 @@ export function TopicCard({ item }) {
   const [isRevised, toggle] = useInstantToggle(key, item.isRevised, (isOn) =>
     flag({ section: 'topics', kind: 'revised', keys, isOn }),
   );
-  const dates = REVISION.lessonDates(lessons);
+  const dates = lessons.map(REVISION.lesson);
   const homework = item.homework.map(({ text }) => REVISION.homework(text));
   const notes = item.notes.map(REVISION.note);
   const toCatchUp = lessons.some((lesson) => lesson.away && !lesson.isCaughtUp);
@@ -46,7 +46,13 @@ export function TopicCard({ item }) {
     <Card row variant={isRevised ? 'low' : 'usual'} style={styles.card}>
       <Tick label={topic} isChecked={isRevised} onToggle={toggle} disabled={isPast} />
       <Tap
-        label={accessibleName(topic, dates, ...homework, ...notes, toCatchUp && REVISION.toCatchUp)}
+        label={accessibleName(
+          topic,
+          ...dates,
+          ...homework,
+          ...notes,
+          toCatchUp && REVISION.toCatchUp,
+        )}
         onPress={() => openPage(PATHS.lesson(lessons.at(-1)))}
         style={styles.link}
       >
@@ -54,7 +60,7 @@ export function TopicCard({ item }) {
           <Text variant="heading" tone={isRevised ? 'secondary' : 'text'}>
             {topic}
           </Text>
-          <Text tone="secondary">{dates}</Text>
+          <Text tone="secondary">{dates.join('\n')}</Text>
           {homework.map((text, index) => (
             <Aside key={index}>{text}</Aside>
           ))}

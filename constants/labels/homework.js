@@ -55,7 +55,8 @@ export const TESTS = {
     return test.isInferred ? `Test ${when} (inferred)` : `Test ${when}`;
   },
   studyList: 'Study list',
-  pickSubject: 'Pick its subject for a study list',
+  studyListOf: (subject) => `Study list of ${subject}`,
+  pickSubject: 'Pick its subject',
 };
 
 export const TASKS = {

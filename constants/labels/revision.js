@@ -31,7 +31,7 @@ export const REVISION = {
   progressTitle: 'Topics revised',
   progress: ({ revised, total }) => `${revised} of ${total}`,
   revised: ({ revised, total }) => `${revised} of ${total} revised`,
-  lessonDates: (lessons) => lessons.map(when).join('; '),
+  lesson: when,
   homework: (text) => `Homework: ${text}`,
   note: (text) => `My note: ${text}`,
 
@@ -45,6 +45,6 @@ export const revisionText = (subject, revision) =>
     metaLine(REVISION.title, subject),
     block(
       REVISION.span(revision),
-      revision.topics.map(({ lessons, topic }) => bullet(REVISION.lessonDates(lessons), topic)),
+      revision.topics.map(({ lessons, topic }) => bullet(lessons.map(when).join('; '), topic)),
     ),
   );

@@ -19,7 +19,7 @@ appTest('homework shows by due day, with its days marked and a tick that undoes'
   await app.choose('Agenda');
   await app.has('tab', 'Homework', { selected: true });
   await app.shows(
-    'Thursday 19 November Maths Exercises 4 to 9 Set Mon 16 Nov Friday 20 November History',
+    'Tomorrow Thu 19 Nov 1 left Maths Exercises 4 to 9 Set Mon 16 Nov Friday 20 November 1 left History',
   );
   await app.lists('button', /homework due|current day/, [
     'Wed 18 Nov, current day',
@@ -35,7 +35,7 @@ appTest('homework shows by due day, with its days marked and a tick that undoes'
 });
 
 appTest(
-  'D1: west of Greenwich a lesson keeps its day',
+  'west of Greenwich a lesson keeps its day',
   {
     timezoneId: 'America/Martinique',
     now: '2025-11-25T22:00:00-04:00',
@@ -57,7 +57,7 @@ appTest(
 );
 
 appTest(
-  'D2: half past midnight on a Monday is that week',
+  'half past midnight on a Monday is that week',
   { now: '2026-03-30T00:30:00+02:00' },
   async (app) => {
     await app.choose('Agenda');
@@ -67,7 +67,7 @@ appTest(
 );
 
 appTest(
-  'D3: weeks stay whole across the clock change',
+  'weeks stay whole across the clock change',
   { now: '2025-10-20T12:00:00+02:00' },
   async (app) => {
     await app.choose('Agenda');
@@ -79,7 +79,7 @@ appTest(
 );
 
 appTest(
-  'D4, D6: a week holds the turn of the year, and its weekend',
+  'a week holds the turn of the year, and its weekend',
   {
     now: '2026-12-29T12:00:00+01:00',
     giulia: {
@@ -94,7 +94,7 @@ appTest(
     await app.choose('Agenda');
     await app.shows(
       '28 Dec – 3 Jan 2027',
-      'Thursday 31 December Maths Old year Saturday 2 January 2027 Art New year',
+      'Thursday 31 December 1 left Maths Old year Saturday 2 January 2027 1 left Art New year',
     );
     await app.choose('Lesson topics');
     await app.shows(/Sunday 3 January 2027 .*Museum visit/);
@@ -102,21 +102,19 @@ appTest(
 );
 
 appTest(
-  'D5, D7: Sunday points to Monday’s homework, and today moves at midnight',
+  'on Sunday Agenda opens on Monday’s homework, and today moves at midnight',
   {
     now: '2026-11-22T23:00:00+01:00',
-    giulia: { homework: [homework('Maths', '2026-11-23', 'Revise for the test')] },
+    giulia: { homework: [homework('Maths', '2026-11-23', 'Learn the formulas')] },
   },
   async (app) => {
     await app.choose('Agenda');
-    await app.press('1 homework item due next week');
-    await app.shows('Monday 23 November Maths Revise for the test');
-    await app.open('/agenda');
+    await app.shows('Tomorrow Mon 23 Nov 1 left Maths Learn the formulas');
+    await app.press('Today');
     await app.has('button', 'Sun 22 Nov, current day');
-    await app.waitForSync();
     await app.page.clock.fastForward('01:01:00');
     await app.has('button', 'Mon 23 Nov, current day');
-    await app.shows('Last updated yesterday', 'Monday 23 November Today Maths Revise for the test');
+    await app.shows('Last updated yesterday', 'Today Mon 23 Nov 1 left Maths Learn the formulas');
   },
 );
 
@@ -124,7 +122,7 @@ const MARKUP = 'x < 3 e <b>y</b> > 2 &amp; 100%';
 const LONG = `${'Translate the passage. '.repeat(130)}Last word.`;
 
 appTest(
-  'T1: long homework and markup read exactly as written',
+  'long homework and markup read exactly as written',
   {
     giulia: {
       homework: [homework('Art', '2026-11-19', MARKUP), homework('Latin', '2026-11-20', LONG)],

@@ -18,6 +18,7 @@ appTest(
           ),
         ),
         homework('Maths', '2026-11-20', 'Written test on limits'),
+        homework('Maths', '2026-11-24', 'Next week’s page'),
       ],
     },
   },
@@ -34,6 +35,8 @@ appTest(
     await tick(app, 'Exercises of day 19 in History');
     await app.shows('Tomorrow Thu 19 Nov All done');
     await app.has('button', 'Thu 19 Nov, homework done', { pressed: true });
+    await app.press('1 homework item due next week');
+    await app.has('button', 'Tue 24 Nov', { pressed: true });
   },
 );
 
@@ -167,7 +170,7 @@ appTest(
     await app.shows(
       'Test in 2 days, on Friday 20 November',
       'Since the last written test From Mon 2 Nov on',
-      'Limits Thu 5 Nov · Hour 2; Tue 10 Nov · Hour 1 · Missed Homework: Exercises 1 to 5',
+      'Limits Thu 5 Nov · Hour 2 Tue 10 Nov · Hour 1 · Missed Homework: Exercises 1 to 5',
     );
     await tick(app, 'Limits');
     await tick(app, 'Asymptotes');

@@ -64,3 +64,25 @@ test('the last test itself is nothing to revise, but a new topic of its day is',
   ];
   assert.deepEqual(titles(listOf(lessons, { testDay: march(2) })), ['Lines', 'The ratio test']);
 });
+
+test('how a lesson was spent does not make its topic another one, but its content does', () => {
+  const titlesOf = (...topics) => titles(listOf(topics.map((topic) => lesson(2, topic))));
+  assert.deepEqual(
+    titlesOf('Limits: exercises', 'Oral tests. Limits', 'Limits (part 2)', 'Limits - review'),
+    ['Limits'],
+  );
+  assert.deepEqual(titlesOf('Correzione compiti\nLa parabola', 'La parabola; esercizi.'), [
+    'La parabola',
+  ]);
+  const others = [
+    'Grammar: the passive',
+    'Grammar: the past',
+    'Inferno: 1',
+    'Inferno: 5',
+    'Limiti. Esercizi sulle derivate',
+    'Esercizi',
+    'x: y = 1.5',
+    '...',
+  ];
+  assert.deepEqual(titlesOf(...others), others);
+});
