@@ -1,3 +1,4 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ACCOUNTS } from '../../constants/labels/accounts';
 import { COMMON, SECTION_TITLES, accessibleName } from '../../constants/labels/common';
 import { MORE, SETTINGS } from '../../constants/labels/more';
@@ -7,6 +8,8 @@ import { openPage } from '../../hooks/navigation';
 import { useShownSection } from '../../hooks/useShownSection';
 import { useHousehold } from '../../hooks/useStore';
 import { useNewsCounts } from '../../hooks/useSyncStatus';
+import { SPACE } from '../../theme/metrics';
+import { hasLargeText, textScale } from '../../theme/typography';
 import { hasFamily } from '../../utils/profiles';
 import { IconSquare, Pill } from '../ui/Accented';
 import { Column, Row } from '../ui/Layout';
@@ -14,7 +17,12 @@ import { Scroll } from '../ui/List';
 import { Meta, Text } from '../ui/Text';
 import { Tile, TileGrid } from '../ui/Tiles';
 
-const DESTINATIONS = [
+/** What a tile needs for its longest word, at the usual text size. */
+const TILE_WIDTH = 156;
+
+const styles = StyleSheet.create({ tile: { paddingHorizontal: SPACE.md } });
+
+const destinations = () => [
   { name: 'profile', title: PROFILES.title, icon: 'person', accent: 'violet' },
   { name: 'family', title: FAMILY.title, icon: 'family-restroom', accent: 'pink' },
   { name: 'reportCards', title: SECTION_TITLES.reportCards, icon: 'description', accent: 'teal' },
@@ -29,13 +37,21 @@ const DESTINATIONS = [
 ];
 
 function MenuTile({ destination: { name, title, icon, accent }, unreadCount }) {
+  const room = useWindowDimensions().width - 2 * SPACE.gutter - SPACE.md;
+  const isRow = hasLargeText() || room < 2 * TILE_WIDTH * textScale();
   const unread = unreadCount > 0 && COMMON.unreadCount(unreadCount);
   const hint = MORE.hints[name];
   return (
-    <Tile label={accessibleName(title, unread, hint)} onPress={() => openPage(PATHS[name])}>
+    <Tile
+      row={isRow}
+      columns={isRow ? 1 : 2}
+      label={accessibleName(title, unread, hint)}
+      onPress={() => openPage(PATHS[name])}
+      style={styles.tile}
+    >
       <IconSquare icon={icon} accent={accent} />
-      <Column>
-        <Text variant="heading">{title}</Text>
+      <Column fills={isRow}>
+        <Text variant="tight">{title}</Text>
         {unread && (
           <Row>
             <Pill accent="bad">{unread}</Pill>
@@ -54,13 +70,15 @@ export function MoreScreen() {
   return (
     <Scroll refreshes>
       <TileGrid>
-        {DESTINATIONS.filter(({ name }) => showsFamily || name !== 'family').map((destination) => (
-          <MenuTile
-            key={destination.name}
-            destination={destination}
-            unreadCount={unread[destination.name]}
-          />
-        ))}
+        {destinations()
+          .filter(({ name }) => showsFamily || name !== 'family')
+          .map((destination) => (
+            <MenuTile
+              key={destination.name}
+              destination={destination}
+              unreadCount={unread[destination.name]}
+            />
+          ))}
       </TileGrid>
     </Scroll>
   );

@@ -5,7 +5,7 @@ import { themedStyles } from '../../context/appearance';
 import { tapFeedback } from '../../data/device/haptics';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useNewsCounts } from '../../hooks/useSyncStatus';
-import { RADIUS, SPACE } from '../../theme/metrics';
+import { ICON_SIZE, RADIUS, SPACE } from '../../theme/metrics';
 import { CountBadge } from '../ui/Accented';
 import { Icon } from '../ui/Icon';
 import { Tap } from '../ui/Tap';
@@ -14,11 +14,16 @@ import { GrowingPill } from './GrowingPill';
 
 /** The tabs in their order, by the name of their route. */
 export const TABS = {
-  index: { icon: 'grade', counts: 'grades', describe: COMMON.newCount },
-  agenda: { icon: 'event-note' },
-  attendance: { icon: 'event-available' },
-  notes: { icon: 'feedback', counts: 'notes', describe: COMMON.unreadCount },
-  more: { icon: 'grid-view', counts: 'communications', describe: COMMON.unreadCount },
+  index: { label: 'grades', icon: 'grade', counts: 'grades', describe: COMMON.newCount },
+  agenda: { label: 'agenda', icon: 'event-note' },
+  attendance: { label: 'attendance', icon: 'how-to-reg' },
+  notes: { label: 'notes', icon: 'feedback', counts: 'notes', describe: COMMON.unreadCount },
+  more: {
+    label: 'more',
+    icon: 'grid-view',
+    counts: 'communications',
+    describe: COMMON.unreadCount,
+  },
 };
 
 const useStyles = themedStyles((palette) => ({
@@ -49,12 +54,13 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: RADIUS.card,
     backgroundColor: palette.chosen,
   },
-  badge: { position: 'absolute', top: SPACE.xs, left: '50%' },
+  // It starts where the icon ends.
+  badge: { position: 'absolute', top: SPACE.xs, left: '50%', marginLeft: ICON_SIZE.large / 2 - 1 },
 }));
 
 const TabButton = memo(function TabButton({ name, isChosen, count, navigation }) {
   const styles = useStyles();
-  const { icon, describe } = TABS[name];
+  const { label, icon, describe } = TABS[name];
   const [wasTapped, setTapped] = useState(false);
   const isStill = useReducedMotion() || !wasTapped;
   const choose = () => {
@@ -65,7 +71,7 @@ const TabButton = memo(function TabButton({ name, isChosen, count, navigation })
   return (
     <Tap
       role="tab"
-      label={accessibleName(SHELL.tabs[name], count > 0 && describe(COMMON.badge(count)))}
+      label={accessibleName(SHELL.tabs[label], count > 0 && describe(COMMON.badge(count)))}
       aria-selected={isChosen}
       onPress={choose}
       style={styles.tab}
@@ -75,7 +81,7 @@ const TabButton = memo(function TabButton({ name, isChosen, count, navigation })
         <Icon name={icon} tone={isChosen ? 'onChosen' : 'secondary'} />
       </View>
       <Text variant="compactBold" tone={isChosen ? 'text' : 'secondary'}>
-        {SHELL.tabs[name]}
+        {SHELL.tabs[label]}
       </Text>
       <CountBadge count={count} style={styles.badge} />
     </Tap>

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../context/appearance';
 import { currentToast } from '../../context/toasts';
@@ -12,14 +12,16 @@ const SHOWN_FOR_MS = 4500;
 const ABOVE_TAB_BAR = 88;
 
 const useStyles = themedStyles((palette) => ({
-  place: { position: 'absolute', left: SPACE.gutter, right: SPACE.gutter, pointerEvents: 'none' },
+  // Touches pass through, so a toast never blocks the control under it.
+  layer: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'none' },
+  place: { marginHorizontal: SPACE.gutter },
   toast: { padding: SPACE.gutter, borderRadius: RADIUS.chip, backgroundColor: palette.text },
 }));
 
 export function Toasts() {
   const styles = useStyles();
   const toast = useStore(currentToast);
-  const bottom = useSafeAreaInsets().bottom + ABOVE_TAB_BAR;
+  const marginBottom = useSafeAreaInsets().bottom + ABOVE_TAB_BAR;
   useScreenReaderMessage(toast?.message);
   useEffect(() => {
     if (!toast) return undefined;
@@ -31,12 +33,14 @@ export function Toasts() {
     };
   }, [toast]);
   return (
-    <View role="status" style={[styles.place, { bottom }]}>
-      {toast && (
-        <Text tone="page" style={styles.toast}>
-          {toast.message}
-        </Text>
-      )}
-    </View>
+    <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+      <View role="status" style={[styles.place, { marginBottom }]}>
+        {toast && (
+          <Text tone="page" style={styles.toast}>
+            {toast.message}
+          </Text>
+        )}
+      </View>
+    </KeyboardAvoidingView>
   );
 }

@@ -20,7 +20,7 @@ export const COMMON = {
   unreadCount: (count) => `${count} unread`,
   newCount: (count) => `${count} new`,
   markAllRead: 'Mark all as read',
-  badge: (count) => (count > 999 ? '999+' : `${count}`),
+  badge: (count) => (count > 9 ? '9+' : `${count}`),
 };
 
 export const SECTION_TITLES = {
@@ -35,7 +35,7 @@ export const SECTION_TITLES = {
 
 export const SHELL = {
   tabs: {
-    index: 'Grades',
+    grades: 'Grades',
     agenda: 'Agenda',
     attendance: 'Attendance',
     notes: 'Notes',

@@ -92,11 +92,23 @@ appTest('a control dims while it is held, and a swipe on the days steps the week
   await friday.hover();
   assert.equal(await opacity(), '1');
   await mouse.down();
-  assert.equal(await opacity(), '0.6');
+  await eventually(async () => assert.equal(await opacity(), '0.6'));
   const { x, y } = await friday.boundingBox();
   await mouse.move(x - 150, y + 20, { steps: 5 });
   await mouse.up();
   await app.shows('23 Nov – 29 Nov');
+});
+
+appTest('a toast lets a press through to the control under it', async (app) => {
+  await app.setOffline(true);
+  await app.press('Refresh');
+  const toast = app.control('status').getByText('You are offline');
+  const takesPresses = (each) => {
+    const { x, y, width, height } = each.getBoundingClientRect();
+    const pressed = document.elementFromPoint(x + width / 2, y + height / 2);
+    return pressed.contains(each) || each.contains(pressed);
+  };
+  assert.equal(await toast.evaluate(takesPresses), false);
 });
 
 /** Runs in the page. Records each size or place that a script animates something through. */

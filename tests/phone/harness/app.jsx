@@ -46,17 +46,17 @@ export async function quit() {
   await eventually(() => expect(phone.database?.open).toBeFalsy());
 }
 
-export function start(location = '/') {
-  render(<ExpoRoot context={ROUTES} location={location} />);
+export function start(location = '/', routes = ROUTES) {
+  render(<ExpoRoot context={routes} location={location} />);
   afterThisTest(quit);
 }
 
 /** Starts the app on a phone that has synced this account, and that does not sync by itself. */
-export async function startSynced(credentials) {
+export async function startSynced(credentials, routes) {
   const diary = await signedIn(credentials);
   await diary.preferences.changeSettings({ autoSync: false });
   await diary.close();
-  start();
+  start('/', routes);
   await find('button', 'Switch profile');
 }
 

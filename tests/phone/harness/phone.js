@@ -24,6 +24,7 @@ export function newPhone() {
     ignoresKeychainDeletes: false,
     isConnected: true,
     connectionListeners: new Set(),
+    appState: 'active',
     appStateListeners: new Set(),
     fetch: globalThis.host.fetch,
     requests: [],
@@ -55,8 +56,10 @@ export function setConnected(isConnected) {
   }
 }
 
-export const setAppState = (state) =>
-  Promise.all([...phone.appStateListeners].map((listener) => listener(state)));
+export function setAppState(state) {
+  phone.appState = state;
+  return Promise.all([...phone.appStateListeners].map((listener) => listener(state)));
+}
 
 /** The bytes of each file under one of the phone's folders, by relative path. */
 export function filesUnder(name) {

@@ -33,6 +33,7 @@ setMaxListeners(0);
 globalThis.fetch = phoneFetch;
 globalThis.performance = globalThis.host.performance;
 
+Object.defineProperty(AppState, 'currentState', { get: () => phone.appState });
 AppState.addEventListener = (event, listener) => {
   if (event === 'change') phone.appStateListeners.add(listener);
   return { remove: () => phone.appStateListeners.delete(listener) };
