@@ -1,4 +1,5 @@
 import { notifyManager, QueryClient } from '@tanstack/react-query';
+import { nameOfRead } from '../data/readNames';
 
 // The default is a timer, which holds back every answer from the database by a task.
 notifyManager.setScheduler(queueMicrotask);
@@ -30,13 +31,10 @@ export function createQueryCache({ db, household }) {
   return queries;
 }
 
-const readIds = new Map();
-
 /** React Query's options for one of `data/reads`. The key starts with the profile. */
 export function queryOf(db, read, profileId, params) {
-  if (!readIds.has(read)) readIds.set(read, readIds.size);
   return {
-    queryKey: [profileId, readIds.get(read), params ?? null],
+    queryKey: [profileId, nameOfRead(read), params ?? null],
     queryFn: () => db.read((sql) => read.load(sql, profileId, params)),
     meta: { tables: read.tables },
     throwOnError: true,

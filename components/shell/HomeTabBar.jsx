@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { COMMON, SHELL, accessibleName } from '../../constants/labels/common';
 import { themedStyles } from '../../context/appearance';
@@ -6,23 +6,24 @@ import { tapFeedback } from '../../data/device/haptics';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useNewsCounts } from '../../hooks/useSyncStatus';
 import { ICON_SIZE, RADIUS, SPACE } from '../../theme/metrics';
+import { sumOf } from '../../utils/lists';
 import { CountBadge } from '../ui/Accented';
 import { Icon } from '../ui/Icon';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 import { GrowingPill } from './GrowingPill';
 
-/** The tabs in their order, by the name of their route. */
+/** The tabs in their order, by the name of their route. A badge counts the news of `sections`. */
 export const TABS = {
-  index: { label: 'grades', icon: 'grade', counts: 'grades', describe: COMMON.newCount },
-  agenda: { label: 'agenda', icon: 'event-note' },
-  attendance: { label: 'attendance', icon: 'how-to-reg' },
-  notes: { label: 'notes', icon: 'feedback', counts: 'notes', describe: COMMON.unreadCount },
+  index: { label: 'grades', icon: 'grade', sections: ['grades'] },
+  agenda: { label: 'agenda', icon: 'event-note', sections: ['homework'] },
+  attendance: { label: 'attendance', icon: 'how-to-reg', sections: ['attendance'] },
+  notes: { label: 'notes', icon: 'feedback', sections: ['notes'], saysUnread: true },
   more: {
     label: 'more',
     icon: 'grid-view',
-    counts: 'communications',
-    describe: COMMON.unreadCount,
+    sections: ['reportCards', 'communications'],
+    saysUnread: true,
   },
 };
 
@@ -58,9 +59,10 @@ const useStyles = themedStyles((palette) => ({
   badge: { position: 'absolute', top: SPACE.xs, left: '50%', marginLeft: ICON_SIZE.large / 2 - 1 },
 }));
 
-const TabButton = memo(function TabButton({ name, isChosen, count, navigation }) {
+function TabButton({ name, isChosen, count, navigation }) {
   const styles = useStyles();
-  const { label, icon, describe } = TABS[name];
+  const { label, icon, saysUnread } = TABS[name];
+  const describe = saysUnread ? COMMON.unreadCount : COMMON.newCount;
   const [wasTapped, setTapped] = useState(false);
   const isStill = useReducedMotion() || !wasTapped;
   const choose = () => {
@@ -86,10 +88,10 @@ const TabButton = memo(function TabButton({ name, isChosen, count, navigation })
       <CountBadge count={count} style={styles.badge} />
     </Tap>
   );
-});
+}
 
 export function HomeTabBar({ state, navigation, insets }) {
-  const unread = useNewsCounts();
+  const news = useNewsCounts();
   return (
     <View role="tablist" style={[useStyles().bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ name }, index) => (
@@ -97,7 +99,7 @@ export function HomeTabBar({ state, navigation, insets }) {
           key={name}
           name={name}
           isChosen={index === state.index}
-          count={unread[TABS[name].counts]}
+          count={sumOf(TABS[name].sections, (section) => news[section])}
           navigation={navigation}
         />
       ))}

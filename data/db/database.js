@@ -9,6 +9,7 @@ const FILE_NAME = 'diary.db';
 // Deleted text is overwritten, and no copy of it goes to a temporary file.
 const PRAGMAS = `PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY;
   PRAGMA cache_size = -16000;`;
+const RELEASED_TOO_SOON = /shared object that was already released/;
 const BOOLEAN_COLUMN = /^(is|has)[A-Z]|^justified$/;
 
 // A parameter without its `$` would silently be null. A list goes in as JSON, for `json_each`.
@@ -32,7 +33,7 @@ function statementsOn(connection) {
   // Each call crosses to another thread, so a query is prepared once and kept while it is idle.
   const idle = new Map();
 
-  async function all(source, parameters) {
+  async function query(source, parameters) {
     const kept = idle.get(source);
     idle.delete(source);
     const statement = kept ?? (await connection.prepareAsync(source));
@@ -44,6 +45,13 @@ function statementsOn(connection) {
       if (idle.get(source) !== statement) await statement.finalizeAsync();
     }
   }
+
+  // On Android a call can fail once for no reason (expo/expo#48995). A read is safe to repeat.
+  const all = (source, parameters) =>
+    query(source, parameters).catch((error) => {
+      if (!RELEASED_TOO_SOON.test(error.message) || /\bRETURNING\b/.test(source)) throw error;
+      return query(source, parameters);
+    });
 
   return {
     all,
@@ -94,7 +102,7 @@ export async function openDatabase() {
   const close = () => release().then(() => connection.closeAsync());
   try {
     await connection.execAsync(PRAGMAS);
-    const { user_version: version } = await connection.getFirstAsync('PRAGMA user_version');
+    const { user_version: version } = await sql.first('PRAGMA user_version');
     if (version > MIGRATIONS.length) throw new Failure('newerDatabase');
     if (version < MIGRATIONS.length) await upgrade(connection, sql, version);
   } catch (error) {

@@ -34,6 +34,8 @@ export function newPhone() {
     hasViewer: true,
     photoToPick: null,
     consoleLines: [],
+    /** Gets the SQL of each statement that only reads, and may throw. */
+    beforeRead() {},
     /** `{ kind: 'crash' | 'fullDisk', after }`: it sets in after that many more native calls. */
     trouble: null,
   });

@@ -24,6 +24,19 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   default: { executionEnvironment: 'standalone', expoConfig: require('../../../app.json').expo },
 }));
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 400, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(900),
+    measureFirstChildLayout: box(900),
+    measureItemLayout: box(100),
+  };
+});
+// Only Metro has `require.context`.
+jest.mock('../../../data/readFiles', () => ({
+  readFiles: require('expo-router/build/testing-library/mock-config').getMockContext('data/reads'),
+}));
 // In development, expo-sqlite would look for the bundler's debugger.
 jest.mock('expo/devtools', () => ({ getDevToolsPluginClientAsync: async () => null }));
 

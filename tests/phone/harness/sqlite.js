@@ -23,6 +23,7 @@ class NativeStatement {
   async runAsync(database, values) {
     const { statement, names } = this.usableOn(database);
     beforeStatement(database.connection, !statement.readonly);
+    if (statement.readonly) phone.beforeRead(statement.source);
     // A parameter that is not given, or is given without its `$`, is null.
     const bound = Object.fromEntries(names.map((name) => [name.slice(1), values[name] ?? null]));
     if (!statement.reader) {

@@ -4,7 +4,6 @@ import { router } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { ScrollView, Text } from 'react-native';
 import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { List } from '../../../components/ui/List';
 import { PATHS } from '../../../constants/routes';
 import { useStore } from '../../../hooks/useStore';
@@ -118,8 +117,11 @@ test('a long list reads on, a page at a time, as its end comes near', async () =
 });
 
 test('a swipe on the days steps the week, unless the list takes the touch over', async () => {
-  const swipe = (translationX, state = State.END) =>
-    act(() => fireGestureHandler(getByGestureTestId('swipe'), [{ state, translationX }]));
+  function swipe(translationX, state = State.END) {
+    const { handlerTag, onGestureHandlerStateChange } = screen.getByTestId('swipe').props;
+    const nativeEvent = { handlerTag, oldState: State.ACTIVE, state, translationX };
+    act(() => onGestureHandlerStateChange({ nativeEvent }));
+  }
   const dueIn = (weeks, text) =>
     homework(text, { text, dueOn: shiftDay(mondayOf(TODAY), weeks * 7) });
   await serve('s-1', { homework: [dueIn(2, 'Later'), dueIn(1, 'Sooner')] });
