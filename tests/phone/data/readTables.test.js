@@ -3,6 +3,7 @@
 import { readFiles } from '../../../data/readFiles';
 import { nameOfRead } from '../../../data/readNames';
 import { mondayOf } from '../../../utils/days';
+import { searchWords } from '../../../utils/search';
 import { signedIn } from '../harness/diary';
 import { phone } from '../harness/phone';
 import { OTHER_SCHOOL, PARENT } from '../harness/register';
@@ -31,7 +32,14 @@ async function parametersFor(diary) {
   const [homework] = await diary.rows('homework');
   const [communication] = await diary.rows('communications');
   const days = { date, today: date, from: date, to: date, day: date, monday: mondayOf(date) };
-  const common = { ...days, hour, subjectKey, query: topic, section: 'homework', limit: 50 };
+  const common = {
+    ...days,
+    hour,
+    subjectKey,
+    words: searchWords(topic),
+    section: 'homework',
+    limit: 50,
+  };
   const keys = [key, homework?.key, communication?.key].filter(Boolean);
   return keys.map((each) => ({ ...common, key: each, keys }));
 }
