@@ -37,6 +37,7 @@ export const PATHS = {
     PATHS.agenda('homework', dueOn ?? assignedOn, key),
   homework: (recordKey) => withParams('/homework/entry', { recordKey }),
   task: ({ key, day }) => withParams('/homework/task', { taskKey: key, day }),
+  marks: (period) => withParams('/marks', { period }),
   subject: (subjectKey, period) => withParams('/subject', { subjectKey, period }),
   lesson: ({ date, subjectKey, hour }) => withParams('/lessons/lesson', { date, subjectKey, hour }),
   subjectYear: (subjectKey) => withParams('/lessons/subject', { subjectKey }),

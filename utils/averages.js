@@ -3,6 +3,7 @@ export const AVERAGE_METHODS = ['weighted', 'simple'];
 
 const SCALE = 1e9;
 const scaled = (number) => BigInt(Math.round(number * SCALE));
+const ONE = scaled(1);
 
 /** Why a mark is left out of the average, or null when it counts. */
 export function exclusionOf({ value, weight, isCounted = true }, method) {
@@ -15,18 +16,20 @@ export function exclusionOf({ value, weight, isCounted = true }, method) {
 
 export const countedWeight = (mark, method) => (method === 'simple' ? 1 : mark.weight);
 
-/** The average as a fraction, or null when no mark counts. */
-export function averageOf(marks, method) {
-  let total = 0n;
-  let weights = 0n;
-  for (const mark of marks) {
-    if (exclusionOf(mark, method)) continue;
-    const weight = scaled(countedWeight(mark, method));
-    total += scaled(mark.value) * weight;
-    weights += weight;
-  }
-  return weights ? { numerator: total, denominator: weights * scaled(1) } : null;
+/** An average with one more mark. The fraction is never reduced, so it keeps its total weight. */
+export function withMark(average, mark, method) {
+  if (exclusionOf(mark, method)) return average;
+  const weight = scaled(countedWeight(mark, method));
+  if (!weight) return average;
+  return {
+    numerator: (average?.numerator ?? 0n) + scaled(mark.value) * weight,
+    denominator: (average?.denominator ?? 0n) + ONE * weight,
+  };
 }
+
+/** The average as a fraction, or null when no mark counts. */
+export const averageOf = (marks, method) =>
+  marks.reduce((average, mark) => withMark(average, mark, method), null);
 
 export function meanOfAverages(averages) {
   const present = averages.filter(Boolean);
@@ -45,4 +48,14 @@ export function roundAverage(average) {
   return Number((numerator * 200n + denominator) / (denominator * 2n)) / 100;
 }
 
-export const averageText = (rounded) => (rounded === null ? '—' : rounded.toFixed(2));
+/** The average as it is shown. Colours and verdicts go by this one, so they agree with the figure. */
+export const roundedAverageOf = (marks, method) => roundAverage(averageOf(marks, method));
+
+/** The rounded average after each of these marks, in their order. */
+export function runningAverages(marks, method) {
+  let average = null;
+  return marks.map((mark) => {
+    average = withMark(average, mark, method);
+    return roundAverage(average);
+  });
+}

@@ -45,6 +45,10 @@ export function markValue(valueText, valueNumeric) {
   return sent > 0 && sent <= HIGHEST_MARK ? sent : null;
 }
 
+/** Whether a mark's text spells out the number that it counts with, as "7,5" and "7½" do. */
+export const isPlainNumber = (valueText) =>
+  /^\d+([.,]\d+|\s*[¼½¾])?$/.test(valueText.trim()) && markValue(valueText) !== null;
+
 /** 1 when missing, and null when unreadable. A negative weight is kept, to say why it is left out. */
 export function markWeight(weight) {
   const text = plainSigns(`${weight ?? ''}`);

@@ -1,36 +1,53 @@
-import { useState } from 'react';
 import { GRADES } from '../../constants/labels/grades';
-import { useSubjectSummaries } from '../../hooks/useGrades';
+import { subjectNames, subjectTargets } from '../../data/reads/grades';
+import { useChosenPeriod } from '../../hooks/useChosenPeriod';
+import { useGradeSummary } from '../../hooks/useGrades';
+import { useReadAhead } from '../../hooks/useRead';
 import { useShownSection } from '../../hooks/useShownSection';
-import { WHOLE_YEAR } from '../../utils/subjects';
-import { SectionEmpty } from '../status/SectionEmpty';
 import { SectionNotices } from '../status/SectionNotices';
 import { UnreadNotice } from '../status/UnreadNotice';
+import { GroupHeading } from '../ui/GroupHeading';
 import { List, Spaced } from '../ui/List';
-import { PeriodFilter } from './PeriodFilter';
-import { SubjectAverageCard } from './SubjectAverageCard';
+import { LatestMarks } from './LatestMarks';
+import { NoMarks } from './NoMarks';
+import { OverallCard } from './OverallCard';
+import { OutsidePeriod, PeriodFilter } from './PeriodFilter';
+import { SubjectRow } from './SubjectRow';
+
+function Overview({ summary, onChoosePeriod }) {
+  const { yearMarks, marks, period, method } = summary;
+  const hasMarks = yearMarks.length > 0;
+  return (
+    <>
+      <Spaced>
+        <PeriodFilter yearMarks={yearMarks} value={period} onChange={onChoosePeriod} />
+        {hasMarks && <OverallCard summary={summary} />}
+        <SectionNotices isInline section="grades" />
+        <OutsidePeriod marks={yearMarks} period={period} onChange={onChoosePeriod} />
+      </Spaced>
+      {marks.length > 0 && <LatestMarks marks={marks} period={period} method={method} />}
+      <UnreadNotice section="grades" describe={GRADES.newMarks} />
+      {hasMarks && (
+        <Spaced>
+          <GroupHeading title={GRADES.subjects} />
+        </Spaced>
+      )}
+    </>
+  );
+}
 
 export function GradesScreen() {
   useShownSection('grades');
-  const [period, setPeriod] = useState(WHOLE_YEAR);
-  const summaries = useSubjectSummaries(period);
+  const [chosenPeriod, choosePeriod] = useChosenPeriod();
+  const summary = useGradeSummary(chosenPeriod);
+  const period = summary?.period;
+  useReadAhead([subjectNames, subjectTargets]);
   return (
     <List
-      rows={summaries?.subjects}
-      showing="subjects"
-      renderRow={(summary) => <SubjectAverageCard summary={summary} period={period} />}
-      header={
-        <>
-          <Spaced>
-            <PeriodFilter value={period} onChange={setPeriod} />
-          </Spaced>
-          <SectionNotices section="grades" />
-          <UnreadNotice section="grades" describe={GRADES.newMarks} />
-        </>
-      }
-      empty={
-        <SectionEmpty section="grades" icon="grade" title={GRADES.empty} hint={GRADES.emptyHint} />
-      }
+      rows={summary?.subjects}
+      renderRow={(row) => <SubjectRow summary={row} period={period} />}
+      header={summary && <Overview summary={summary} onChoosePeriod={choosePeriod} />}
+      empty={<NoMarks />}
     />
   );
 }

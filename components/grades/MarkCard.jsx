@@ -3,54 +3,66 @@ import { metaLine } from '../../constants/labels/common';
 import { shortDay } from '../../constants/labels/dates';
 import { GRADES } from '../../constants/labels/grades';
 import { useSetting } from '../../hooks/useStore';
-import { RADIUS, SPACE } from '../../theme/metrics';
+import { SPACE } from '../../theme/metrics';
+import { hasLargeText } from '../../theme/typography';
 import { countedWeight, exclusionOf } from '../../utils/averages';
-import { isFailing } from '../../utils/marks';
-import { Pill, useTintFills } from '../ui/Accented';
+import { isPlainNumber } from '../../utils/marks';
+import { Pill } from '../ui/Accented';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
 import { LinkedText } from '../ui/RichText';
-import { Meta, Text } from '../ui/Text';
+import { Text } from '../ui/Text';
+import { MarkChip } from './MarkChip';
 
 const styles = StyleSheet.create({
-  value: { minWidth: 52, maxWidth: '45%', padding: SPACE.md, borderRadius: RADIUS.chip },
+  card: { padding: SPACE.md, alignItems: 'flex-start' },
+  chip: { maxWidth: '40%' },
+  stacked: { alignSelf: 'stretch' },
+  headline: { justifyContent: 'space-between', rowGap: 0 },
+  title: { flexShrink: 1 },
 });
 
-function accentOf({ value }) {
-  if (value === null) return 'neutral';
-  return isFailing(value) ? 'bad' : 'good';
+export const newsText = (mark) => (mark.changedAt ? GRADES.isChanged : GRADES.isNew);
+
+export const changeText = ({ previousValueText }) =>
+  previousValueText && GRADES.changedFrom(previousValueText);
+
+/** How a mark counts, where that is not obvious from the mark itself. */
+function countingText(mark, method) {
+  const exclusion = exclusionOf(mark, method);
+  if (exclusion) return GRADES.exclusions[exclusion];
+  const weight = countedWeight(mark, method);
+  return metaLine(
+    !isPlainNumber(mark.valueText) && GRADES.countsAs(mark.value),
+    weight !== 1 && GRADES.weight(weight),
+    !mark.period && GRADES.wholeYearOnly,
+  );
 }
 
-/** A mark, with the number and weight that it counts with, so that the sum can be checked. */
-export function MarkCard({ mark, isNew }) {
-  const method = useSetting('averageMethod');
-  const exclusion = exclusionOf(mark, method);
-  const accent = accentOf(mark);
+/** A mark with all that the teacher wrote. `withSubject` is for a list of several subjects. */
+export function MarkCard({ mark, isNew, withSubject }) {
+  const counting = countingText(mark, useSetting('averageMethod'));
+  const kind = GRADES.kinds[mark.kind];
+  const isStacked = hasLargeText();
   return (
-    <Card>
-      <Row top>
-        <Text
-          variant="heading"
-          tone={accent}
-          centred
-          style={[styles.value, useTintFills()[accent]]}
-        >
-          {mark.valueText.trim() || GRADES.blankMark}
-        </Text>
-        <Column fills>
-          <Row wraps gap="sm">
-            <Text variant="strong">{metaLine(GRADES.kinds[mark.kind], shortDay(mark.date))}</Text>
-            {isNew && <Pill accent="violet">{GRADES.isNew}</Pill>}
-          </Row>
-          <Meta>
-            {exclusion
-              ? GRADES.exclusions[exclusion]
-              : GRADES.countsAs(mark.value, countedWeight(mark, method))}
-          </Meta>
-          <Meta>{metaLine(mark.teacher, !mark.period && GRADES.wholeYearOnly)}</Meta>
-        </Column>
-      </Row>
-      {mark.comment && <LinkedText>{mark.comment}</LinkedText>}
+    <Card row={!isStacked} style={styles.card}>
+      <MarkChip
+        valueText={mark.valueText}
+        value={mark.value}
+        size="large"
+        style={!isStacked && styles.chip}
+      />
+      <Column fills={!isStacked} style={isStacked && styles.stacked}>
+        <Row wraps gap="sm" style={styles.headline}>
+          <Text variant="strong" style={styles.title}>
+            {metaLine(withSubject && mark.subject, kind, changeText(mark))}
+          </Text>
+          {isNew && <Pill accent="violet">{newsText(mark)}</Pill>}
+        </Row>
+        {mark.comment && <LinkedText>{mark.comment}</LinkedText>}
+        <Text tone="secondary">{metaLine(shortDay(mark.date), mark.teacher)}</Text>
+        {counting !== '' && <Text tone="secondary">{counting}</Text>}
+      </Column>
     </Card>
   );
 }

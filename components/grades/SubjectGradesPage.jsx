@@ -1,89 +1,83 @@
-import { useState } from 'react';
-import { metaLine, SECTION_TITLES } from '../../constants/labels/common';
-import { GRADES } from '../../constants/labels/grades';
+import { useMemo, useState } from 'react';
+import { SECTION_TITLES } from '../../constants/labels/common';
 import { REVISION } from '../../constants/labels/revision';
 import { PATHS } from '../../constants/routes';
-import { subjectMarks } from '../../data/reads/grades';
+import { allMarks } from '../../data/reads/grades';
 import { openPage } from '../../hooks/navigation';
 import { useSubjectName } from '../../hooks/useGrades';
 import { useRead } from '../../hooks/useRead';
-import { useSeen } from '../../hooks/useSeen';
-import { useSetting } from '../../hooks/useStore';
-import { subjectLook } from '../../theme/subjects';
-import { averageOf, averageText, exclusionOf, roundAverage } from '../../utils/averages';
-import { marksOfPeriod, PERIODS, WHOLE_YEAR } from '../../utils/subjects';
+import { marksOfPeriod, offeredPeriod } from '../../utils/subjects';
 import { StudentPage } from '../shell/Page';
-import { SectionEmpty } from '../status/SectionEmpty';
 import { SectionNotices } from '../status/SectionNotices';
-import { Card } from '../ui/Card';
 import { Chip } from '../ui/Choices';
-import { Column, Row } from '../ui/Layout';
-import { List, Spaced } from '../ui/List';
-import { Text } from '../ui/Text';
-import { MarkCard } from './MarkCard';
-import { PeriodFilter } from './PeriodFilter';
+import { Row } from '../ui/Layout';
+import { Spaced } from '../ui/List';
+import { MarkList } from './MarkList';
+import { NoMarks } from './NoMarks';
+import { OutsidePeriod, PeriodFilter } from './PeriodFilter';
+import { SubjectCard } from './SubjectCard';
 import { TrendChart } from './TrendChart';
+import { WhatINeed } from './WhatINeed';
 
-function AverageFigure({ marks }) {
-  const method = useSetting('averageMethod');
-  const counted = marks.filter((mark) => !exclusionOf(mark, method)).length;
+function LessonLinks({ subjectKey }) {
   return (
-    <Card variant="primary">
-      <Column centred>
-        <Text variant="hero" tone="onPrimaryContainer">
-          {averageText(roundAverage(averageOf(marks, method)))}
-        </Text>
-        <Text tone="onPrimaryContainer" centred>
-          {metaLine(
-            GRADES.methods[method],
-            marks.length > 0 && GRADES.countedMarks(counted, marks.length),
-          )}
-        </Text>
-      </Column>
-    </Card>
+    <Spaced>
+      <Row wraps gap="sm">
+        <Chip
+          icon="menu-book"
+          title={SECTION_TITLES.topics}
+          onPress={() => openPage(PATHS.subjectYear(subjectKey))}
+        />
+        <Chip
+          icon="school"
+          title={REVISION.title}
+          onPress={() => openPage(PATHS.revise(subjectKey))}
+        />
+      </Row>
+    </Spaced>
   );
 }
 
-export function SubjectGradesPage({ subjectKey = '', period: linkedPeriod }) {
-  const [period, setPeriod] = useState(PERIODS.includes(linkedPeriod) ? linkedPeriod : WHOLE_YEAR);
-  const all = useRead(subjectMarks, { subjectKey });
-  const marks = all && marksOfPeriod(all, period);
-  const { onItemsInView, isShownAsNew } = useSeen('grades');
+function SubjectMarks({ yearMarks, subjectKey, linkedPeriod }) {
+  const [wantedPeriod, setPeriod] = useState(linkedPeriod);
+  const period = offeredPeriod(yearMarks, wantedPeriod);
+  const own = useMemo(
+    () => yearMarks.filter((mark) => mark.subjectKey === subjectKey),
+    [yearMarks, subjectKey],
+  );
+  const marks = useMemo(() => marksOfPeriod(own, period), [own, period]);
+  return (
+    <MarkList
+      marks={marks}
+      header={
+        <Spaced>
+          <PeriodFilter yearMarks={yearMarks} value={period} onChange={setPeriod} />
+          {own.length > 0 && <SubjectCard marks={own} period={period} />}
+          <SectionNotices isInline section="grades" />
+          <OutsidePeriod marks={own} period={period} onChange={setPeriod} />
+          {own.length > 0 && <WhatINeed subjectKey={subjectKey} marks={own} period={period} />}
+          <TrendChart marks={marks} />
+        </Spaced>
+      }
+      empty={<NoMarks hasOthers={own.length > 0} />}
+      footer={<LessonLinks subjectKey={subjectKey} />}
+    />
+  );
+}
+
+/** It works from the marks that Grades has read already, so it opens without the database. */
+export function SubjectGradesPage({ subjectKey = '', period }) {
+  const yearMarks = useRead(allMarks);
   return (
     <StudentPage title={useSubjectName(subjectKey) ?? SECTION_TITLES.grades} section="grades">
-      <List
-        rows={marks}
-        renderRow={(mark) => <MarkCard mark={mark} isNew={isShownAsNew(mark)} />}
-        onItemsInView={onItemsInView}
-        header={
-          <Spaced>
-            <PeriodFilter value={period} onChange={setPeriod} />
-            <SectionNotices isInline section="grades" />
-            {marks && <AverageFigure marks={marks} />}
-            <Row wraps gap="sm">
-              <Chip
-                icon="menu-book"
-                title={SECTION_TITLES.topics}
-                onPress={() => openPage(PATHS.subjectYear(subjectKey))}
-              />
-              <Chip
-                icon="school"
-                title={REVISION.title}
-                onPress={() => openPage(PATHS.revise(subjectKey))}
-              />
-            </Row>
-            {marks && <TrendChart marks={marks} accent={subjectLook(subjectKey).accent} />}
-          </Spaced>
-        }
-        empty={
-          <SectionEmpty
-            section="grades"
-            icon="grade"
-            title={all?.length ? GRADES.emptyPeriod : GRADES.empty}
-            hint={GRADES.emptyHint}
-          />
-        }
-      />
+      {yearMarks && (
+        <SubjectMarks
+          key={subjectKey}
+          yearMarks={yearMarks}
+          subjectKey={subjectKey}
+          linkedPeriod={period}
+        />
+      )}
     </StudentPage>
   );
 }

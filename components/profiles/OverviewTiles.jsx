@@ -1,9 +1,9 @@
+import { averageText } from '../../constants/labels/grades';
 import { PROFILES } from '../../constants/labels/profiles';
 import { PATHS } from '../../constants/routes';
 import { useProfile } from '../../context/profile';
 import { openPage, openTab } from '../../hooks/navigation';
 import { useToday } from '../../hooks/useToday';
-import { averageText } from '../../utils/averages';
 import { SectionNotices } from '../status/SectionNotices';
 import { FigureTile, TileGrid } from '../ui/Tiles';
 

@@ -1,12 +1,11 @@
 import { GRADES } from '../../constants/labels/grades';
 import { PROFILES } from '../../constants/labels/profiles';
 import { studentFigures, subjectOverview } from '../../data/reads/overview';
-import { useSubjectSummaries } from '../../hooks/useGrades';
+import { useGradeSummary } from '../../hooks/useGrades';
 import { useRead } from '../../hooks/useRead';
 import { useSectionHealth } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
-import { WHOLE_YEAR } from '../../utils/subjects';
-import { SubjectAverageCard } from '../grades/SubjectAverageCard';
+import { SubjectRow } from '../grades/SubjectRow';
 import { StudentPage } from '../shell/Page';
 import { SectionEmpty } from '../status/SectionEmpty';
 import { GroupHeading } from '../ui/GroupHeading';
@@ -16,7 +15,13 @@ import { Identity } from './Identity';
 import { OverviewTiles } from './OverviewTiles';
 import { SectionAges } from './SectionAges';
 
-const NO_MARKS = { average: null, markCount: 0, newCount: 0, latestMarks: [] };
+const NO_MARKS = {
+  average: null,
+  markCount: 0,
+  newCount: 0,
+  lastMarks: [],
+  standing: { isBelowSix: false },
+};
 
 /** The page to take to a parents' evening. */
 function SubjectRows({ summaries, knowsAbsences }) {
@@ -31,7 +36,7 @@ function SubjectRows({ summaries, knowsAbsences }) {
   return (
     <>
       {subjects.map((each) => (
-        <SubjectAverageCard
+        <SubjectRow
           key={each.subjectKey}
           summary={summaryOf(each) ?? { ...each, ...NO_MARKS }}
           details={[
@@ -46,7 +51,7 @@ function SubjectRows({ summaries, knowsAbsences }) {
 }
 
 export function StudentProfilePage() {
-  const grades = useSubjectSummaries(WHOLE_YEAR);
+  const grades = useGradeSummary();
   const health = useSectionHealth();
   const overview = useRead(studentFigures, { today: useToday() });
   return (
@@ -55,7 +60,7 @@ export function StudentProfilePage() {
         <Identity />
         {overview && grades && health && (
           <>
-            <OverviewTiles overview={overview} mean={grades.mean} health={health} />
+            <OverviewTiles overview={overview} mean={grades.average} health={health} />
             <GroupHeading title={PROFILES.subjects} />
             <SubjectRows
               summaries={grades.subjects}

@@ -1,31 +1,80 @@
 import { counted } from './common';
+import { dayAndMonth } from './dates';
 import { decimal } from './numbers';
 
 /** A rounded average, or a dash for none. */
 export const averageText = (rounded) => (rounded === null ? '—' : decimal(rounded, 2));
 
+/** A number in quarter steps, as a teacher writes it: 8½. */
+export function quarterText(value) {
+  const fraction = ['', '¼', '½', '¾'][(value % 1) * 4];
+  return `${Math.floor(value) || (fraction ? '' : 0)}${fraction}`;
+}
+
 /** What a mark's colour says, for screen readers. */
 const LEVELS = { bad: 'well below 6', warning: 'below 6' };
 
+const IN_PERIOD = {
+  T1: 'in the first term',
+  T2: 'in the second term',
+  T3: 'in the third term',
+  year: 'over the year',
+};
+
 export const GRADES = {
-  periods: { T1: 'First term', T2: 'Second term', year: 'Whole year' },
+  periods: { T1: 'First term', T2: 'Second term', T3: 'Third term', year: 'Whole year' },
   period: 'Period',
   empty: 'No grades recorded yet',
   emptyHint: 'Marks appear here as teachers enter them.',
   emptyPeriod: 'No marks in this period',
-  markCount: (count) => (count ? counted(count, 'mark') : 'No marks'),
-  // A mark may hold a comma or a slash itself.
-  latest: (marks) => marks.length > 0 && `latest ${marks.join('; ')}`,
+  showYear: 'Show the year',
+  withoutTerm: (count) =>
+    count === 1
+      ? '1 mark has no term, and counts in the whole year only.'
+      : `${count} marks have no term, and count in the whole year only.`,
+  newElsewhere: (count) => `${counted(count, 'new mark')} outside this term`,
+
+  overall: 'Overall average',
+  trendFigure: (change) =>
+    change === 0 ? 'Steady' : `${change > 0 ? '+' : '−'}${decimal(Math.abs(change), 2)}`,
+  trendSince: (day) => `since ${dayAndMonth(day)}`,
+  subjectsBelowSix: (count) => `${count === 1 ? 'subject' : 'subjects'} below 6`,
+  belowSixLately: 'below 6 in their latest term',
+  marksFigure: (count) => (count === 1 ? 'mark' : 'marks'),
+
+  latest: 'Latest marks',
+  allMarks: 'All marks',
+  byDate: 'Marks by date',
+  markIn: (mark, subject) => `${mark} in ${subject}`,
+  effect: (before, after) => `${averageText(before)} → ${averageText(after)}`,
+  effectName: (before, after) =>
+    before === null
+      ? `the subject starts at ${averageText(after)}`
+      : `takes the subject from ${averageText(before)} to ${averageText(after)}`,
   newMarks: (count) => counted(count, 'new mark'),
   isNew: 'New',
-  average: 'average',
+  isChanged: 'Changed',
+  changedFrom: (valueText) => `changed from ${valueText}`,
+
+  subjects: 'Subjects',
+  averageName: (average) => `average ${averageText(average)}`,
+  markCount: (count) => (count ? counted(count, 'mark') : 'No marks'),
+  // A mark may hold a comma or a slash itself.
+  lastMarks: (marks) => `latest ${marks.join('; ')}`,
+  belowSix: 'Below 6',
+  standing: ({ average, period, isBelowSix }) =>
+    `${isBelowSix ? 'Below 6:' : 'Up to'} ${averageText(average)} ${IN_PERIOD[period]}`,
+
   methods: { weighted: 'Weighted average', simple: 'Simple average' },
-  countedMarks: (count, total) => `${count} of ${counted(total, 'mark')} averaged`,
+  countedFigure: (count, total) => (count === total ? `${total}` : `${count} of ${total}`),
+  countedMarks: (total) => `${total === 1 ? 'mark' : 'marks'} averaged`,
   kinds: { written: 'Written', oral: 'Oral', practical: 'Practical', other: 'Other' },
   markText: (valueText) => valueText.trim() || '–',
   withLevel: (text, level) => (LEVELS[level] ? `${text}, ${LEVELS[level]}` : text),
   blankMark: '–',
-  countsAs: (value, weight) => `Counts as ${decimal(value)} · weight ${decimal(weight)}`,
+  countsAs: (value) => `Counts as ${decimal(value)}`,
+  weight: (weight) => `Weight ${decimal(weight)}`,
+  notAveraged: 'Not averaged',
   exclusions: {
     notCounted: 'Not averaged: the register says that it does not count',
     noValue: 'Not averaged',
@@ -33,8 +82,38 @@ export const GRADES = {
     negativeWeight: 'Not averaged: its weight is negative',
     unreadableWeight: 'Not averaged: its weight could not be read',
   },
-  wholeYearOnly: 'Whole year only',
+  wholeYearOnly: 'No term: whole year only',
+
   trend: 'Trend',
-  trendOfLatest: (count) => `Trend of the last ${count} marks`,
-  trendName: (values) => `Trend chart, oldest mark first: ${values.join(', ')}`,
+  trendOfLatest: (count) => `Last ${count} marks`,
+  runningAverage: 'Running average',
+  trendName: (values) =>
+    `Trend chart, oldest mark first: ${values.map((value) => decimal(value)).join(', ')}`,
+};
+
+export const NEEDS = {
+  title: 'What I need',
+  first: (value) => `A first mark of ${quarterText(value)}`,
+  one: (value) => `One more mark of ${quarterText(value)}`,
+  several: (count, value) => `One is not enough: ${count} marks of ${quarterText(value)}`,
+  outOfReach: (count) => `More than ${count} marks of 10`,
+  safe: (value) => `Safe down to ${quarterText(value)}`,
+  safeWithAny: 'Safe with any next mark',
+  toReach: (target, period) => `to reach ${quarterText(target)} ${IN_PERIOD[period]}`,
+  toKeep: (target, period) => `to keep ${quarterText(target)} ${IN_PERIOD[period]}`,
+  now: (average) => `now ${averageText(average)}`,
+  withWeight: (weight) => `at weight ${decimal(weight)}`,
+  adjust: 'Adjust and try',
+  target: { label: 'Target', lower: 'Lower the target', raise: 'Raise the target' },
+  weight: { label: 'Next mark’s weight', lower: 'Lower the weight', raise: 'Raise the weight' },
+  tryTitle: 'Try marks',
+  tryHint: 'They are not saved, and change no real average.',
+  tryMark: (value) => `Try ${quarterText(value)}`,
+  tried: (number) => ({
+    label: `Tried mark ${number}`,
+    lower: `Lower tried mark ${number}`,
+    raise: `Raise tried mark ${number}`,
+  }),
+  removeTried: (number) => `Remove tried mark ${number}`,
+  wouldBe: (period) => `The average ${IN_PERIOD[period]} would be`,
 };

@@ -2,12 +2,13 @@ import { isNew, withSubjectName } from '../db/fragments';
 
 const NEWEST_FIRST = 'ORDER BY date DESC, key DESC';
 
-/** What the averages need of every mark, newest first. */
+/** Every mark, newest first. Grades, a subject's page and the list by date share this one read. */
 export const allMarks = {
   tables: ['grades', 'flags', 'subjects'],
   load: (sql, profileId) =>
     sql.all(
-      `SELECT subjectKey, subject, valueText, value, weight, isCounted, period, ${isNew('grades')} AS isNew
+      `SELECT key, revision, changedAt, subjectKey, subject, date, valueText, previousValueText,
+         value, weight, isCounted, kind, period, comment, teacher, ${isNew('grades')} AS isNew
        FROM ${withSubjectName('grades')} WHERE profileId = $profileId ${NEWEST_FIRST}`,
       { profileId },
     ),
@@ -31,4 +32,12 @@ export const subjectNames = {
       'SELECT subjectKey, subject FROM subjects WHERE profileId = $profileId ORDER BY subjectKey',
       { profileId },
     ),
+};
+
+export const subjectTargets = {
+  tables: ['targets'],
+  load: (sql, profileId) =>
+    sql.all('SELECT subjectKey, target, nextWeight FROM targets WHERE profileId = $profileId', {
+      profileId,
+    }),
 };

@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { averageOf, averageText, roundAverage } from '../../utils/averages.js';
+import { roundedAverageOf } from '../../utils/averages.js';
+import { overallAverage } from '../../utils/overall.js';
 import { summariseSubjects } from '../../utils/subjects.js';
 import { forAll, MARK_CASES, readMark, withShuffle } from './helpers.js';
 
-const shown = (marks, method) => averageText(roundAverage(averageOf(marks, method)));
+const averageText = (rounded) => rounded?.toFixed(2) ?? '—';
+const shown = (marks, method) => averageText(roundedAverageOf(marks, method));
 const decimal = (hundredths) =>
   `${Math.floor(hundredths / 100)}.${`${hundredths % 100}`.padStart(2, '0')}`;
 
@@ -65,7 +67,7 @@ for (const method of ['weighted', 'simple']) {
       const marks = Object.entries({ art, maths }).flatMap(([subjectKey, own]) =>
         own.map((mark) => ({ ...mark, subjectKey })),
       );
-      const { mean } = summariseSubjects(marks, 'year', method);
+      const mean = overallAverage(marks, method);
       assert.equal(averageText(mean), byLongDivision([a * d + c * b, 2 * b * d]));
     });
   });
@@ -85,6 +87,6 @@ test('a term without marks has no average, and a mark of no term counts in the y
     { subjectKey: 'maths', period: 'T2', value: 8, weight: 1 },
     { subjectKey: 'maths', period: null, value: 5, weight: 1 },
   ];
-  const averageIn = (period) => summariseSubjects(marks, period, 'weighted').subjects[0].average;
+  const averageIn = (period) => summariseSubjects(marks, period, 'weighted')[0].average;
   assert.deepEqual(['T1', 'T2', 'year'].map(averageIn), [null, 8, 6.5]);
 });

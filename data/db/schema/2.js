@@ -23,6 +23,7 @@ const NEW_TABLES = `
   );
   CREATE TABLE parent (id INTEGER PRIMARY KEY CHECK (id = 1), name TEXT, photoPath TEXT);
 
+  ALTER TABLE profiles ADD period TEXT;
   ALTER TABLE syncStates ADD skippedField TEXT;
   ALTER TABLE syncStates ADD errorField TEXT;
   ALTER TABLE syncStates ADD isUnused INTEGER NOT NULL DEFAULT 0;
@@ -60,7 +61,7 @@ const NEW_TABLES = `
     ${OF_PROFILE}, key TEXT NOT NULL, subjectKey TEXT NOT NULL, PRIMARY KEY (profileId, key)
   ) WITHOUT ROWID;
   CREATE TABLE targets (
-    ${OF_PROFILE}, subjectKey TEXT NOT NULL, target REAL, nextWeight REAL,
+    ${OF_PROFILE}, subjectKey TEXT NOT NULL, target REAL NOT NULL, nextWeight REAL NOT NULL,
     PRIMARY KEY (profileId, subjectKey)
   ) WITHOUT ROWID;
   CREATE TABLE questions (

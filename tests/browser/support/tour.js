@@ -35,7 +35,8 @@ export const TOUR = {
       mark(LONG_SUBJECT, '2026-11-16', '8+', { teacher, comment: TEXT }),
       mark(LONG_SUBJECT, '2026-11-02', 'more than sufficient', { teacher }),
       mark(LONG_SUBJECT, '2026-10-05', '5½', { teacher }),
-      mark('Italian', '2026-10-05', '4'),
+      mark('Italian', '2026-10-05', '4', { period: 'T3' }),
+      mark('Italian', '2026-09-28', '9'),
     ],
     homework: [
       homework(LONG_SUBJECT, '2026-11-19', TEXT, { assignedOn: '2026-11-16' }),
@@ -95,8 +96,11 @@ export async function walkEveryScreen(app, inspect) {
   await at('Grades', '6.88');
   await app.press(LONG_SUBJECT);
   await app.field('Trend chart, oldest mark first: 5.5, 8.25').waitFor();
-  await at('A subject', 'Counts as 5.5');
+  await at('A subject', 'What I need');
+  await app.press('Adjust and try');
+  await visit('Try 4', 'would be');
   await app.back();
+  await glance('All marks', 'Marks by date', 'Counts as 8.25');
   await app.choose('Agenda');
   await at('Homework', TEXT);
   await app.choose('Lesson topics');

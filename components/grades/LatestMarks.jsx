@@ -1,0 +1,86 @@
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { accessibleName, COMMON, metaLine } from '../../constants/labels/common';
+import { shortDay } from '../../constants/labels/dates';
+import { GRADES } from '../../constants/labels/grades';
+import { PATHS } from '../../constants/routes';
+import { openPage } from '../../hooks/navigation';
+import { useToday } from '../../hooks/useToday';
+import { SPACE } from '../../theme/metrics';
+import { exclusionOf } from '../../utils/averages';
+import { latestMarks } from '../../utils/latestMarks';
+import { Pill } from '../ui/Accented';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { GroupHeading } from '../ui/GroupHeading';
+import { Column, Row } from '../ui/Layout';
+import { Tap } from '../ui/Tap';
+import { Text } from '../ui/Text';
+import { changeText, newsText } from './MarkCard';
+import { MarkChip, markName } from './MarkChip';
+
+const styles = StyleSheet.create({
+  section: { paddingTop: SPACE.sm },
+  card: { padding: SPACE.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  chip: { maxWidth: '40%' },
+  line: { justifyContent: 'space-between', rowGap: 0 },
+  subject: { flexShrink: 1 },
+});
+
+function LatestMark({ mark, before, after, period, method }) {
+  const day = mark.date === useToday() ? COMMON.today : shortDay(mark.date);
+  const when = metaLine(day, changeText(mark));
+  const news = mark.isNew && newsText(mark);
+  const hasNoEffect = exclusionOf(mark, method) && before === after;
+  return (
+    <Tap
+      label={accessibleName(
+        GRADES.markIn(markName(mark), mark.subject),
+        news,
+        when,
+        hasNoEffect ? GRADES.notAveraged : GRADES.effectName(before, after),
+      )}
+      onPress={() => openPage(PATHS.subject(mark.subjectKey, period))}
+      style={styles.row}
+    >
+      <MarkChip valueText={mark.valueText} value={mark.value} size="large" style={styles.chip} />
+      <Column fills>
+        <Row wraps gap="sm" style={styles.line}>
+          <Text variant="strong" style={styles.subject}>
+            {mark.subject}
+          </Text>
+          {news && <Pill accent="violet">{news}</Pill>}
+        </Row>
+        <Row wraps gap="sm" style={styles.line}>
+          <Text tone="secondary" style={styles.subject}>
+            {when}
+          </Text>
+          <Text>{hasNoEffect ? GRADES.notAveraged : GRADES.effect(before, after)}</Text>
+        </Row>
+      </Column>
+    </Tap>
+  );
+}
+
+/** The latest of a period's marks, each with what it did to its subject's average. */
+export function LatestMarks({ marks, period, method }) {
+  const latest = useMemo(() => latestMarks(marks, method), [marks, method]);
+  return (
+    <Column style={styles.section}>
+      <GroupHeading title={GRADES.latest}>
+        <Button
+          variant="plain"
+          isPinned
+          title={GRADES.allMarks}
+          onPress={() => openPage(PATHS.marks(period))}
+        />
+      </GroupHeading>
+      <Card style={styles.card}>
+        {latest.map((each) => (
+          <LatestMark key={each.mark.key} {...each} period={period} method={method} />
+        ))}
+      </Card>
+    </Column>
+  );
+}

@@ -1,1 +1,0 @@
-export { LineChart } from 'react-native-chart-kit/v2';
