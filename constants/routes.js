@@ -45,5 +45,6 @@ export const PATHS = {
   missed: (date) => withParams('/lessons/missed', { date }),
   attendanceEvent: (recordKey) => withParams('/attendance-event', { recordKey }),
   communication: (recordKey) => withParams('/communication', { recordKey }),
+  withdrawn: (section) => withParams('/withdrawn', { section }),
   signInAgain: (accountId) => withParams('/sign-in', { accountId }),
 };

@@ -15,7 +15,7 @@ export const identifier = text.refine(isFilled);
 export const trimmedText = identifier.transform((value) => value.trim());
 
 /** Null where the field is missing or cannot be read: one odd field never drops its record. */
-export const optional = (schema) => schema.nullable().catch(null);
+export const optional = (schema) => schema.nullable().default(null).catch(null);
 
 export const optionalText = optional(identifier);
 

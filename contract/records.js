@@ -30,7 +30,8 @@ const term = text
   .pipe(z.string().regex(/^\s*[tq]?\s*[123]\s*$/i))
   .transform((value) => `T${value.trim().at(-1)}`);
 
-const record = (fields) => z.object({ id: identifier, expires: yesOrNo.catch(false), ...fields });
+const record = (fields) =>
+  z.object({ id: identifier, expires: yesOrNo.default(false).catch(false), ...fields });
 
 const grade = record({
   subject: trimmedText,
@@ -40,7 +41,7 @@ const grade = record({
   valueNumeric: optionalText,
   // Kept as text: a mark whose weight cannot be read is listed, and left out of the weighted average.
   weight: text.nullable().default(null).catch('?'),
-  counts: yesOrNo.catch(true),
+  counts: yesOrNo.default(true).catch(true),
   kind: oneOf(['written', 'oral', 'practical', 'other']).catch('other'),
   comment: optionalText,
   teacher: optionalText,

@@ -47,6 +47,7 @@ export function useSectionHealth() {
           {
             isDownloaded: Boolean(state?.lastSyncedAt),
             isUnused: Boolean(state?.isUnused),
+            wasUsed: state?.lastKey > 0,
             errorCode: failure?.errorCode ?? null,
             errorField: failure?.errorField ?? null,
             skippedCount: state?.skippedCount ?? 0,

@@ -1,4 +1,4 @@
-const HTTPS_LINK = /https:\/\/[\p{L}\d][^\s<>"“”«»]*/giu;
+const WEB_LINK = /(?:https?:\/\/|(?<![\p{L}\d@./-])www\.)[\p{L}\d][^\s<>"“”«»]*/giu;
 
 const count = (text, character) => text.split(character).length - 1;
 
@@ -11,17 +11,15 @@ function trimLink(link) {
   return link.slice(0, end);
 }
 
-/** The text as written, cut into parts that are and are not https links. */
+/** The text as written, cut into parts. A web link has its address as `href`. */
 export function splitByLinks(text) {
   const parts = [];
   let done = 0;
-  for (const match of text.matchAll(HTTPS_LINK)) {
+  for (const match of text.matchAll(WEB_LINK)) {
     const link = trimLink(match[0]);
-    parts.push(
-      { text: text.slice(done, match.index), isLink: false },
-      { text: link, isLink: true },
-    );
+    const href = /^www/i.test(link) ? `https://${link}` : link;
+    parts.push({ text: text.slice(done, match.index) }, { text: link, href });
     done = match.index + link.length;
   }
-  return [...parts, { text: text.slice(done), isLink: false }].filter((part) => part.text);
+  return [...parts, { text: text.slice(done) }].filter((part) => part.text);
 }

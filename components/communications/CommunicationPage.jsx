@@ -7,15 +7,18 @@ import { useSeenOnPage } from '../../hooks/useSeen';
 import { useToday } from '../../hooks/useToday';
 import { DocumentControls } from '../documents/DocumentControls';
 import { StudentPage } from '../shell/Page';
+import { NewsPill } from '../status/NewsPill';
 import { SectionEmpty } from '../status/SectionEmpty';
 import { Card } from '../ui/Card';
 import { GroupHeading } from '../ui/GroupHeading';
-import { Column } from '../ui/Layout';
+import { Column, Row } from '../ui/Layout';
 import { Scroll } from '../ui/List';
 import { LinkedText } from '../ui/RichText';
 import { Heading, Meta, Text } from '../ui/Text';
 
-function Letter({ notice: { title, date, sender, body, attachments } }) {
+function Letter({ communication }) {
+  const { title, date, sender, body, attachments, changedAt } = communication;
+  const isNew = useSeenOnPage('communications', communication);
   return (
     <>
       <Column gap="xs">
@@ -23,12 +26,17 @@ function Letter({ notice: { title, date, sender, body, attachments } }) {
           {title || COMMUNICATIONS.untitled}
         </Heading>
         <Meta>{metaLine(sender, momentText(date, useToday()))}</Meta>
+        {isNew && changedAt && (
+          <Row>
+            <NewsPill record={communication} />
+          </Row>
+        )}
       </Column>
       {body && <LinkedText variant="large">{body}</LinkedText>}
       {attachments.length > 0 && <GroupHeading title={COMMUNICATIONS.attachments} />}
       {attachments.map((document) => (
         <Card key={document.slot}>
-          <Text variant="strong">{document.name}</Text>
+          <Text variant="strong">{document.name.trim() || COMMUNICATIONS.unnamedAttachment}</Text>
           <DocumentControls document={document} openTitle={DOCUMENTS.open} />
         </Card>
       ))}
@@ -37,13 +45,12 @@ function Letter({ notice: { title, date, sender, body, attachments } }) {
 }
 
 export function CommunicationPage({ recordKey = '' }) {
-  const notice = useRead(oneCommunication, { key: recordKey });
-  useSeenOnPage('communications', notice);
+  const communication = useRead(oneCommunication, { key: recordKey });
   return (
     <StudentPage title={COMMUNICATIONS.one} section="communications">
       <Scroll refreshes>
-        {notice && <Letter notice={notice} />}
-        {notice === null && (
+        {communication && <Letter communication={communication} />}
+        {communication === null && (
           <SectionEmpty
             section="communications"
             icon="campaign"

@@ -1,6 +1,7 @@
-import { COMMON, metaLine, SECTION_TITLES, accessibleName } from '../../constants/labels/common';
+import { useState } from 'react';
+import { accessibleName, COMMON, metaLine, SECTION_TITLES } from '../../constants/labels/common';
 import { shortDay } from '../../constants/labels/dates';
-import { COMMUNICATIONS } from '../../constants/labels/messages';
+import { COMMUNICATIONS, NEWS } from '../../constants/labels/messages';
 import { PATHS } from '../../constants/routes';
 import { communicationsPage } from '../../data/reads/messages';
 import { openPage } from '../../hooks/navigation';
@@ -11,51 +12,62 @@ import { SectionNotices } from '../status/SectionNotices';
 import { UnreadNotice } from '../status/UnreadNotice';
 import { UnreadDot } from '../ui/Accented';
 import { LinkRow } from '../ui/LinkRow';
-import { List } from '../ui/List';
+import { List, Pinned } from '../ui/List';
+import { SearchField } from '../ui/SearchField';
 
-const NOTICES_PER_PAGE = 40;
+const COMMUNICATIONS_PER_PAGE = 40;
 
-function CommunicationRow({
-  notice: { key, title, date, sender, isNew: isUnread, hasAttachments },
-}) {
+function CommunicationRow({ communication }) {
+  const { key, title, date, sender, isNew, changedAt, hasAttachments } = communication;
   const shownTitle = title || COMMUNICATIONS.untitled;
-  const meta = metaLine(shortDay(date), sender, hasAttachments && COMMUNICATIONS.hasAttachments);
+  const meta = metaLine(
+    isNew && changedAt && NEWS.changed,
+    shortDay(date),
+    sender,
+    hasAttachments && COMMUNICATIONS.hasAttachments,
+  );
   return (
     <LinkRow
       icon={hasAttachments ? 'attach-file' : 'campaign'}
-      accent={isUnread ? 'blue' : 'neutral'}
+      accent={isNew ? 'blue' : 'neutral'}
       title={shownTitle}
-      titleVariant={isUnread ? 'strong' : 'body'}
+      titleVariant={isNew ? 'strong' : 'body'}
       meta={meta}
-      label={accessibleName(shownTitle, meta, isUnread && COMMON.unread)}
-      trailing={isUnread ? <UnreadDot /> : undefined}
+      label={accessibleName(shownTitle, meta, isNew && COMMON.unread)}
+      trailing={isNew ? <UnreadDot /> : undefined}
       onPress={() => openPage(PATHS.communication(key))}
     />
   );
 }
 
-const renderRow = (notice) => <CommunicationRow notice={notice} />;
+const renderRow = (communication) => <CommunicationRow communication={communication} />;
 
 export function CommunicationsPage() {
-  const [page, loadMore] = usePagedRead(communicationsPage, {}, NOTICES_PER_PAGE);
+  const [typed, setTyped] = useState('');
+  const query = typed.trim();
+  const [page, loadMore] = usePagedRead(communicationsPage, { query }, COMMUNICATIONS_PER_PAGE);
   return (
     <StudentPage title={SECTION_TITLES.communications} section="communications">
+      <Pinned>
+        <SearchField label={COMMUNICATIONS.search} value={typed} onChange={setTyped} />
+      </Pinned>
       <List
         rows={page?.items}
+        showing={query}
         renderRow={renderRow}
         onEndReached={loadMore}
         header={
           <>
             <SectionNotices section="communications" />
-            <UnreadNotice section="communications" describe={COMMON.unreadCount} />
+            {!query && <UnreadNotice section="communications" describe={COMMON.unreadCount} />}
           </>
         }
         empty={
           <SectionEmpty
             section="communications"
-            icon="campaign"
-            title={COMMUNICATIONS.empty}
-            hint={COMMUNICATIONS.emptyHint}
+            icon={query ? 'search-off' : 'campaign'}
+            title={query ? COMMUNICATIONS.noMatch : COMMUNICATIONS.empty}
+            hint={query ? COMMUNICATIONS.noMatchHint : COMMUNICATIONS.emptyHint}
           />
         }
       />

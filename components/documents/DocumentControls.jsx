@@ -9,8 +9,9 @@ import { Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { Meta } from '../ui/Text';
 
-function stateText({ progress, isStored, isOversized }) {
+function stateText({ progress, isStored, isOutdated, isOversized }) {
   if (progress) return DOCUMENTS.progress(progress);
+  if (isOutdated) return DOCUMENTS.outdated;
   if (isOversized) return DOCUMENTS.oversized;
   return isStored ? DOCUMENTS.stored : DOCUMENTS.notStored;
 }
@@ -27,10 +28,11 @@ export function DocumentControls({ document, openTitle }) {
           variant="filled"
           icon="description"
           {...named(openTitle)}
-          isBusy={Boolean(progress)}
+          isBusy={file.isBusy}
           onPress={file.open}
         />
         <Button icon="share" {...named(COMMON.share)} onPress={file.share} />
+        {progress && <Button variant="plain" {...named(DOCUMENTS.cancel)} onPress={file.cancel} />}
       </Row>
       {progress?.size > 0 && <ThinBar fraction={Math.min(1, progress.received / progress.size)} />}
       <Meta>{stateText(file)}</Meta>

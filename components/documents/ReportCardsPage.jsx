@@ -1,11 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { SECTION_TITLES } from '../../constants/labels/common';
-import { GRADES } from '../../constants/labels/grades';
 import { REPORT_CARDS } from '../../constants/labels/messages';
 import { allReportCards } from '../../data/reads/documents';
 import { useRead } from '../../hooks/useRead';
+import { useSeen } from '../../hooks/useSeen';
 import { textScale } from '../../theme/typography';
+import { MarkChip } from '../grades/MarkChip';
 import { StudentPage } from '../shell/Page';
+import { NewsPill } from '../status/NewsPill';
 import { SectionEmpty } from '../status/SectionEmpty';
 import { SectionNotices } from '../status/SectionNotices';
 import { Card } from '../ui/Card';
@@ -19,25 +21,26 @@ const SUBJECT_WIDTH = 100;
 
 const styles = StyleSheet.create({
   subject: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
-  mark: { marginLeft: 'auto', maxWidth: '100%' },
+  mark: { marginLeft: 'auto' },
 });
 
-function PeriodCard({ card }) {
+function PeriodCard({ card, isNew }) {
   return (
     <Card>
-      <Column>
-        <Heading>{card.period}</Heading>
-        <Meta>{REPORT_CARDS.published(card.publishedOn)}</Meta>
-      </Column>
+      <Row top>
+        <Column fills>
+          <Heading>{card.period}</Heading>
+          <Meta>{REPORT_CARDS.published(card.publishedOn)}</Meta>
+        </Column>
+        {isNew && <NewsPill record={card} />}
+      </Row>
       <Column gap="sm">
-        {card.marks.map(({ subject, mark }, index) => (
-          <Row key={index} wraps top gap="xs">
+        {card.marks.map(({ subject, mark, value }, index) => (
+          <Row key={index} wraps gap="xs">
             <Text style={[styles.subject, { flexBasis: SUBJECT_WIDTH * textScale() }]}>
               {subject}
             </Text>
-            <Text variant="strong" style={styles.mark}>
-              {mark ?? GRADES.blankMark}
-            </Text>
+            <MarkChip valueText={mark ?? ''} value={value} style={styles.mark} />
           </Row>
         ))}
       </Column>
@@ -48,14 +51,14 @@ function PeriodCard({ card }) {
   );
 }
 
-const renderRow = (card) => <PeriodCard card={card} />;
-
 export function ReportCardsPage() {
+  const { onItemsInView, isShownAsNew } = useSeen('reportCards');
   return (
     <StudentPage title={SECTION_TITLES.reportCards} section="reportCards">
       <List
         rows={useRead(allReportCards)}
-        renderRow={renderRow}
+        renderRow={(card) => <PeriodCard card={card} isNew={isShownAsNew(card)} />}
+        onItemsInView={onItemsInView}
         header={<SectionNotices section="reportCards" />}
         empty={
           <SectionEmpty

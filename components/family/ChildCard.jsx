@@ -7,7 +7,7 @@ import { useSectionHealth } from '../../hooks/useSyncStatus';
 import { displayName } from '../../utils/profiles';
 import { Avatar } from '../profiles/Avatar';
 import { StandingNotice, useAgeText } from '../status/Banners';
-import { useRetryAction } from '../status/SectionNotices';
+import { useRetryAction } from '../status/StaleNotice';
 import { Card } from '../ui/Card';
 import { Column } from '../ui/Layout';
 import { Notice } from '../ui/Notice';

@@ -5,6 +5,7 @@ import { notesPage } from '../../data/reads/messages';
 import { usePagedRead } from '../../hooks/useRead';
 import { useSeen } from '../../hooks/useSeen';
 import { useShownSection } from '../../hooks/useShownSection';
+import { NewsPill } from '../status/NewsPill';
 import { SectionEmpty } from '../status/SectionEmpty';
 import { SectionNotices } from '../status/SectionNotices';
 import { UnreadNotice } from '../status/UnreadNotice';
@@ -21,10 +22,11 @@ function NoteCard({ note, isUnread }) {
   return (
     <Card>
       <Row gap="sm">
-        <Row fills>
+        <Row fills wraps gap="sm">
           <Pill accent={note.kind === 'individual' ? 'orange' : 'neutral'}>
             {NOTES.kind(note.kind)}
           </Pill>
+          {isUnread && note.changedAt && <NewsPill record={note} />}
         </Row>
         {isUnread && <UnreadDot />}
       </Row>

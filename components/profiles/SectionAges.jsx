@@ -1,7 +1,7 @@
 import { SECTION_TITLES } from '../../constants/labels/common';
 import { FAILURES } from '../../constants/labels/failures';
 import { DataAge } from '../status/Banners';
-import { useRetryAction } from '../status/SectionNotices';
+import { useRetryAction } from '../status/StaleNotice';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';

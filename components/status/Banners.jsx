@@ -1,20 +1,32 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { STATUS } from '../../constants/labels/status';
 import { PATHS } from '../../constants/routes';
+import { themedStyles } from '../../context/appearance';
 import { useDiary } from '../../context/diary';
 import { useProfile } from '../../context/profile';
 import { openPage } from '../../hooks/navigation';
+import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import { useIsOffline } from '../../hooks/useStore';
 import { useLastSynced } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
 import { SPACE } from '../../theme/metrics';
 import { yearsOf } from '../../utils/profiles';
+import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
-import { Meta } from '../ui/Text';
+import { Meta, Text } from '../ui/Text';
 
-const styles = StyleSheet.create({
-  banners: { gap: SPACE.xs, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.sm },
-});
+const useStyles = themedStyles(({ accents }) => ({
+  offline: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    padding: SPACE.xs,
+    backgroundColor: accents.neutral.tint,
+  },
+  shrinks: { flexShrink: 1 },
+  standing: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.sm },
+}));
 
 export const signInAction = (accountId) => ({
   title: STATUS.signInAgain,
@@ -32,11 +44,18 @@ export function DataAge({ section }) {
   return <Meta>{useAgeText(section)}</Meta>;
 }
 
-function OfflineNotice({ section }) {
+/** One line from edge to edge, so that a small screen keeps its room. */
+function OfflineBanner({ section }) {
+  const styles = useStyles();
+  const message = useAgeText(section, STATUS.offlineBanner);
+  useScreenReaderMessage(message);
   return (
-    <Notice isPinned isNews icon="cloud-off">
-      {useAgeText(section, STATUS.offlineBanner)}
-    </Notice>
+    <View style={styles.offline}>
+      <Icon name="cloud-off" size="small" />
+      <Text variant="banner" style={styles.shrinks}>
+        {message}
+      </Text>
+    </View>
   );
 }
 
@@ -81,11 +100,16 @@ export function StandingNotice() {
 export function Banners({ section }) {
   const profile = useProfile();
   const isOffline = useIsOffline();
+  const styles = useStyles();
   if (!isOffline && !hasStanding(profile)) return null;
   return (
-    <View role="status" style={styles.banners}>
-      {isOffline && <OfflineNotice section={section} />}
-      <StandingNotice />
+    <View role="status">
+      {isOffline && <OfflineBanner section={section} />}
+      {hasStanding(profile) && (
+        <View style={styles.standing}>
+          <StandingNotice />
+        </View>
+      )}
     </View>
   );
 }

@@ -1,45 +1,68 @@
-import { SECTION_TITLES, accessibleName } from '../../constants/labels/common';
-import { STATUS } from '../../constants/labels/status';
+import { RECENT_DAYS } from '../../config/limits';
+import { STATUS, WITHDRAWN } from '../../constants/labels/status';
+import { PATHS } from '../../constants/routes';
 import { useProfile } from '../../context/profile';
-import { useIsSyncing, useRefresh, useSectionHealth } from '../../hooks/useSyncStatus';
+import { withdrawals } from '../../data/reads/withdrawn';
+import { openPage } from '../../hooks/navigation';
+import { useRead } from '../../hooks/useRead';
+import { useIsOffline } from '../../hooks/useStore';
+import { useSectionHealth } from '../../hooks/useSyncStatus';
+import { useToday } from '../../hooks/useToday';
+import { shiftDay } from '../../utils/days';
 import { Spaced } from '../ui/List';
 import { Notice } from '../ui/Notice';
+import { StaleNotice } from './StaleNotice';
 
-export function useRetryAction(section) {
-  const label = section ? accessibleName(STATUS.retry, SECTION_TITLES[section]) : STATUS.retry;
-  return { title: STATUS.retry, label, isBusy: useIsSyncing(section), onPress: useRefresh() };
-}
-
-function StaleNotice({ section, errorCode, errorField }) {
+/** What left the section wholesale: for a while or, if it emptied the section or a term, for good. */
+function useWithdrawalNotice(section) {
+  const since = shiftDay(useToday(), -RECENT_DAYS);
+  const select = (all) =>
+    all.find(
+      (each) => each.section === section && (each.hasEmptied || each.withdrawnAt >= since),
+    ) ?? null;
+  const withdrawal = useRead(withdrawals, undefined, { select });
+  const action = { title: WITHDRAWN.show, onPress: () => openPage(PATHS.withdrawn(section)) };
   return (
-    <Notice accent="bad" icon="error-outline" action={useRetryAction(section)}>
-      {STATUS.stale(section, errorCode, errorField)}
-    </Notice>
+    withdrawal && (
+      <Notice key="withdrawn" icon="history" accent="gold" action={action}>
+        {WITHDRAWN.notice(section, withdrawal.count, withdrawal.withdrawnAt)}
+      </Notice>
+    )
   );
 }
 
 /**
- * What is wrong with the `section` on screen: a failed sync, or records left out. A section that the
- * screen `alsoNeeds` is also named while it is not downloaded, since no empty list shows that.
+ * What the `section` on screen lacks: after a failed sync, or with records left out or withdrawn. A
+ * section that the screen `alsoNeeds` is also named while it is not downloaded.
  */
 export function SectionNotices({ section, alsoNeeds = [], isInline }) {
   const health = useSectionHealth();
-  const needsPassword = useProfile().account.lastAuthError;
+  const withdrawn = useWithdrawalNotice(section);
+  // Then a banner says why nothing is updated, and Retry could not help.
+  const isHeldUp = [useProfile().account.lastAuthError, useIsOffline()].some(Boolean);
   if (!health) return null;
-  const notices = [section, ...alsoNeeds].flatMap((name) => {
+  const noticesOf = (name) => {
     const { errorCode, errorField, skippedCount, skippedField, isDownloaded } = health[name];
-    const isMissing = !isDownloaded && !errorCode && health[section].isDownloaded;
+    const isStale = errorCode && !isHeldUp;
     return [
-      errorCode && !needsPassword && (
+      isStale && (
         <StaleNotice key={name} section={name} errorCode={errorCode} errorField={errorField} />
       ),
-      isMissing && <Notice key={`${name} missing`}>{STATUS.sectionMissing(name)}</Notice>,
+      !isDownloaded && !isStale && health[section].isDownloaded && (
+        <Notice key={`${name} missing`}>{STATUS.sectionMissing(name)}</Notice>
+      ),
       skippedCount > 0 && (
         <Notice key={`${name} skipped`} accent="gold">
           {STATUS.skipped(name, skippedCount, skippedField)}
         </Notice>
       ),
-    ].filter(Boolean);
-  });
+    ];
+  };
+  const isFrozen = health[section].isUnused && health[section].wasUsed;
+  const notices = [
+    ...[section, ...alsoNeeds].flatMap(noticesOf),
+    isFrozen && <Notice key="unused">{STATUS.unusedWithRecords(section)}</Notice>,
+    withdrawn,
+  ].filter(Boolean);
   return isInline || !notices.length ? notices : <Spaced>{notices}</Spaced>;
 }

@@ -1,19 +1,30 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { COMMON } from '../../constants/labels/common';
+import { STATUS } from '../../constants/labels/status';
 import { setAllSeen } from '../../data/db/flags';
 import { useNewsCounts } from '../../hooks/useSyncStatus';
 import { useWrite } from '../../hooks/useWrite';
 import { Spaced } from '../ui/List';
 import { Notice } from '../ui/Notice';
 
+/** Once shown it stays for the visit, or a row would slide under a finger that taps twice. */
 export function UnreadNotice({ section, describe }) {
   const count = useNewsCounts()[section];
   const markAll = useWrite(setAllSeen);
-  if (!count) return null;
-  const action = { title: COMMON.markAllRead, onPress: () => markAll({ section }) };
+  const [isShown, setShown] = useState(false);
+  if (count && !isShown) setShown(true);
+  useFocusEffect(useCallback(() => setShown(false), []));
+  if (!isShown) return null;
+  const action = {
+    title: COMMON.markAllRead,
+    disabled: !count,
+    onPress: () => markAll({ section }),
+  };
   return (
     <Spaced>
-      <Notice icon="done-all" accent="violet" action={action}>
-        {describe(count)}
+      <Notice icon="done-all" accent={count ? 'violet' : 'neutral'} action={action}>
+        {count ? describe(count) : STATUS.nothingElseUnread}
       </Notice>
     </Spaced>
   );

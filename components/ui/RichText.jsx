@@ -14,14 +14,14 @@ const linkProps = (href) =>
     ? { href, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } }
     : { role: 'link', onPress: () => Linking.openURL(href).catch(() => {}) };
 
-/** A teacher's text, exactly as written: selectable, with its https links tappable. */
+/** A teacher's text, exactly as written: selectable, with its web links tappable. */
 export function LinkedText({ children, ...props }) {
   const styles = useStyles();
   return (
     <Text selectable {...props}>
-      {splitByLinks(children).map(({ text, isLink }, index) =>
-        isLink ? (
-          <TextPart key={index} style={styles.link} {...linkProps(text)}>
+      {splitByLinks(children).map(({ text, href }, index) =>
+        href ? (
+          <TextPart key={index} style={styles.link} {...linkProps(href)}>
             {text}
           </TextPart>
         ) : (

@@ -1,8 +1,11 @@
 import { MAX_AUTOMATIC_DOCUMENT_BYTES, MEGABYTE } from '../../contract/limits';
 import { counted } from './common';
 import { shortDay } from './dates';
+import { decimal } from './numbers';
 
-const megabytes = (bytes) => (bytes / MEGABYTE).toFixed(1);
+const megabytes = (bytes) => decimal(bytes / MEGABYTE, 1);
+
+export const NEWS = { isNew: 'New', changed: 'Changed' };
 
 export const NOTES = {
   kind: (kind) =>
@@ -19,8 +22,12 @@ export const COMMUNICATIONS = {
   unreadCount: (count) => counted(count, 'unread communication'),
   hasAttachments: 'Attachment',
   attachments: 'Attachments',
+  unnamedAttachment: 'Unnamed attachment',
   empty: 'No communications',
-  emptyHint: 'Notices from the school appear here.',
+  emptyHint: 'What the school sends appears here.',
+  search: 'Search communications',
+  noMatch: 'No communication matches',
+  noMatchHint: 'Try fewer or shorter words.',
   gone: 'This communication is not in the register',
   goneHint: 'The school may have withdrawn it.',
 };
@@ -39,5 +46,7 @@ export const DOCUMENTS = {
   oversized: `Over ${MAX_AUTOMATIC_DOCUMENT_BYTES / MEGABYTE} MB: downloads when you open it`,
   progress: ({ received, size }) =>
     `Downloading… ${megabytes(received)}${size ? ` of ${megabytes(size)}` : ''} MB`,
-  olderCopy: 'The newer version could not be downloaded. This is the copy from before.',
+  outdated: 'An older copy is stored. The register has a newer one.',
+  olderCopy: 'This is an older copy. The newer one is not downloaded.',
+  cancel: 'Cancel download',
 };

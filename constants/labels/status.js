@@ -1,5 +1,5 @@
 import { counted, SECTION_TITLES } from './common';
-import { momentText } from './dates';
+import { momentText, shortDay } from './dates';
 import { FAILURES } from './failures';
 
 const FIELD_NAMES = {
@@ -35,8 +35,8 @@ export const STATUS = {
   unlisted: 'No longer listed on the register. What is on this device stays readable.',
   closed: 'The register has closed this school year. Everything stays on this device.',
   notSynced: 'The register no longer updates this profile',
-  stale: (section, code, field) =>
-    `${SECTION_TITLES[section]} not updated. ${reasonOf(code, field)}`,
+  stale: (section) => `${SECTION_TITLES[section]} not updated.`,
+  staleReason: reasonOf,
   refreshFailed: (sections) =>
     `Could not update: ${sections.map((name) => SECTION_TITLES[name]).join(', ')}`,
   retry: 'Retry',
@@ -54,10 +54,33 @@ export const STATUS = {
     communications: 'This school does not share communications here',
   },
   unusedHint: 'If the school starts to, it will show after a refresh.',
+  unusedWithRecords: (section) =>
+    `${SECTION_TITLES[section]}: the school no longer shares this. What is here stays readable.`,
+  nothingElseUnread: 'Nothing else is unread',
   notDownloaded: 'Nothing downloaded yet',
   downloadHint: 'Once downloaded, it opens without a connection.',
   neverDownloadedHint: 'This was not downloaded while the register still served it.',
   download: 'Download now',
   downloading: 'Downloading…',
   sectionMissing: (section) => `${SECTION_TITLES[section]}: not downloaded yet.`,
+};
+
+const RECORD_NAMES = {
+  grades: 'mark',
+  homework: 'homework item',
+  topics: 'lesson',
+  attendance: 'attendance event',
+  notes: 'note',
+  reportCards: 'report card',
+  communications: 'communication',
+};
+
+export const WITHDRAWN = {
+  notice: (section, count, at) =>
+    `The register removed ${counted(count, RECORD_NAMES[section])} on ${shortDay(at)}.`,
+  show: 'Show',
+  title: 'Removed from the register',
+  hint: 'These are in no average or count. They come back if the register lists them again.',
+  empty: 'Nothing is removed',
+  events: { absence: 'Absence', late: 'Late entry', earlyExit: 'Early exit' },
 };

@@ -1,24 +1,40 @@
+import { searchWords, withoutPunctuation } from '../../utils/search';
 import { isNew } from '../db/fragments';
 import { attachmentDocuments } from '../sections';
 
-const newestPage = (table, columns) => ({
-  tables: [table, 'flags'],
-  async load(sql, profileId, { limit }) {
-    const items = await sql.all(
-      `SELECT key, revision, changedAt, date, ${columns}, ${isNew(table)} AS isNew FROM ${table}
-       WHERE profileId = $profileId ORDER BY date DESC, key DESC LIMIT $limit`,
-      { profileId, limit },
-    );
-    return { items, hasMore: items.length === limit };
+async function newestPage(sql, table, { columns, condition = 'true', ...parameters }) {
+  const items = await sql.all(
+    `SELECT key, revision, changedAt, date, ${columns}, ${isNew(table)} AS isNew FROM ${table}
+     WHERE profileId = $profileId AND ${condition} ORDER BY date DESC, key DESC LIMIT $limit`,
+    parameters,
+  );
+  return { items, hasMore: items.length === parameters.limit };
+}
+
+export const notesPage = {
+  tables: ['notes', 'flags'],
+  load: (sql, profileId, { limit }) =>
+    newestPage(sql, 'notes', { columns: 'text, kind, teacher', profileId, limit }),
+};
+
+/** The newest communications that hold every word of `query`. */
+export const communicationsPage = {
+  tables: ['communications', 'flags'],
+  async load(sql, profileId, { query = '', limit }) {
+    const holding = (words) =>
+      newestPage(sql, 'communications', {
+        columns: `title, sender, attachments != '[]' AS hasAttachments`,
+        condition: 'NOT EXISTS (SELECT 1 FROM json_each($words) WHERE NOT instr(search, value))',
+        profileId,
+        words,
+        limit,
+      });
+    const words = searchWords(query);
+    const page = await holding(words);
+    const bareWords = !page.items.length && withoutPunctuation(words);
+    return bareWords ? holding(bareWords) : page;
   },
-});
-
-export const notesPage = newestPage('notes', 'text, kind, teacher');
-
-export const communicationsPage = newestPage(
-  'communications',
-  `title, sender, attachments != '[]' AS hasAttachments`,
-);
+};
 
 export const oneCommunication = {
   tables: ['communications', 'flags'],

@@ -17,7 +17,7 @@ const textsOf = (parts) => parts.map((part) => part.text);
 const finds = (text, query) => holdsEveryWord([text], searchWords(query));
 const marked = (text, query) =>
   textsOf(splitByMatches(text, searchWords(query)).filter((part) => part.isMatch));
-const linksIn = (text) => textsOf(splitByLinks(text).filter((part) => part.isLink));
+const linksIn = (text) => textsOf(splitByLinks(text).filter((part) => part.href));
 
 test('a search ignores order, case, accents and apostrophes, and marks the words as written', () => {
   const topic = "Perché l’Unità d'Italia";
@@ -67,17 +67,19 @@ test('marking matches keeps the text whole, and marks whatever was found', () =>
   });
 });
 
-test("only https addresses are links, without the sentence's punctuation", () => {
+test("only web addresses are links, without the sentence's punctuation", () => {
   const cases = [
     ['See https://a.example/x?y=1.', ['https://a.example/x?y=1']],
     [
       '(https://a.example/Pi_(number)), «https://b.example»',
       ['https://a.example/Pi_(number)', 'https://b.example'],
     ],
-    ['http://a.example javascript:alert(1) file:///a', []],
+    ['http://a.example, WWW.b.example!', ['http://a.example', 'WWW.b.example']],
+    ['javascript:alert(1) file:///a me@www.example awww.yes', []],
     ['An address starts with https://...', []],
   ];
   for (const [text, links] of cases) assert.deepEqual(linksIn(text), links);
+  assert.equal(splitByLinks('www.a.example')[0].href, 'https://www.a.example');
 });
 
 test('finding links keeps the text whole', () => {
@@ -93,6 +95,7 @@ test("a file's name still reads like the server's", () => {
     ['..', 'application/pdf', 'document.pdf'],
     ['Circ. n.12', 'application/pdf', 'Circ. n.12.pdf'],
     ['Pagella è.PDF', 'text/html', 'Pagella è.pdf'],
+    ['Avviso prof.Rossi', 'application/pdf', 'Avviso prof.Rossi.pdf'],
     ['Notice', 'constructor', 'Notice'],
   ];
   for (const [name, type, safe] of cases) assert.equal(safeFileName(name, type), safe);

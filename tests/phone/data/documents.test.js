@@ -1,10 +1,12 @@
 import { MAX_AUTOMATIC_DOCUMENT_BYTES as LIMIT } from '../../../contract/limits';
-import { transferKey } from '../../../data/documents/documents';
+import { transferKey } from '../../../data/documents/transfers';
 import { failureCode } from '../../../data/Failure';
 import { allReportCards, storedDocument } from '../../../data/reads/documents';
 import { oneCommunication } from '../../../data/reads/messages';
-import { signedIn } from '../harness/diary';
+import { passDays } from '../harness/clock';
+import { launch, signedIn } from '../harness/diary';
 import { filesUnder, phone, setConnected } from '../harness/phone';
+import { keyOf } from '../harness/records';
 import { controls, fillRegisters, notice, requestsTo, serve, STUDENT } from '../harness/register';
 import { eventually } from '../harness/waiting';
 
@@ -13,6 +15,11 @@ beforeEach(fillRegisters);
 
 const putCard = (options) => controls.putDocument('s-1', 'card-of-Giulia', options);
 const card = async () => (await diary.read(allReportCards))[0].document;
+const communication = async () =>
+  diary.read(oneCommunication, { key: await keyOf(diary, 'communications', 1) });
+const errorOf = (document) =>
+  diary.documents.transfers.states.get()[transferKey(diary.household.active().id, document)]
+    ?.errorCode;
 const open = (document) => diary.documents.obtain(diary.household.active().id, document);
 const sizes = () => [...filesUnder('documents').values()].map(({ length }) => length);
 const downloads = async () => (await requestsTo('documents', 'GET')).length;
@@ -38,7 +45,7 @@ describe.each([false, true])('with the size unknown: %s', (unknownLength) => {
 
     const progress = [];
     const key = transferKey(diary.household.active().id, await card());
-    diary.documents.transfers.subscribe((all) => progress.push(all[key]?.received));
+    diary.documents.transfers.states.subscribe((all) => progress.push(all[key]?.received));
     await open(await card());
     expect(progress.slice(-2)).toEqual([LIMIT + 1, undefined]);
     await diary.refresh();
@@ -66,22 +73,75 @@ test('a changed document replaces the old one only when it is whole', async () =
   expect(sizes()).toEqual([7000]);
 });
 
-test('a removed record takes its file along, even one that is still arriving', async () => {
-  const url = await controls.putDocument('s-1', 'form');
-  await serve('s-1', { communications: [notice(1, { attachments: [{ name: 'Form.pdf', url }] })] });
+test('after a cut download the old copy is marked as old, until Retry brings the new one', async () => {
+  await putCard({ size: 5000 });
   diary = await signedIn(STUDENT);
-  const { attachments } = await diary.read(oneCommunication, { key: '1#0' });
+  await putCard({ version: 2, size: 6000 });
+  await controls.cutOff('documents');
+  await diary.refresh();
+  expect(errorOf(await card())).toBe('unreachable');
+  await diary.close();
+  diary = await launch();
+  expect((await diary.read(storedDocument, await card())).isOutdated).toBe(true);
+  expect([(await open(await card())).isOutdated, errorOf(await card())]).toEqual([
+    true,
+    'unreachable',
+  ]);
+  await controls.clearFaults();
+  await diary.documents.download(diary.household.active().id, await card());
+  expect([sizes(), errorOf(await card())]).toEqual([[6000], undefined]);
+  expect((await diary.read(storedDocument, await card())).isOutdated).toBe(false);
+});
+
+test.each([
+  ['{"error":"session"}', 'application/json'],
+  ['{"error":"session"}', 'application/pdf'],
+  ['Session expired', 'text/plain'],
+  ['Session expired', 'application/octet-stream'],
+])('the error %s as %s never replaces a good copy', async (body, contentType) => {
+  await putCard({ size: 5000 });
+  diary = await signedIn(STUDENT);
+  await controls.answerRaw('documents', { body, contentType });
+  await diary.refresh();
+  await open(await card());
+  expect([sizes(), errorOf(await card())]).toEqual([[5000], 'notADocument']);
+  await controls.clearFaults();
+  await diary.refresh();
+  expect([(await open(await card())).isOutdated, errorOf(await card())]).toEqual([
+    false,
+    undefined,
+  ]);
+});
+
+test('an erased record takes its file along, even one that is still arriving', async () => {
+  const url = await controls.putDocument('s-1', 'form');
+  await serve('s-1', {
+    reportCards: [],
+    communications: [notice(1, { attachments: [{ name: 'Form.pdf', url }] })],
+  });
+  diary = await signedIn(STUDENT);
+  const { attachments } = await communication();
   await controls.hold('documents');
   const opening = open(attachments[0]).catch((error) => error.code);
   await eventually(async () => expect(await downloads()).toBe(1));
-  await serve('s-1', { communications: [], reportCards: [] });
+  await serve('s-1', { communications: [notice(2, { title: 'Other', sender: 'Office' })] });
+  await diary.refresh();
+  passDays(60);
   await diary.refresh();
   await controls.release();
   expect([await opening, sizes()]).toEqual(['missing', []]);
 });
 
 describe('attachments', () => {
-  const NAMES = ["Circ. 12/2026 l'uscita.pdf", '../a.pdf', 'Form.pdf', 'Form.pdf', '50% è #1?', ''];
+  const NAMES = [
+    "Circ. 12/2026 l'uscita.pdf",
+    '../a.pdf',
+    'Form.pdf',
+    'Form.pdf',
+    '50% è #1?',
+    '',
+    'Avviso prof.Rossi',
+  ];
   let attachments;
 
   beforeEach(async () => {
@@ -92,10 +152,10 @@ describe('attachments', () => {
     const communications = [notice(1, { attachments: await Promise.all(listed) })];
     await serve('s-1', { communications, reportCards: [] });
     diary = await signedIn(STUDENT);
-    ({ attachments } = await diary.read(oneCommunication, { key: '1#0' }));
+    ({ attachments } = await communication());
   });
 
-  test('F1: each opens under its own name, inside the profile’s folder, and then offline', async () => {
+  test('each opens under its own name, inside the profile’s folder, and then offline', async () => {
     expect(sizes()).toEqual([]);
     await Promise.all([...attachments, attachments[0]].map(open));
     expect(await downloads()).toBe(NAMES.length);
@@ -109,7 +169,35 @@ describe('attachments', () => {
       ['Form.pdf', 5003],
       ['50- è -1-.pdf', 5004],
       ['document.pdf', 5005],
+      ['Avviso prof.Rossi.pdf', 5006],
     ]);
+  });
+
+  test('one that is replaced at its address opens as the new file online, and as stored offline', async () => {
+    await open(attachments[0]);
+    await controls.putDocument('s-1', 'a0', { version: 2, size: 7000 });
+    setConnected(false);
+    await open(attachments[0]);
+    expect(sizes()).toEqual([5000]);
+    setConnected(true);
+    await open(attachments[0]);
+    await open(attachments[0]);
+    expect([sizes(), await downloads()]).toEqual([[7000], 2]);
+  });
+
+  test('a stored one opens when the register hangs', async () => {
+    const { path } = await open(attachments[0]);
+    await controls.hold('documents');
+    expect((await open(attachments[0])).path).toBe(path);
+  });
+
+  test('three taps make one download, which can be cancelled', async () => {
+    await controls.hold('documents');
+    const taps = [1, 2, 3].map(() => open(attachments[0]).catch(failureCode));
+    await eventually(async () => expect(await downloads()).toBe(1));
+    diary.documents.transfers.cancel(diary.household.active().id, attachments[0]);
+    expect(await Promise.all(taps)).toEqual(Array(3).fill('cancelled'));
+    expect([sizes(), errorOf(attachments[0]), await downloads()]).toEqual([[], undefined, 1]);
   });
 
   test.each([

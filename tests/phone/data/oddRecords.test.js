@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { SECTION_NAMES } from '../../../contract/records';
+import { SECTION_NAMES } from '../../../contract/sections';
 import { signedIn } from '../harness/diary';
 import { controls, eachSection, fillRegister, grade, serve, STUDENT } from '../harness/register';
 
