@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { ACCOUNTS } from '../../constants/labels/accounts';
 import { COMMON } from '../../constants/labels/common';
+import { PRIVACY } from '../../constants/labels/privacy';
 import { PATHS } from '../../constants/routes';
 import { themedStyles } from '../../context/appearance';
 import { openPage } from '../../hooks/navigation';
@@ -40,7 +41,10 @@ export function WelcomeScreen() {
         </Text>
       </Column>
       <Notice accent="violet">{ACCOUNTS.platformNote(platform)}</Notice>
-      <Button variant="filled" title={ACCOUNTS.add} onPress={() => openPage(PATHS.addAccount)} />
+      <Column gap="sm">
+        <Button variant="filled" title={ACCOUNTS.add} onPress={() => openPage(PATHS.addAccount)} />
+        <Button variant="plain" title={PRIVACY.title} onPress={() => openPage(PATHS.privacy)} />
+      </Column>
     </Centred>
   );
 }

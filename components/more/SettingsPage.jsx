@@ -1,42 +1,20 @@
 import { SETTINGS } from '../../constants/labels/more';
+import { PRIVACY } from '../../constants/labels/privacy';
+import { PATHS } from '../../constants/routes';
 import { useDiary } from '../../context/diary';
-import { showToast, showFailure } from '../../context/toasts';
+import { showFailure } from '../../context/toasts';
 import { appVersion } from '../../data/device/appVersion';
-import { useIsOffline, useSetting } from '../../hooks/useStore';
+import { openPage } from '../../hooks/navigation';
+import { useSetting } from '../../hooks/useStore';
 import { AVERAGE_METHODS } from '../../utils/averages';
 import { Page } from '../shell/Page';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { GuardedButton } from '../ui/GuardedButton';
+import { LinkRow } from '../ui/LinkRow';
 import { Scroll } from '../ui/List';
-import { Notice } from '../ui/Notice';
 import { Select } from '../ui/Select';
 import { Meta } from '../ui/Text';
 import { Toggle } from '../ui/Toggle';
-
-const METHOD_OPTIONS = AVERAGE_METHODS.map((method) => [method, SETTINGS.methods[method]]);
-
-function ClearCacheButton() {
-  const { clearCache } = useDiary();
-  const warning = useIsOffline() && (
-    <Notice accent="bad" icon="cloud-off">
-      {SETTINGS.clearOffline}
-    </Notice>
-  );
-  return (
-    <GuardedButton
-      icon="delete"
-      title={SETTINGS.clearCache}
-      asks={{
-        title: SETTINGS.clearTitle,
-        message: SETTINGS.clearMessage,
-        children: warning,
-        confirmTitle: SETTINGS.clearConfirm,
-        onConfirm: () => clearCache().then(() => showToast(SETTINGS.cleared)),
-      }}
-    />
-  );
-}
+import { ClearCacheCard } from './ClearCacheCard';
 
 export function SettingsPage() {
   const { preferences, notifications } = useDiary();
@@ -56,22 +34,30 @@ export function SettingsPage() {
           <Select
             label={SETTINGS.averageMethod}
             hint={SETTINGS.methodHint}
-            options={METHOD_OPTIONS}
+            options={AVERAGE_METHODS.map((method) => [method, SETTINGS.methods[method]])}
             value={useSetting('averageMethod')}
             onChange={(averageMethod) => change({ averageMethod })}
           />
         </Card>
-        <Card>
-          <ClearCacheButton />
-          <Meta>{SETTINGS.clearHint}</Meta>
-        </Card>
-        <Card>
-          <Button
+        <ClearCacheCard />
+        <Card variant="low">
+          <LinkRow
+            isBare
+            icon="privacy-tip"
+            accent="neutral"
+            title={PRIVACY.title}
+            meta={SETTINGS.privacyHint}
+            onPress={() => openPage(PATHS.privacy)}
+          />
+          <LinkRow
+            isBare
             icon="notifications"
-            title={SETTINGS.testNotice}
+            accent="neutral"
+            title={SETTINGS.testNotification}
+            meta={SETTINGS.testNotificationHint}
+            trailing={false}
             onPress={notifications.emitTestMessage}
           />
-          <Meta>{SETTINGS.testNoticeHint}</Meta>
         </Card>
         <Meta centred>{SETTINGS.version(appVersion())}</Meta>
       </Scroll>

@@ -14,7 +14,6 @@ export const FAILURES = {
   timeout: 'The register is not answering in time.',
   unreadable: 'The register’s reply could not be read. A Wi-Fi sign-in page can cause this.',
   tooLarge: `The reply is over ${megabytes(MAX_REPLY_BYTES)} or ${MAX_REPLY_RECORDS.toLocaleString('en')} records, so it was refused.`,
-  unconfirmedEmpty: 'The register sent an empty list while it was failing, so nothing was deleted.',
   expired: 'The register did not accept a fresh sign-in.',
   forbidden: 'The register does not let this account see this.',
   missing: 'The register does not have this any more.',

@@ -1,3 +1,5 @@
+import { SECTION_TITLES } from './common';
+
 export const MORE = {
   hints: {
     profile: 'The year at a glance',
@@ -20,12 +22,22 @@ export const SETTINGS = {
   clearHint: 'Frees space by removing what can be downloaded again.',
   clearTitle: 'Clear downloaded data?',
   clearMessage:
-    'This removes the grades, lessons, documents and other records that the register can send again. Accounts, ticks, read marks, your own notes, and years or students that it no longer serves all stay.',
-  clearOffline: 'You are offline: nothing can be downloaded again until you reconnect.',
+    'This updates every student, then removes the records and documents that the register has just confirmed it can send again. Accounts, ticks, read marks, your own tasks and notes, and past or closed years all stay.',
+  clearOffline: 'You are offline, so the register can confirm nothing. You will be asked again.',
   clearConfirm: 'Clear now',
+  clearing: 'Checking what the register can send again…',
   cleared: 'Cache cleared. Refresh to download again.',
-  testNotice: 'Send a test notice',
-  testNoticeHint: 'Notices show inside the app, and carry no school data.',
-  testMessage: 'Test notice: notices are working',
+  notAllCleared: 'What the register did not confirm has stayed.',
+  stayed: 'This stayed, because the register did not confirm that it can send it again:',
+  sectionList: (sections) => sections.map((name) => SECTION_TITLES[name]).join(', '),
+  eraseAnyway: 'Erase it anyway',
+  eraseTitle: 'Erase what may not come back?',
+  eraseMessage:
+    'If the register no longer has these records and documents, they are gone for good. Your ticks, tasks and notes stay, and so do past and closed years.',
+  eraseConfirm: 'Erase now',
+  privacyHint: 'What is kept here, and what is sent.',
+  testNotification: 'Send a test notification',
+  testNotificationHint: 'It shows inside the app, and carries no school data.',
+  testMessage: 'Test notification: notifications are working',
   version: (version) => `App version ${version}`,
 };

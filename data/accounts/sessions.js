@@ -3,6 +3,7 @@ import { createQueue } from '../../utils/queue';
 import { enrolStudents } from '../db/enrolment';
 import { setAuthError, storeAccount } from '../db/household';
 import { Failure } from '../Failure';
+import { settleEveryYear } from '../records/settleYear';
 import { readSecret, saveSecrets } from './secrets';
 
 /**
@@ -31,7 +32,9 @@ export function createSessions({ api, household, onNewProfiles }) {
     const enrolled = await household.change(
       async (sql) => {
         await storeAccount(sql, account);
-        return enrolStudents(sql, account, students);
+        const profiles = await enrolStudents(sql, account, students);
+        await settleEveryYear(sql);
+        return profiles;
       },
       (profiles) => chooseActive?.(profiles) ?? successor(profiles),
     );

@@ -1,40 +1,60 @@
 import { randomUUID } from 'expo-crypto';
 import { STUDENT_COLOURS } from '../../constants/colours';
+import { findSameStudentId } from '../../utils/identity';
+import { yearsOf } from '../../utils/profiles';
+import { isSameYear, yearEndedBy } from '../../utils/schoolYears';
 import { inList } from './fragments';
+import { readHousehold } from './household';
 
-async function findOrAddStudent(sql, schoolCode, remoteStudentId) {
-  const students = await sql.all('SELECT * FROM students');
-  const known = students.find(
-    (student) => student.schoolCode === schoolCode && student.remoteStudentId === remoteStudentId,
-  );
-  if (known) return known.id;
+/** Adds a student after the others, in a colour that none of them has. Gives its id. */
+export async function addStudent(sql, { schoolCode, remoteStudentId }) {
+  const students = await sql.all('SELECT position, colour FROM students');
   const id = randomUUID();
   const position = Math.max(-1, ...students.map((student) => student.position)) + 1;
   const colour =
     STUDENT_COLOURS.find((name) => students.every((student) => student.colour !== name)) ??
     STUDENT_COLOURS[position % STUDENT_COLOURS.length];
   await sql.run(
-    'INSERT INTO students VALUES ($id, $schoolCode, $remoteStudentId, $position, NULL, $colour, NULL)',
+    `INSERT INTO students (id, schoolCode, remoteStudentId, position, colour)
+     VALUES ($id, $schoolCode, $remoteStudentId, $position, $colour)`,
     { id, schoolCode, remoteStudentId, position, colour },
   );
   return id;
 }
 
-/** A profile made in the summer has no year. It takes the first one named, unless it has ended. */
-const startsNewYear = (profile, year) =>
-  year !== null && (profile.schoolYear === null ? profile.isClosed : profile.schoolYear !== year);
+/** The median day of a profile's records, withdrawn and cleared ones too. */
+async function readMiddleDay(sql, profileId) {
+  const days = await sql.column(
+    'SELECT day FROM records WHERE profileId = $profileId AND day IS NOT NULL ORDER BY day',
+    { profileId },
+  );
+  return days[Math.floor((days.length - 1) / 2)] ?? null;
+}
+
+/** Makes the profile a past year if the register's `label` names another. Says if it did. */
+async function endYear(sql, profile, label) {
+  const isFirstLabel = label !== null && profile.schoolYear === null;
+  const middleDay = isFirstLabel ? await readMiddleDay(sql, profile.id) : null;
+  const ended = yearEndedBy(label, { ...profile, middleDay });
+  if (!ended) return false;
+  await sql.run('UPDATE profiles SET isPast = 1, schoolYear = $schoolYear WHERE id = $id', {
+    ...ended,
+    id: profile.id,
+  });
+  return true;
+}
 
 async function enrol(sql, account, student) {
   const accountId = account.id;
-  const studentId = await findOrAddStudent(sql, account.schoolCode, student.remoteStudentId);
-  const years = await sql.all(
-    'SELECT * FROM profiles WHERE accountId = $accountId AND studentId = $studentId',
-    { accountId, studentId },
-  );
+  const { profiles } = await readHousehold(sql);
+  const studentId =
+    findSameStudentId(profiles, account, student) ??
+    (await addStudent(sql, { ...account, ...student }));
+  const years = yearsOf(profiles, { accountId, studentId });
   const current = years.find((profile) => !profile.isPast);
-  const ended = current && startsNewYear(current, student.year) ? current : null;
-  if (ended) await sql.run('UPDATE profiles SET isPast = 1 WHERE id = $id', { id: ended.id });
-  const kept = ended ? years.find((profile) => profile.schoolYear === student.year) : current;
+  const goesOn = current && !(await endYear(sql, current, student.year));
+  // A register that goes back to an earlier year finds that year's profile again.
+  const kept = goesOn ? current : years.find((year) => isSameYear(year.schoolYear, student.year));
   const id = kept?.id ?? randomUUID();
   await sql.run(
     `INSERT INTO profiles
@@ -45,7 +65,7 @@ async function enrol(sql, account, student) {
        isPast = 0, isListed = 1`,
     { ...student, id, accountId, studentId, now: new Date().toISOString() },
   );
-  return { id, isNew: id !== current?.id || !current.isListed, replaces: ended?.id };
+  return { id, isNew: !goesOn || !current.isListed, replaces: goesOn ? undefined : current?.id };
 }
 
 /** Brings an account's profiles in line with the students of a sign-in. Deletes nothing. */

@@ -50,6 +50,7 @@ export async function applyRemoval(sql, removal) {
   });
   await sql.run('DELETE FROM accounts WHERE id = $accountId', { accountId });
   await sql.run('DELETE FROM students WHERE id NOT IN (SELECT studentId FROM profiles)');
+  await sql.run('DELETE FROM parent WHERE NOT EXISTS (SELECT 1 FROM accounts)');
 }
 
 /** The profile's row, if replies may still be stored under it. */

@@ -61,7 +61,7 @@ appTest('each refusal has its own message, and what was typed stays', FRESH, asy
   assert.deepEqual((await storageOf(app)).local, {});
 });
 
-appTest('P4: a double tap, or adding it again, leaves one account', FRESH, async (app) => {
+appTest('a double tap, or adding it again, leaves one account', FRESH, async (app) => {
   await app.openAddAccount();
   await app.fillCredentials(PARENT);
   await app.controls.hold('signIn');
@@ -82,5 +82,8 @@ appTest('P4: a double tap, or adding it again, leaves one account', FRESH, async
   await app.lacks('Sign in again');
   await app.openFromMore('Manage accounts');
   await app.lists('button', 'Remove', ['Remove, parent, DEMO01']);
-  await app.shows(/Signed in Giulia Conti 3A · 2026\/27 Marco Conti 1C · 2026\/27 Remove/);
+  await app.shows(
+    /Parent account Giulia Conti 3A · 2026\/27 Marco Conti 1C · 2026\/27/,
+    'School code DEMO01 User code parent Role Parent Signed in',
+  );
 });

@@ -21,15 +21,17 @@ appTest('the average method applies at once everywhere, and is kept', async (app
   await app.has('button', 'Maths, average 7.13');
 });
 
-appTest('Clear cache asks, warns offline, and keeps ticks and read marks', async (app) => {
-  await app.press('Mark all as read');
+appTest('offline, Clear cache erases only on a second choice, and keeps ticks', async (app) => {
   await app.choose('Agenda');
   await tick(app, 'Read chapter 3');
   await app.setOffline(true);
   await app.openFromMore('Settings');
   await app.press('Clear cache');
-  await app.within('dialog').shows('that the register can send again', 'You are offline');
+  await app.within('dialog').shows('it can send again', 'You are offline');
   await app.press('Clear now');
+  await app.shows(/This stayed, .* Giulia Conti Grades, Homework, Lesson topics/);
+  assert.ok((await storageOf(app)).database.includes('Quadratic equations'));
+  await app.press('Erase it anyway', 'Erase now');
   await app.shows('Cache cleared');
   const { files, database } = await storageOf(app);
   assert.deepEqual(files, []);
@@ -44,13 +46,13 @@ appTest('Clear cache asks, warns offline, and keeps ticks and read marks', async
   await app.has('button', 'Maths, average 7.50, 3 marks');
 });
 
-appTest('Settings names the version, and a test notice shows in the app', async (app) => {
+appTest('Settings names the version, and a test notification shows in the app', async (app) => {
   await app.openFromMore('Settings');
   await app.shows(`App version ${version}`);
-  await app.press('Send a test notice');
-  await app.shows('Test notice: notices are working');
+  await app.press('Send a test notification');
+  await app.shows('Test notification: notifications are working');
   await app.page.clock.fastForward(10_000);
-  await app.lacks('Test notice: notices are working');
-  await app.press('Send a test notice');
-  await app.shows('Test notice: notices are working');
+  await app.lacks('Test notification: notifications are working');
+  await app.press('Send a test notification');
+  await app.shows('Test notification: notifications are working');
 });

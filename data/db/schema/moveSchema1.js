@@ -1,6 +1,7 @@
 // Schema 1 kept only what it had read from a record, so each row is written as the register would
 // have sent it. Keys stay as they were, and with them the flags and documents.
 import { printOf } from '../../records/readSent';
+import { separateStudents } from './separateStudents';
 
 const SUBJECT = `'subject', (SELECT subject FROM subjects
   WHERE profileId = old.profileId AND subjectKey = old.subjectKey)`;
@@ -83,4 +84,5 @@ export async function moveSchema1(sql) {
     );
   }
   await sql.exec('DROP TABLE moved');
+  await separateStudents(sql);
 }

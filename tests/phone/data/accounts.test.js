@@ -1,11 +1,9 @@
-import { setFlags } from '../../../data/db/flags';
-import { homeworkWeek } from '../../../data/reads/homework';
-import { mondayOf } from '../../../utils/days';
 import { familyOf } from '../../../utils/profiles';
 import { launch, settle, signedIn } from '../harness/diary';
 import { everythingStored, filesUnder, phone } from '../harness/phone';
+import { tick } from '../harness/records';
 import { controls, fillRegister, fillRegisters, OTHER_SCHOOL, PARENT } from '../harness/register';
-import { requestsTo, STUDENT, TODAY } from '../harness/register';
+import { requestsTo, STUDENT } from '../harness/register';
 import { eventually } from '../harness/waiting';
 
 beforeEach(fillRegisters);
@@ -26,7 +24,7 @@ async function signInSilently(diary) {
   await settle(diary);
 }
 
-test('P2: a switch during a sync leaves each row under its own child, and is remembered', async () => {
+test('a switch during a sync leaves each row under its own child, and is remembered', async () => {
   const diary = await signedIn(PARENT);
   await controls.editRecord('s-1', 'notes', 1, { text: 'Hers' });
   const finish = await holdSync(diary);
@@ -40,25 +38,27 @@ test('P2: a switch during a sync leaves each row under its own child, and is rem
   expect((await launch()).household.active().studentName).toBe('Marco Conti');
 });
 
-test('P3, P14: siblings, and students of two schools, share ids and nothing else', async () => {
+test('siblings, and students of two schools, share ids and nothing else', async () => {
   const diary = await signedIn(PARENT);
-  await diary.write(setFlags, { section: 'homework', keys: ['1#0'] });
+  await tick(diary, 1);
   await diary.add(OTHER_SCHOOL);
   expect(diary.household.active().studentName).toBe('Sofia Conti');
   const family = familyOf(diary.profiles());
-  const weeks = family.map(({ id }) => diary.read(homeworkWeek, { monday: mondayOf(TODAY) }, id));
-  expect((await Promise.all(weeks)).flatMap(({ items }) => items)).toMatchObject([
-    { text: 'Homework of Giulia', isDone: true },
-    { text: 'Homework of Marco', isDone: false },
-    { text: 'Homework of Sofia', isDone: false },
+  const ticks = await Promise.all(family.map(({ id }) => diary.rows('flags', id)));
+  const homework = await Promise.all(family.map(({ id }) => diary.rows('homework', id)));
+  expect(ticks.map(({ length }) => length)).toEqual([1, 0, 0]);
+  expect(homework.flat().map(({ text }) => text)).toEqual([
+    'Homework of Giulia',
+    'Homework of Marco',
+    'Homework of Sofia',
   ]);
   expect(new Set(family.map(({ colour }) => colour)).size).toBe(3);
 });
 
-test('P4: adding an account twice at once, and again later, makes one', async () => {
+test('adding an account twice at once, and again later, makes one', async () => {
   const diary = await launch();
   await Promise.all([diary.add(PARENT), diary.add(PARENT)]);
-  await diary.write(setFlags, { section: 'homework', keys: ['1#0'] });
+  await tick(diary, 1);
   const before = diary.profiles();
   await controls.changePassword('parent', 'changed');
   await diary.add({ ...PARENT, password: 'changed' });
@@ -69,14 +69,14 @@ test('P4: adding an account twice at once, and again later, makes one', async ()
   expect([...phone.keychain.values()]).not.toContain('demo');
 });
 
-test('P10: a first sign-in without students says so, and stores nothing', async () => {
+test('a first sign-in without students says so, and stores nothing', async () => {
   await controls.removeStudent('student', 's-1');
   const diary = await launch();
   await expect(diary.add(STUDENT)).rejects.toMatchObject({ code: 'noStudents' });
   expect([diary.accountIds(), phone.keychain.size]).toEqual([[], 0]);
 });
 
-test('P10: an account whose students all left finds them when they return', async () => {
+test('an account whose students all left finds them when they return', async () => {
   const diary = await signedIn(STUDENT);
   await controls.removeStudent('student', 's-1');
   await signInSilently(diary);
@@ -89,7 +89,7 @@ test('P10: an account whose students all left finds them when they return', asyn
   expect(await noteOf(diary, 'Giulia')).toBe('Back');
 });
 
-test('P11: removing the active account while it syncs brings nothing of it back', async () => {
+test('removing the active account while it syncs brings nothing of it back', async () => {
   const diary = await signedIn(OTHER_SCHOOL);
   await diary.add(PARENT);
   phone.photoToPick = 'Photo of Giulia';
@@ -104,7 +104,7 @@ test('P11: removing the active account while it syncs brings nothing of it back'
   expect([filesUnder('documents').size, phone.keychain.size]).toEqual([1, 3]);
 });
 
-test('P11: nor does a silent sign-in that was under way', async () => {
+test('a silent sign-in that was under way does not bring a removed account back', async () => {
   const diary = await signedIn(PARENT);
   await controls.expireTokens();
   await controls.hold('signIn');
@@ -136,6 +136,8 @@ test('a student who left stays readable and unsynced, until the user deletes the
   await signInSilently(diary);
   expect(diary.profileOf('Marco').isListed).toBe(false);
   expect(await noteOf(diary, 'Marco')).toBe('Note of Marco');
+  await controls.clearRequests();
+  await diary.sync.syncEveryone();
   expect(await requestsTo('s-2')).toEqual([]);
   for (const { id } of diary.profiles()) await diary.accounts.deleteProfile(id);
   expect(names(diary.profiles())).toEqual(['Giulia']);

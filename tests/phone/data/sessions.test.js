@@ -1,6 +1,6 @@
-import { setFlags } from '../../../data/db/flags';
 import { launch, QUICK, settle, signedIn } from '../harness/diary';
 import { phone } from '../harness/phone';
+import { tick } from '../harness/records';
 import { controls, fillRegisters, PARENT, requestsTo } from '../harness/register';
 
 beforeEach(fillRegisters);
@@ -15,7 +15,7 @@ async function relaunch(diary, timing) {
   return next;
 }
 
-test('P5: requests that get 401 together share exactly one sign-in', async () => {
+test('requests that get 401 together share exactly one sign-in', async () => {
   const diary = await signedIn(PARENT);
   await controls.expireTokens();
   await controls.editRecord('s-1', 'notes', 1, { text: 'Reworded' });
@@ -26,7 +26,7 @@ test('P5: requests that get 401 together share exactly one sign-in', async () =>
   expect(await requestsTo('login')).toHaveLength(1);
 });
 
-test('P6: a rejected password is not sent again, not even after a relaunch', async () => {
+test('a rejected password is not sent again, not even after a relaunch', async () => {
   const diary = await signedIn(PARENT);
   await controls.changePassword('parent', 'changed');
   await diary.sync.syncEveryone();
@@ -35,7 +35,7 @@ test('P6: a rejected password is not sent again, not even after a relaunch', asy
   expect(await requestsTo('login')).toHaveLength(1);
 });
 
-test('P6: nor when a full disk kept the refusal from being stored', async () => {
+test('a rejected password is not sent again when a full disk kept that from being stored', async () => {
   const diary = await signedIn(PARENT);
   await controls.changePassword('parent', 'changed');
   phone.trouble = { kind: 'fullDisk', after: 0 };
@@ -52,7 +52,7 @@ test.each([
   ['gets 500', () => controls.fail('signIn')],
   ['times out', () => controls.hold('signIn'), { requestTimeoutMs: 200, retryDelaysMs: [] }],
   ['meets a locked keychain', () => (phone.isLocked = true)],
-])('P7: a silent sign-in that %s is not "Sign in again"', async (_, arrange, timing = {}) => {
+])('a silent sign-in that %s is not "Sign in again"', async (_, arrange, timing = {}) => {
   const first = await signedIn(PARENT);
   await controls.expireTokens();
   await arrange();
@@ -64,12 +64,12 @@ test.each([
   expect((await (await relaunch(diary)).stateOf('grades')).errorCode).toBeNull();
 });
 
-test('P8: signing in again keeps the profiles, ticks, nicknames and the active child', async () => {
+test('signing in again keeps the profiles, ticks, nicknames and the active child', async () => {
   const diary = await signedIn(PARENT);
   const marco = diary.profileOf('Marco');
   await diary.household.activate(marco.id);
   await diary.students.setNickname(marco.studentId, ' Marcolino ');
-  await diary.write(setFlags, { section: 'homework', keys: ['1#0'] });
+  await tick(diary, 1);
   const before = diary.household.state.get();
   await controls.changePassword('parent', 'changed');
   await diary.refresh();
@@ -82,7 +82,7 @@ test('P8: signing in again keeps the profiles, ticks, nicknames and the active c
   expect(await diary.rows('flags')).toHaveLength(1);
 });
 
-test('P15: a restored backup shows its data, with "Sign in again"', async () => {
+test('a restored backup shows its data, with "Sign in again"', async () => {
   const first = await signedIn(PARENT);
   await first.close();
   phone.keychain.clear();

@@ -90,3 +90,21 @@ test('Remove says what goes, shows that it works, and says what to do on a full 
   await press('Remove account');
   await see(/^Your school must use/);
 });
+
+test('Clear cache shows that it works, and says which failing section stayed', async () => {
+  await startSynced(PARENT);
+  go(PATHS.settings);
+  await controls.hold('grades');
+  await controls.fail('notes', { student: 's-2' });
+  await press('Clear cache');
+  await press('Clear now');
+  await find('button', 'Clear cache', { busy: true });
+  await controls.release();
+  await see(/^This stayed/);
+  const notes = () => phone.database.prepare('SELECT text FROM notes').pluck().all();
+  expect(notes()).toEqual(['Note of Marco']);
+  await press('Erase it anyway');
+  await press('Erase now');
+  await seeNo(/^This stayed/);
+  expect(notes()).toEqual([]);
+});

@@ -1,4 +1,4 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
 import { press, quit, see, seeNo, start } from '../harness/app';
 import { signedIn } from '../harness/diary';
 import { filesUnder, phone } from '../harness/phone';
@@ -55,4 +55,19 @@ describe.each([
       expect([filesUnder('documents').size, phone.keychain.size]).toEqual([0, 0]),
     );
   });
+});
+
+test('an upgrade that fails changes nothing, and does not lead with "Start over"', async () => {
+  copyFileSync('tests/phone/fixtures/schema-1.db', phone.databasePath);
+  const old = new globalThis.host.Database(phone.databasePath);
+  // The upgrade meets this well after it has begun.
+  old.exec('CREATE TABLE questions (text)').close();
+  const before = readFileSync(phone.databasePath);
+  start();
+  await see(/could not upgrade it. Everything is still there/);
+  await seeNo('Start over');
+  await press('Other options');
+  await see('Start over');
+  expect(readFileSync(phone.databasePath).equals(before)).toBe(true);
+  expect(phone.consoleLines.splice(0)).toEqual([expect.stringMatching(/^Unexpected Sqlite/)]);
 });
