@@ -12,10 +12,10 @@ export function useRouteText() {
   );
 }
 
-/** A page opened by a link or a reload has nothing behind it. */
+/** Goes to Grades instead from a page that a link or a reload opened, which has none before it. */
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace(PATHS.grades));
 
-/** Switches to a profile and closes the sheet in one render. `goBack` would wait for a second. */
+/** Switches to a profile and closes the sheet in one render. With `goBack` that takes two. */
 export function useChooseProfile(profileId) {
   const { household } = useDiary();
   const navigation = useNavigation();

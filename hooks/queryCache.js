@@ -1,10 +1,10 @@
 import { notifyManager, QueryClient } from '@tanstack/react-query';
 import { nameOfRead } from '../data/readNames';
 
-// The default is a timer, which holds back every answer from the database by a task.
+// By default a timer tells screens of an answer, which delays every read.
 notifyManager.setScheduler(queueMicrotask);
 
-/** A cache of database reads that stays true: each write refreshes the reads of its tables. */
+/** The cache of database reads. Each write refreshes the reads of the tables that it changed. */
 export function createQueryCache({ db, household }) {
   const queries = new QueryClient({
     defaultOptions: {

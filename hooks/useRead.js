@@ -6,7 +6,7 @@ import { queryOf } from './queryCache';
 
 /**
  * What one of `data/reads` gives for the profile in scope, or undefined until it has.
- * `keepsPrevious` bridges a change of `params`, and never a change of profile.
+ * With `keepsPrevious`, the last answer stays while new `params` are read for the same profile.
  */
 export function useRead(read, params, { keepsPrevious = false, ...options } = {}) {
   const { db } = useDiary();
@@ -44,7 +44,7 @@ export function useReadAhead(reads, paramsList = [null]) {
   const { db } = useDiary();
   const { id } = useProfile();
   const queries = useQueryClient();
-  // Reading what is cached already does nothing, so this may run after every render.
+  // A read that is cached costs nothing, so this may run after every render.
   useEffect(() => {
     for (const read of reads) {
       for (const params of paramsList) queries.prefetchQuery(queryOf(db, read, id, params));

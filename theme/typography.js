@@ -15,7 +15,7 @@ const WEB_TEXT_SCALE =
 /** How far the user has enlarged text. */
 export const textScale = () => WEB_TEXT_SCALE || PixelRatio.getFontScale();
 
-/** From here on, what stands side by side is stacked. */
+/** Whether text is so large that things side by side must be stacked. */
 export const hasLargeText = () => textScale() > 1.4;
 
 // A browser's text size setting moves rem, and leaves px alone.
@@ -43,7 +43,7 @@ export const TYPE_SCALE = {
   strong: variant(14, 20, 'bold'),
   meta: variant(12, 16, 'regular'),
   label: variant(12, 16, 'bold'),
-  // In the parts that stay in place, which must leave the content room.
+  // For bars and banners that do not scroll. They grow less, to leave the content room.
   control: variant(14, 20, 'bold', 1.3),
   banner: variant(14, 20, 'regular', 1.15),
   // In a fifth or a seventh of the screen's width, these cannot grow far.

@@ -17,7 +17,7 @@ export const viewableType = (name) =>
 /** A name from the server as one harmless path segment that still reads like it. */
 export function safeFileName(name, type) {
   const clean = name.replace(/[\p{Cc}\p{Cf}\p{Cs}/\\:*?"<>|%#[\]^{}`]/gu, '-').trim();
-  // In "Avviso prof.Rossi" the ending is a name.
+  // Not every dot starts an extension: "Avviso prof.Rossi" has none.
   const written =
     type === 'application/pdf' && extensionOf(clean) !== 'pdf' ? null : extensionOf(clean);
   const stem = (written ? clean.slice(0, -written.length - 1) : clean).replace(/^[-.\s]+/, '');

@@ -55,7 +55,7 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: RADIUS.card,
     backgroundColor: palette.chosen,
   },
-  // It starts where the icon ends.
+  // Beside the icon, so that it never hides it.
   badge: { position: 'absolute', top: SPACE.xs, left: '50%', marginLeft: ICON_SIZE.large / 2 - 1 },
 }));
 

@@ -7,11 +7,11 @@ import { ProfileScreen } from './Stacks';
 
 const styles = StyleSheet.create({
   fills: { flex: 1 },
-  // In a browser the other tabs only lie underneath, where the keyboard would still reach them.
+  // In a browser the router only covers the other tabs, so the keyboard would still reach them.
   behind: Platform.select({ web: { contentVisibility: 'hidden' }, default: {} }),
 });
 
-// The router's own hooks tell of a new tab only after the render that shows it.
+// The router's own hooks name the chosen tab one render late, which would show it blank first.
 const ChosenTab = createContext(null);
 
 function TabFrame({ name, children }) {

@@ -17,7 +17,7 @@ const SHEET_OPTIONS = {
   contentStyle: { backgroundColor: 'transparent' },
 };
 
-/** The first screen needs no service, so it is painted before they start. */
+/** Starts syncing and the rest of the background work, once the first screen is painted. */
 function useDiaryServices() {
   const diary = useDiary();
   useEffect(() => {

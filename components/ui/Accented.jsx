@@ -36,7 +36,7 @@ const useStyles = themedStyles((palette) => ({
   bar: { height: 6, borderRadius: 3 },
 }));
 
-/** A status, always as a word. */
+/** A status as a word on a tint, so that colour is never the only sign. */
 export function Pill({ accent = 'neutral', children }) {
   const style = [useStyles().pill, useTintFills()[accent]];
   return (

@@ -38,9 +38,9 @@ function PullToRefresh({ everyone, ...props }) {
 }
 
 /**
- * A list that draws its `rows` as they come near. They are undefined until read, and each has a
- * `key` unless its place will do. It goes to `startRow` when it opens and when `showing` changes,
- * which names the rows as a whole: a week, or a search.
+ * A list that draws only the rows near the view. `rows` is undefined while it is being read, and a
+ * row is known by its `key`, or else by its index. `showing` names the rows as a whole, such as a
+ * week or a search: the list scrolls to `startRow` when it opens, and whenever that name changes.
  */
 export function List(props) {
   const { rows, renderRow, header, empty, footer, showing, startRow = 0 } = props;
@@ -51,7 +51,7 @@ export function List(props) {
       keyExtractor={keyOf}
       renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
       ListHeaderComponent={<>{header}</>}
-      ListEmptyComponent={rows ? <>{empty}</> : <Skeleton />}
+      ListEmptyComponent={rows ? <View>{empty}</View> : <Skeleton />}
       ListFooterComponent={<>{footer}</>}
       showing={showing}
       startRow={startRow}
@@ -70,7 +70,7 @@ export function Spaced(props) {
   return <View style={styles.stack} {...props} />;
 }
 
-/** A page's few cards, which need no virtualising. */
+/** A scrolling page of a few cards, all drawn at once. */
 export function Scroll({ refreshes, ...props }) {
   return (
     <ScrollView

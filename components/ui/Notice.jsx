@@ -21,7 +21,7 @@ const styles = StyleSheet.create({
   message: { flexGrow: 1, flexShrink: 1, padding: SPACE.sm, paddingLeft: 0 },
 });
 
-/** A line that the user should not miss, with at most one thing to do about it. */
+/** A banner line that the user should not miss, with at most one action. */
 export function Notice({
   icon = 'info-outline',
   accent = 'neutral',

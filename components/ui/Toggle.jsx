@@ -17,7 +17,7 @@ const useStyles = themedStyles((palette) => ({
   thumb: { width: 24, height: 24, borderRadius: RADIUS.pill, backgroundColor: palette.page },
 }));
 
-/** A switch whose whole row is the target: the system's own is smaller than a thumb. */
+/** A switch whose whole row is the target: the system's switch is smaller than a thumb. */
 export function Toggle({ label, hint, isOn, onChange }) {
   const styles = useStyles();
   return (

@@ -10,7 +10,7 @@ export async function pickPhoto() {
   if (!assets) return null;
   const [{ file, uri, width }] = assets;
   URL.revokeObjectURL(uri);
-  // The picker gives a file that the browser cannot draw no size.
+  // A file that the browser cannot draw comes from the picker without a width.
   if (!width) refuse();
   return { bytes: new Uint8Array(await file.arrayBuffer()), type: file.type };
 }

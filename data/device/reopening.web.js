@@ -4,7 +4,7 @@ export const retryOpening = () => location.reload();
 const RELOADED = 'reloaded-to-open';
 const HANDOVER_MS = 1000;
 
-/** The last page's worker can hold the files for a moment after its lock went, so reload once. */
+/** The page before can hold the database for a moment after it closed, so a failure reloads once. */
 export async function withSecondChance(opening) {
   try {
     const opened = await opening;
