@@ -1,7 +1,7 @@
 // Registers send no timetable, so it is worked out from the lessons that teachers recorded.
 import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
-import { mondayOf, shiftDay } from './days.js';
+import { daysOfWeek, mondayOf, shiftDay } from './days.js';
 import { ascending, descending, distinct, groupBy, range, runsOf, sumOf } from './lists.js';
 
 /** How far back `usualTimetable` needs lessons: five weeks of school, and the holidays between. */
@@ -101,13 +101,34 @@ export const nextUsualDay = (timetable, subjectKey, day) =>
       usualLessonsOn(timetable, next).some((each) => each.subjectKey === subjectKey),
     ) ?? null;
 
-/** A subject's name for a cell of so many `letters`: whole, as initials, or cut short. */
+/** The days of the week around `day` that usually have lessons, as `{ day, lessons }`. */
+export const usualDaysOfWeek = (timetable, day) =>
+  daysOfWeek(mondayOf(day))
+    .map((each) => ({ day: each, lessons: usualLessonsOn(timetable, each) }))
+    .filter(({ lessons }) => lessons.length);
+
+/** Each subject of `usualDaysOfWeek`, with its `hours` in a week and the `days` that have it. */
+export function weeklySubjects(usualDays) {
+  const lessons = usualDays.flatMap(({ day, lessons }) =>
+    lessons.map((each) => ({ ...each, day })),
+  );
+  return [...groupBy(lessons, (lesson) => lesson.subjectKey)]
+    .map(([subjectKey, own]) => ({
+      subjectKey,
+      subject: own[0].subject,
+      hours: sumOf(own, (lesson) => lesson.hours.length),
+      days: distinct(own.map((lesson) => lesson.day)),
+    }))
+    .sort(ascending((subject) => subject.subjectKey));
+}
+
+const ABBREVIATION_LETTERS = 4;
+
+/** A subject's name for a narrow cell: its first and last word, each cut if over `letters` long. */
 export function shortName(subject, letters) {
-  if (subject.length <= letters) return subject;
-  const words = subject.split(/[\s,/-]+/).filter((word) => word.length > 3);
-  if (words.length < 2) return `${subject.slice(0, letters - 1).trim()}.`;
-  return words
-    .map((word) => word[0].toUpperCase())
-    .join('')
-    .slice(0, letters);
+  const words = subject.split(' ');
+  const ends = words.length > 1 ? [words[0], words.at(-1)] : words;
+  return ends.map((word) =>
+    word.length > letters ? `${word.slice(0, ABBREVIATION_LETTERS)}.` : word,
+  );
 }

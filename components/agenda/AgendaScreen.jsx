@@ -3,11 +3,14 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AGENDA } from '../../constants/labels/agenda';
 import { SECTION_TITLES } from '../../constants/labels/common';
+import { lessonWeek } from '../../data/reads/lessonWeek';
 import { useAgendaWeek } from '../../hooks/useAgendaWeek';
 import { useHomeworkAhead } from '../../hooks/useHomework';
+import { useReadAhead } from '../../hooks/useRead';
 import { useShownSection } from '../../hooks/useShownSection';
+import { useTodayInYear } from '../../hooks/useTodayInYear';
 import { SPACE } from '../../theme/metrics';
-import { isCalendarDay } from '../../utils/days';
+import { isCalendarDay, mondayOf } from '../../utils/days';
 import { LessonsView } from '../lessons/LessonsView';
 import { Segments } from '../ui/Choices';
 import { Column } from '../ui/Layout';
@@ -26,6 +29,8 @@ export function AgendaScreen({ view: linkedView, day: linkedDay, item: linkedIte
   const ahead = useHomeworkAhead();
   const week = useAgendaWeek(view === 'homework' ? ahead?.day : null);
   useShownSection(view);
+  const today = useTodayInYear();
+  useReadAhead([lessonWeek], ahead && today ? [{ monday: mondayOf(today), today }] : []);
 
   const link =
     VIEWS.includes(linkedView) && isCalendarDay(linkedDay) && linkedView + linkedDay + linkedItem;

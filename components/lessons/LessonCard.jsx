@@ -1,111 +1,123 @@
 import { StyleSheet, View } from 'react-native';
 import { metaLine, accessibleName } from '../../constants/labels/common';
-import { shortDay } from '../../constants/labels/dates';
+import { shortDay, weekdayOf } from '../../constants/labels/dates';
 import { LESSONS } from '../../constants/labels/lessons';
 import { PATHS } from '../../constants/routes';
 import { openPage } from '../../hooks/navigation';
 import { SPACE } from '../../theme/metrics';
 import { subjectLook } from '../../theme/subjects';
 import { hasLargeText } from '../../theme/typography';
-import { Pill, useInkFills } from '../ui/Accented';
+import { excerptOf } from '../../utils/search';
+import { useInkFills } from '../ui/Accented';
 import { Card } from '../ui/Card';
-import { Column, Row } from '../ui/Layout';
+import { Icon } from '../ui/Icon';
+import { Column } from '../ui/Layout';
 import { Highlighted } from '../ui/RichText';
 import { Meta, Text } from '../ui/Text';
+import { awayTag, LessonTags, useOrphanTag } from './LessonTags';
 
 const TOPIC_LINES = 4;
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexShrink: 1, alignItems: 'stretch', paddingVertical: SPACE.md },
-  hours: { minWidth: 36, alignItems: 'center', justifyContent: 'center' },
+  card: { alignItems: 'stretch', paddingVertical: SPACE.md, paddingLeft: SPACE.md },
+  lead: { minWidth: 36, alignItems: 'center', justifyContent: 'center' },
   bar: { width: 4, borderRadius: 2 },
-  tags: { paddingTop: SPACE.xs },
 });
 
-/** The words for what is special about a lesson, each with its accent. */
-export function tagsOf(lesson, { showsNote, hasTick } = {}) {
-  return [
-    lesson.away && [LESSONS.away(lesson), lesson.away === 'missed' ? 'bad' : 'gold'],
-    lesson.away && lesson.isCaughtUp && !hasTick && [LESSONS.caughtUp, 'good'],
-    lesson.hasHomework && [LESSONS.homeworkSet, 'blue'],
-    lesson.note && !showsNote && [LESSONS.hasNote, 'violet'],
-    lesson.isBookmarked && [LESSONS.bookmarked, 'violet'],
-  ].filter(Boolean);
-}
-
-export function LessonTags({ tags }) {
-  if (!tags.length) return null;
+/** The card's first column: the day, the hours or, with neither, the subject's icon. */
+function Lead({ lesson: { date, hours, subjectKey }, leadsWithDate }) {
+  if (!leadsWithDate && !hours.length) {
+    const { icon, accent } = subjectLook(subjectKey);
+    return <Icon name={icon} tone={accent} />;
+  }
   return (
-    <Row wraps gap="xs" style={styles.tags}>
-      {tags.map(([text, accent]) => (
-        <Pill key={text} accent={accent}>
-          {text}
-        </Pill>
-      ))}
-    </Row>
+    <>
+      <Meta variant="compact">{leadsWithDate ? weekdayOf(date) : LESSONS.hourWord(hours)}</Meta>
+      <Text variant="tight">
+        {leadsWithDate ? Number(date.slice(-2)) : LESSONS.hourSpan(hours)}
+      </Text>
+    </>
   );
 }
 
-export const topicText = (lesson) =>
-  lesson.topic ?? (lesson.isOrphan ? LESSONS.orphan : LESSONS.noTopic);
+const tagsOf = (lesson, showsNote) => [
+  awayTag(lesson),
+  lesson.away && lesson.isCaughtUp && [LESSONS.caughtUp, 'good'],
+  lesson.hasHomework && [LESSONS.homeworkSet, 'blue'],
+  lesson.note && !showsNote && [LESSONS.hasNote, 'violet'],
+  lesson.isBookmarked && [LESSONS.bookmarked, 'violet'],
+];
 
-/**
- * A lesson in a list. Within one subject it `leadsWithDate`, and across days it `showsDate`.
- * A search passes the `words` to mark, and gets the whole topic so that no match is cut off.
- */
-export function LessonCard({ lesson, leadsWithDate, showsDate, showsNote, hasTick, words }) {
-  const { date, hours, subject, subjectKey, note } = lesson;
-  const title = leadsWithDate ? shortDay(date) : subject;
-  const meta = metaLine(showsDate && shortDay(date), lesson.teachers.join(', '));
-  const tags = tagsOf(lesson, { showsNote, hasTick });
-  const ownNote = showsNote && note && `${LESSONS.myNote}: ${note}`;
+function LessonFace({ lesson, leadsWithDate, showsDate, showsNote, words, orphanTag }) {
   const isStacked = hasLargeText();
-  const fill = useInkFills()[subjectLook(subjectKey).accent];
+  const hours = LESSONS.hours(lesson.hours);
+  const day = shortDay(lesson.date);
+  const subject = !leadsWithDate && lesson.subject;
+  const topic = lesson.topic ?? LESSONS.noTopic;
+  const teachers = lesson.teachers.join(', ');
+  const meta = metaLine(leadsWithDate && hours, showsDate && day, teachers);
+  const note = showsNote && lesson.note && LESSONS.ownNote(excerptOf(lesson.note, words));
+  const tags = [orphanTag, ...tagsOf(lesson, showsNote)].filter(Boolean);
+  const fill = useInkFills()[subjectLook(lesson.subjectKey).accent];
   return (
     <Card
       row
       label={accessibleName(
-        LESSONS.hours(hours),
-        title,
-        topicText(lesson),
-        meta,
-        ownNote,
+        hours,
+        leadsWithDate ? day : subject,
+        topic,
+        metaLine(showsDate && day, teachers),
+        note,
         ...tags.map(([text]) => text),
       )}
-      onPress={() => openPage(PATHS.lesson({ date, subjectKey, hour: hours[0] }))}
+      onPress={() => openPage(PATHS.lesson(lesson))}
       style={styles.card}
     >
       {!isStacked && (
-        <View style={styles.hours}>
-          <Meta variant="compact">{LESSONS.hourWord(hours)}</Meta>
-          <Text variant="tight">{LESSONS.hourSpan(hours)}</Text>
+        <View style={styles.lead}>
+          <Lead lesson={lesson} leadsWithDate={leadsWithDate} />
         </View>
       )}
       <View style={[styles.bar, fill]} />
       <Column fills>
-        <Meta>{isStacked && LESSONS.hours(hours)}</Meta>
-        <Highlighted variant="heading" words={words}>
-          {title}
-        </Highlighted>
+        <Meta>{isStacked && (leadsWithDate ? day : hours)}</Meta>
+        {subject ? (
+          <Highlighted variant="heading" words={words}>
+            {subject}
+          </Highlighted>
+        ) : null}
         <Highlighted
+          variant={subject || !lesson.topic ? 'body' : 'heading'}
           tone={lesson.topic ? 'text' : 'secondary'}
           numberOfLines={words || isStacked ? undefined : TOPIC_LINES}
           words={lesson.topic && words}
         >
-          {topicText(lesson)}
+          {topic}
         </Highlighted>
         {meta ? (
           <Highlighted variant="meta" tone="secondary" words={words}>
             {meta}
           </Highlighted>
         ) : null}
-        {ownNote ? (
+        {note ? (
           <Highlighted tone="primary" words={words}>
-            {ownNote}
+            {note}
           </Highlighted>
         ) : null}
         <LessonTags tags={tags} />
       </Column>
     </Card>
   );
+}
+
+function OrphanFace(props) {
+  return <LessonFace {...props} orphanTag={useOrphanTag()} />;
+}
+
+/**
+ * A lesson in a list. Within one subject it `leadsWithDate`, and its topic is its title. Across
+ * days it `showsDate`. A search passes the `words` to mark, and gets the whole topic.
+ */
+export function LessonCard(props) {
+  return props.lesson.isOrphan ? <OrphanFace {...props} /> : <LessonFace {...props} />;
 }

@@ -1,106 +1,118 @@
 import { router } from 'expo-router';
-import { Fragment, useState } from 'react';
-import { metaLine } from '../../constants/labels/common';
-import { longDay } from '../../constants/labels/dates';
+import { useState } from 'react';
+import { accessibleName, metaLine } from '../../constants/labels/common';
+import { shortDay } from '../../constants/labels/dates';
 import { LESSONS } from '../../constants/labels/lessons';
+import { TIMETABLE } from '../../constants/labels/timetable';
 import { PATHS } from '../../constants/routes';
 import { oneLesson } from '../../data/reads/lessons';
 import { openPage } from '../../hooks/navigation';
 import { useRead } from '../../hooks/useRead';
-import { subjectLook } from '../../theme/subjects';
+import { useTodayInYear } from '../../hooks/useTodayInYear';
+import { excerptOf } from '../../utils/search';
 import { HomeworkCard } from '../agenda/HomeworkCard';
 import { MarkCard } from '../grades/MarkCard';
 import { StudentPage } from '../shell/Page';
 import { SectionEmpty } from '../status/SectionEmpty';
 import { SectionNotices } from '../status/SectionNotices';
-import { IconSquare } from '../ui/Accented';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Chip } from '../ui/Choices';
+import { FormScroll } from '../ui/FormScroll';
 import { GroupHeading } from '../ui/GroupHeading';
-import { Column, Row } from '../ui/Layout';
-import { Scroll } from '../ui/List';
-import { LinkedText } from '../ui/RichText';
+import { Icon } from '../ui/Icon';
+import { Column } from '../ui/Layout';
 import { Meta, Text } from '../ui/Text';
-import { AnnotationTick } from './AnnotationTick';
-import { LessonTags, tagsOf, topicText } from './LessonCard';
+import { LessonHeadline } from './LessonHeadline';
 import { NoteEditor } from './NoteEditor';
 
-function TopicCard({ lesson }) {
+/** The lesson before or after, which takes this one's place. Without one it says why: `absence`. */
+function Neighbour({ name, icon, lesson, absence }) {
+  const day = lesson && shortDay(lesson.date);
+  const text = lesson ? excerptOf(lesson.topic ?? LESSONS.noTopic) : absence;
+  const link = lesson && {
+    label: accessibleName(name, day, text),
+    onPress: () => router.replace(PATHS.lesson(lesson)),
+  };
   return (
-    <Card>
-      <Row>
-        <IconSquare {...subjectLook(lesson.subjectKey)} />
-        <Column fills>
-          <Text variant="heading">{longDay(lesson.date)}</Text>
-          <Meta>{metaLine(LESSONS.hours(lesson.hours), lesson.teachers.join(', '))}</Meta>
-        </Column>
-      </Row>
-      <LinkedText variant="large" tone={lesson.topic ? 'text' : 'secondary'}>
-        {topicText(lesson)}
-      </LinkedText>
-      <LessonTags
-        tags={tagsOf({ ...lesson, isBookmarked: false }, { showsNote: true, hasTick: true })}
-      />
+    <Card row variant={lesson ? 'usual' : 'low'} {...link}>
+      <Icon name={icon} tone={lesson ? 'primary' : 'secondary'} />
+      <Column fills>
+        <Meta>{metaLine(name, day)}</Meta>
+        <Text
+          variant={lesson?.topic ? 'strong' : 'body'}
+          tone={lesson?.topic ? 'text' : 'secondary'}
+        >
+          {text}
+        </Text>
+      </Column>
     </Card>
   );
 }
 
-function NeighbourChip({ slot, ...props }) {
+function HomeworkGroup({ title, items, showsDueDay }) {
+  if (!items.length) return null;
   return (
-    <Chip disabled={!slot} onPress={() => router.setParams(PATHS.lesson(slot).params)} {...props} />
+    <>
+      <GroupHeading title={title} />
+      {items.map((item) => (
+        <HomeworkCard key={item.key} homework={item} showsDueDay={showsDueDay} />
+      ))}
+    </>
   );
 }
 
-function LessonDetails({ lesson, homework, marks, previous, next }) {
+function LessonDetails({ lesson, homeworkSet, homeworkDue, marks, previous, next, usualNextDay }) {
   return (
     <>
-      <TopicCard lesson={lesson} />
-      <Row wraps gap="sm">
-        <NeighbourChip icon="chevron-left" title={LESSONS.previous} slot={previous} />
-        <NeighbourChip icon="chevron-right" title={LESSONS.next} slot={next} />
-      </Row>
-      {/* Another lesson, or other hours of this one, start from their own note. */}
-      <Fragment key={`${lesson.key} ${lesson.hours}`}>
-        <NoteEditor lesson={lesson} />
-        <Column>
-          <AnnotationTick lessons={[lesson]} field="isBookmarked" title={LESSONS.bookmark} />
-          {lesson.away && (
-            <AnnotationTick lessons={[lesson]} field="isCaughtUp" title={LESSONS.caughtUp} />
-          )}
-        </Column>
-      </Fragment>
-      {homework.length > 0 && <GroupHeading title={LESSONS.homeworkOfDay} />}
-      {homework.map((item) => (
-        <HomeworkCard key={item.key} homework={item} showsDueDay />
-      ))}
+      <LessonHeadline lesson={lesson} />
+      <NoteEditor lesson={lesson} />
+      <HomeworkGroup title={LESSONS.homeworkOfDay} items={homeworkSet} showsDueDay />
+      <HomeworkGroup title={LESSONS.homeworkDue} items={homeworkDue} />
       {marks.length > 0 && <GroupHeading title={LESSONS.marksOfDay} />}
       {marks.map((mark) => (
         <MarkCard key={mark.key} mark={mark} />
       ))}
-      <Button
-        title={LESSONS.wholeSubject}
-        onPress={() => openPage(PATHS.subjectYear(lesson.subjectKey))}
-      />
+      {lesson.subjectKey !== '' && (
+        <>
+          <GroupHeading title={LESSONS.neighbours} />
+          <Neighbour
+            name={LESSONS.previous}
+            icon="arrow-back"
+            lesson={previous}
+            absence={LESSONS.noPrevious}
+          />
+          <Neighbour
+            name={LESSONS.next}
+            icon="arrow-forward"
+            lesson={next}
+            absence={usualNextDay ? TIMETABLE.usuallyOn(usualNextDay) : LESSONS.noNext}
+          />
+          <Button
+            title={LESSONS.wholeSubject}
+            onPress={() => openPage(PATHS.subjectYear(lesson.subjectKey))}
+          />
+        </>
+      )}
     </>
   );
 }
 
 /** A note without a lesson is gone once it is emptied. The page stays, to type it anew. */
-function useLessonDetails(slot) {
-  const details = useRead(oneLesson, slot, { keepsPrevious: true });
+function useLessonDetails(recordKey) {
+  const params = { key: recordKey, today: useTodayInYear() };
+  const details = useRead(oneLesson, params, { keepsPrevious: true });
   const [last, setLast] = useState(null);
   if (details && details !== last) setLast(details);
   if (details !== null || !last?.lesson.isOrphan) return details;
   return { ...last, lesson: { ...last.lesson, note: '', isBookmarked: false } };
 }
 
-export function LessonPage({ date = '', subjectKey = '', hour }) {
-  const details = useLessonDetails({ date, subjectKey, hour: Number(hour) });
+export function LessonPage({ recordKey = '' }) {
+  const details = useLessonDetails(recordKey);
   return (
-    <StudentPage title={details?.lesson.subject ?? LESSONS.lesson} section="topics">
-      <Scroll refreshes>
-        <SectionNotices isInline section="topics" />
+    <StudentPage title={details?.lesson.subject || LESSONS.lesson} section="topics">
+      <FormScroll refreshes>
+        <SectionNotices isInline section="topics" alsoNeeds={['homework', 'grades']} />
         {details && <LessonDetails {...details} />}
         {details === null && (
           <SectionEmpty
@@ -110,7 +122,7 @@ export function LessonPage({ date = '', subjectKey = '', hour }) {
             hint={LESSONS.lessonGoneHint}
           />
         )}
-      </Scroll>
+      </FormScroll>
     </StudentPage>
   );
 }

@@ -1,67 +1,63 @@
-import { longDay } from '../../constants/labels/dates';
+import { useWindowDimensions } from 'react-native';
+import { longDay, shortDay } from '../../constants/labels/dates';
 import { LESSONS } from '../../constants/labels/lessons';
 import { dayText } from '../../constants/labels/sharedText';
-import { PATHS } from '../../constants/routes';
-import { subjectNames } from '../../data/reads/grades';
-import { lessonWeek } from '../../data/reads/lessons';
-import { taughtSubjects } from '../../data/reads/subjectLessons';
-import { openPage } from '../../hooks/navigation';
+import { lessonWeek } from '../../data/reads/lessonWeek';
 import { useWeekRead } from '../../hooks/useAgendaWeek';
-import { useMissedTitle } from '../../hooks/useMissedTitle';
-import { useReadAhead } from '../../hooks/useRead';
+import { ROOMY_WIDTH } from '../../theme/metrics';
+import { daysOfWeek } from '../../utils/days';
 import { totalOf } from '../../utils/lessons';
-import { DayHeading, rowsByDay } from '../agenda/dayRows';
+import { DayHeading } from '../agenda/dayRows';
 import { WeekList } from '../agenda/WeekList';
-import { Chip } from '../ui/Choices';
-import { Row } from '../ui/Layout';
 import { LessonCard } from './LessonCard';
 import { ShareButton } from './ShareButton';
+import { UsualDay } from './UsualDay';
 
-function Shortcuts() {
-  return (
-    <Row wraps gap="sm">
-      <Chip
-        icon="menu-book"
-        title={LESSONS.bySubject}
-        onPress={() => openPage(PATHS.taughtSubjects)}
-      />
-      <Chip icon="event-busy" title={useMissedTitle()} onPress={() => openPage(PATHS.missed())} />
-      <Chip icon="bookmark" title={LESSONS.saved} onPress={() => openPage(PATHS.saved)} />
-    </Row>
-  );
-}
+const rowsOfWeek = ({ monday, lessons, coming }) =>
+  daysOfWeek(monday).flatMap((day) => {
+    const recorded = lessons.filter((lesson) => lesson.date === day);
+    const usual = coming.find((each) => each.day === day);
+    if (!recorded.length && !usual) return [];
+    return [
+      { type: 'day', key: day, day, recorded },
+      ...recorded,
+      ...(usual ? [{ type: 'usual', key: `usual ${day}`, usual }] : []),
+    ];
+  });
 
-function LessonDayHeading({ day, items }) {
+const dotsOfWeek = ({ lessons, coming, absentDays }) =>
+  Object.fromEntries([
+    ...coming.map(({ day }) => [day, 'usual']),
+    ...lessons.map(({ date }) => [date, 'lessons']),
+    ...absentDays.map((day) => [day, 'absent']),
+  ]);
+
+function LessonDayHeading({ day, recorded }) {
+  // A long name would take three lines on a narrow screen, and push the first lesson out of view.
+  const title = useWindowDimensions().width < ROOMY_WIDTH ? shortDay(day) : longDay(day);
+  if (!recorded.length) return <DayHeading day={day} title={title} />;
   return (
-    <DayHeading day={day} meta={LESSONS.hourCount(totalOf(items).hours)}>
-      <ShareButton label={LESSONS.shareDay(longDay(day))} compose={() => dayText(day, items)} />
+    <DayHeading day={day} title={title} meta={LESSONS.total(totalOf(recorded))}>
+      <ShareButton label={LESSONS.shareDay(longDay(day))} compose={() => dayText(day, recorded)} />
     </DayHeading>
   );
 }
 
-const renderRow = (row) =>
-  row.type === 'day' ? (
-    <LessonDayHeading day={row.day} items={row.items} />
-  ) : (
-    <LessonCard lesson={row} />
-  );
+function renderRow(row) {
+  if (row.type === 'day') return <LessonDayHeading day={row.day} recorded={row.recorded} />;
+  return row.type === 'usual' ? <UsualDay {...row.usual} /> : <LessonCard lesson={row} />;
+}
 
 export function LessonWeek({ week }) {
   const loaded = useWeekRead(lessonWeek, week.monday);
-  useReadAhead(loaded ? [taughtSubjects, subjectNames] : []);
-  const dots = Object.fromEntries([
-    ...(loaded?.lessons ?? []).map((lesson) => [lesson.date, 'lessons']),
-    ...(loaded?.absentDays ?? []).map((day) => [day, 'absent']),
-  ]);
   return (
     <WeekList
       section="topics"
       week={week}
-      dots={dots}
-      rows={loaded && rowsByDay(loaded.lessons, (lesson) => lesson.date)}
+      dots={loaded ? dotsOfWeek(loaded) : {}}
+      rows={loaded && rowsOfWeek(loaded)}
       shownMonday={loaded?.monday}
       renderRow={renderRow}
-      above={<Shortcuts />}
     />
   );
 }

@@ -6,6 +6,7 @@ import { useProfile } from '../../context/profile';
 import { annotate } from '../../data/db/annotations';
 import { useWrite } from '../../hooks/useWrite';
 import { Field } from '../ui/Field';
+import { LeaveGuard } from '../ui/LeaveGuard';
 
 /** Stores as the user types, with no button to forget. */
 export function NoteEditor({ lesson }) {
@@ -13,41 +14,50 @@ export function NoteEditor({ lesson }) {
   const save = useWrite(annotate);
   const [draft, setDraft] = useState(null);
   const [saveFailed, setSaveFailed] = useState(false);
+  const pending = useRef(null);
 
-  const unsaved = useRef(null);
+  const isTooLong = draft?.note.length > MAX_NOTE_LENGTH;
+  const isUnsaved = isTooLong || saveFailed;
+  // An update may join the lesson to another, and so to that one's note.
+  const showsDraft = isUnsaved || `${draft?.keys}` === `${lesson.keys}`;
 
   // What is typed during a save goes into the next one together, so the store never falls behind.
   async function saveLatest() {
-    const note = unsaved.current;
-    const isSaved = await save({ keys: lesson.keys, note: note.trim() });
-    if (unsaved.current !== note) return saveLatest();
-    unsaved.current = null;
+    const latest = pending.current;
+    const isSaved = await save({ keys: latest.keys, note: latest.note.trim() });
+    if (pending.current !== latest) return saveLatest();
+    pending.current = null;
     return setSaveFailed(!isSaved);
   }
 
   function change(note) {
-    setDraft(note);
+    const next = { keys: lesson.keys, note };
+    setDraft(next);
     if (note.length > MAX_NOTE_LENGTH) return;
-    const isSaving = unsaved.current !== null;
-    unsaved.current = note;
+    const isSaving = pending.current !== null;
+    pending.current = next;
     if (!isSaving) saveLatest();
   }
 
   if (isPast && !lesson.note) return null;
   return (
-    <Field
-      multiline
-      label={LESSONS.myNote}
-      placeholder={LESSONS.notePlaceholder}
-      hint={!isPast && LESSONS.noteHint}
-      error={
-        draft?.length > MAX_NOTE_LENGTH
-          ? LESSONS.noteTooLong(MAX_NOTE_LENGTH)
-          : saveFailed && FAILURES.notSaved
-      }
-      readOnly={isPast}
-      value={draft ?? lesson.note}
-      onChangeText={change}
-    />
+    <>
+      <Field
+        multiline
+        label={LESSONS.myNote}
+        placeholder={LESSONS.notePlaceholder}
+        hint={!isPast && LESSONS.noteHint}
+        error={isTooLong ? LESSONS.noteTooLong(MAX_NOTE_LENGTH) : saveFailed && FAILURES.notSaved}
+        readOnly={isPast}
+        value={showsDraft ? draft.note : lesson.note}
+        onChangeText={change}
+      />
+      <LeaveGuard
+        isOn={isUnsaved}
+        title={LESSONS.leaveNoteTitle}
+        message={LESSONS.leaveNoteMessage}
+        confirmTitle={LESSONS.leaveNote}
+      />
+    </>
   );
 }

@@ -4,18 +4,25 @@ import { LESSONS } from '../../constants/labels/lessons';
 import { subjectNames } from '../../data/reads/grades';
 import { lessonSearch } from '../../data/reads/search';
 import { usePagedRead, useRead } from '../../hooks/useRead';
-import { SectionEmpty } from '../status/SectionEmpty';
+import { useSectionHealth } from '../../hooks/useSyncStatus';
+import { useTodayInYear } from '../../hooks/useTodayInYear';
+import { HomeworkCard } from '../agenda/HomeworkCard';
 import { SectionNotices } from '../status/SectionNotices';
 import { Chip } from '../ui/Choices';
 import { Row } from '../ui/Layout';
-import { List, Pinned } from '../ui/List';
+import { List, Pinned, Spaced } from '../ui/List';
+import { Notice } from '../ui/Notice';
 import { LessonCard } from './LessonCard';
+import { NoLessons } from './NoLessons';
 
-const DAYS_PER_PAGE = 8;
+const MATCHES_PER_PAGE = 12;
 
-const renderRow = (lesson) => (
-  <LessonCard lesson={lesson} showsDate showsNote words={lesson.words} />
-);
+const renderRow = ({ lesson, homework, words }) =>
+  lesson ? (
+    <LessonCard lesson={lesson} showsDate showsNote words={words} />
+  ) : (
+    <HomeworkCard homework={homework} showsDueDay words={words} />
+  );
 
 function SubjectFilter({ subjects, value, onChange }) {
   return (
@@ -42,30 +49,37 @@ function SubjectFilter({ subjects, value, onChange }) {
   );
 }
 
+/** A line at the top, where an open keyboard leaves it in view. */
+function NoMatches() {
+  if (!useSectionHealth()?.topics.isDownloaded) return <NoLessons />;
+  return (
+    <Spaced>
+      <Notice icon="search-off" isNews>
+        {LESSONS.noMatches}
+      </Notice>
+    </Spaced>
+  );
+}
+
 export function SearchResults({ words }) {
   const subjects = useRead(subjectNames);
-  const [chosen, setChosen] = useState(null);
-  // Another child may not have the subject that was chosen.
-  const subjectKey = subjects?.some((each) => each.subjectKey === chosen) ? chosen : null;
-  const [found, loadMore] = usePagedRead(lessonSearch, { words, subjectKey }, DAYS_PER_PAGE);
+  const [subjectKey, setSubjectKey] = useState(null);
+  const today = useTodayInYear();
+  const query = { words, subjectKey, today };
+  const [found, loadMore] = usePagedRead(lessonSearch, query, MATCHES_PER_PAGE);
 
   return (
     <>
-      {subjects && <SubjectFilter subjects={subjects} value={subjectKey} onChange={setChosen} />}
+      {subjects && (
+        <SubjectFilter subjects={subjects} value={subjectKey} onChange={setSubjectKey} />
+      )}
       <List
-        rows={found?.lessons}
+        rows={found?.matches}
         showing={`${found?.subjectKey} ${found?.words}`}
         renderRow={renderRow}
         onEndReached={loadMore}
-        header={<SectionNotices section="topics" />}
-        empty={
-          <SectionEmpty
-            section="topics"
-            icon="search"
-            title={LESSONS.noMatches}
-            hint={LESSONS.noMatchesHint}
-          />
-        }
+        header={<SectionNotices section="topics" alsoNeeds={['homework']} />}
+        empty={<NoMatches />}
       />
     </>
   );

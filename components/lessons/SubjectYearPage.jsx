@@ -10,7 +10,7 @@ import { openPage } from '../../hooks/navigation';
 import { useSubjectName } from '../../hooks/useGrades';
 import { usePagedRead, useReadOnce } from '../../hooks/useRead';
 import { subjectLook } from '../../theme/subjects';
-import { groupBy, sumOf } from '../../utils/lists';
+import { groupBy } from '../../utils/lists';
 import { StudentPage } from '../shell/Page';
 import { SectionNotices } from '../status/SectionNotices';
 import { IconSquare } from '../ui/Accented';
@@ -26,15 +26,15 @@ import { ShareButton } from './ShareButton';
 
 const DAYS_PER_PAGE = 20;
 
-const rowsByMonth = ({ lessons, hoursByMonth }) =>
+const rowsByMonth = ({ lessons, totalsByMonth }) =>
   [...groupBy(lessons, (lesson) => lesson.date.slice(0, 7))].flatMap(([month, own]) => [
-    { type: 'month', key: month, hours: hoursByMonth[month] },
+    { type: 'month', key: month, total: totalsByMonth[month] },
     ...own,
   ]);
 
 const renderRow = (row) =>
   row.type === 'month' ? (
-    <GroupHeading title={monthName(row.key)} meta={LESSONS.hourCount(row.hours)} />
+    <GroupHeading title={monthName(row.key)} meta={LESSONS.total(row.total)} />
   ) : (
     <LessonCard lesson={row} leadsWithDate />
   );
@@ -46,9 +46,7 @@ function YearSummary({ subjectKey, year }) {
         <Row>
           <IconSquare {...subjectLook(subjectKey)} />
           <Column fills>
-            <Text variant="title">
-              {LESSONS.hoursTaught(sumOf(Object.values(year.hoursByMonth), Number))}
-            </Text>
+            <Text variant="title">{LESSONS.taught(year.total)}</Text>
             <Meta>{year.teachers.join(', ')}</Meta>
           </Column>
         </Row>
@@ -64,7 +62,8 @@ function YearSummary({ subjectKey, year }) {
 }
 
 export function SubjectYearPage({ subjectKey = '' }) {
-  const subject = useSubjectName(subjectKey);
+  const name = useSubjectName(subjectKey);
+  const subject = subjectKey ? name : LESSONS.noSubject;
   const [year, loadMore] = usePagedRead(subjectYear, { subjectKey }, DAYS_PER_PAGE);
   const readWhole = useReadOnce(subjectYear);
   const compose = async () =>

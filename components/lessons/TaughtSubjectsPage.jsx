@@ -11,12 +11,12 @@ import { LinkRow } from '../ui/LinkRow';
 import { List } from '../ui/List';
 import { NoLessons } from './NoLessons';
 
-const renderRow = ({ subjectKey, subject, hours, teachers }) => (
+const renderRow = (taught) => (
   <LinkRow
-    {...subjectLook(subjectKey)}
-    title={subject}
-    meta={metaLine(LESSONS.hoursTaught(hours), teachers.join(', '))}
-    onPress={() => openPage(PATHS.subjectYear(subjectKey))}
+    {...subjectLook(taught.subjectKey)}
+    title={LESSONS.subjectName(taught)}
+    meta={metaLine(LESSONS.taught(taught), taught.teachers.join(', '))}
+    onPress={() => openPage(PATHS.subjectYear(taught.subjectKey))}
   />
 );
 

@@ -1,6 +1,6 @@
 import { TextInput, View } from 'react-native';
 import { MAX_SEARCH_LENGTH } from '../../config/limits';
-import { LESSONS } from '../../constants/labels/lessons';
+import { COMMON } from '../../constants/labels/common';
 import { themedStyles, usePalette } from '../../context/appearance';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import { TYPE_SCALE } from '../../theme/typography';
@@ -11,9 +11,11 @@ import { Icon } from './Icon';
 const useStyles = themedStyles((palette) => ({
   box: { justifyContent: 'center' },
   input: {
-    fontSize: TYPE_SCALE.tight.style.fontSize,
+    fontSize: TYPE_SCALE.banner.style.fontSize,
     minHeight: TOUCH_TARGET,
-    paddingLeft: TOUCH_TARGET,
+    width: '100%',
+    paddingLeft: 36,
+    paddingRight: 0,
     borderRadius: RADIUS.sheet,
     borderColor: palette.hairline,
     backgroundColor: palette.card,
@@ -33,7 +35,7 @@ export function SearchField({ label, placeholder = label, value, onChange, style
         placeholderTextColor={usePalette().secondary}
         value={value}
         onChangeText={onChange}
-        maxFontSizeMultiplier={TYPE_SCALE.tight.maxScale}
+        maxFontSizeMultiplier={TYPE_SCALE.banner.maxScale}
         maxLength={MAX_SEARCH_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}
@@ -41,11 +43,11 @@ export function SearchField({ label, placeholder = label, value, onChange, style
         style={[useInputStyles().input, styles.input, value !== '' && styles.filled]}
       />
       <View style={styles.lens}>
-        <Icon name="search" />
+        <Icon name="search" size="medium" />
       </View>
       {value !== '' && (
         <View style={styles.clear}>
-          <GlyphButton icon="close" label={LESSONS.clearSearch} onPress={() => onChange('')} />
+          <GlyphButton icon="close" label={COMMON.clearSearch} onPress={() => onChange('')} />
         </View>
       )}
     </View>

@@ -10,6 +10,7 @@ export const COMMON = {
   appName: 'School Grade Diary',
   back: 'Back',
   close: 'Close',
+  clearSearch: 'Clear search',
   cancel: 'Cancel',
   done: 'Done',
   share: 'Share',

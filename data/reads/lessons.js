@@ -1,41 +1,56 @@
 import { isSaved } from '../../utils/annotations';
-import { isWholeDay } from '../../utils/attendance';
-import { daysOfWeek } from '../../utils/days';
+import { distinct } from '../../utils/lists';
+import { nextUsualDay } from '../../utils/timetable';
 import { subjectMarks } from './grades';
-import { HOMEWORK_TABLES, selectHomework } from './homework';
+import { HOMEWORK_TABLES, loadHomework } from './homework';
 import { LESSON_TABLES, loadLessonDays } from './lessonDays';
+import { loadTimetable } from './timetable';
 
-export const lessonWeek = {
-  tables: LESSON_TABLES,
-  async load(sql, profileId, { monday }) {
-    const days = daysOfWeek(monday);
-    const { lessons, events } = await loadLessonDays(sql, profileId, days);
-    return { monday, lessons, absentDays: events.filter(isWholeDay).map((event) => event.date) };
-  },
-};
+const nearestDay = (pick, comparison) =>
+  `(SELECT ${pick}(date) FROM topics WHERE profileId = $profileId
+    AND subjectKey = place.subjectKey AND date ${comparison} place.date)`;
 
-const neighbouringSlot = (sql, parameters, comparison, order) =>
+/** Where a row stands or, if only its note is left, stood, with its subject's days on each side. */
+const selectPlace = (sql, profileId, key) =>
   sql.first(
-    `SELECT date, hour, subjectKey FROM topics
-     WHERE profileId = $profileId AND subjectKey = $subjectKey
-     AND (date, hour) ${comparison} ($date, $hour) ORDER BY date ${order}, hour ${order} LIMIT 1`,
-    parameters,
+    `SELECT date, subjectKey, ${nearestDay('max', '<')} AS dayBefore, ${nearestDay('min', '>')} AS dayAfter
+     FROM (
+       SELECT date, subjectKey FROM topics WHERE profileId = $profileId AND key = $key
+       UNION ALL
+       SELECT date, subjectKey FROM annotations WHERE profileId = $profileId AND key = $key
+       LIMIT 1) AS place`,
+    { profileId, key },
   );
 
+/** The lesson that has the row with this `key`, with all that belongs to its day. Null if there is none. */
 export const oneLesson = {
-  tables: [...LESSON_TABLES, ...HOMEWORK_TABLES, 'grades'],
-  async load(sql, profileId, { date, subjectKey, hour }) {
-    const { withOrphans } = await loadLessonDays(sql, profileId, [date], subjectKey);
-    const lesson = withOrphans.find((each) => each.hours.includes(hour));
-    if (!lesson) return null;
-    const scope = { profileId, date, subjectKey };
-    const [homework, marks, previous, next] = await Promise.all([
-      selectHomework(sql, 'assignedOn = $date AND subjectKey = $subjectKey', scope),
+  tables: [...LESSON_TABLES, ...HOMEWORK_TABLES, ...subjectMarks.tables],
+  async load(sql, profileId, { key, today }) {
+    const place = await selectPlace(sql, profileId, key);
+    if (!place) return null;
+    const { date, subjectKey, dayBefore, dayAfter } = place;
+    const timetable = await loadTimetable(sql, profileId, today);
+    const homework = async (days) =>
+      subjectKey ? loadHomework(sql, profileId, { today, timetable, subjectKey, ...days }) : [];
+    const [{ withOrphans }, homeworkSet, homeworkDue, marks] = await Promise.all([
+      loadLessonDays(sql, profileId, distinct([dayBefore, date, dayAfter]), subjectKey),
+      homework({ setOn: [date] }),
+      homework({ due: [date, date] }),
       subjectMarks.load(sql, profileId, { subjectKey, date }),
-      neighbouringSlot(sql, { ...scope, hour: lesson.hours[0] }, '<', 'DESC'),
-      neighbouringSlot(sql, { ...scope, hour: lesson.hours.at(-1) }, '>', 'ASC'),
     ]);
-    return { lesson, homework, marks, previous, next };
+    const isSought = (lesson) => lesson.keys.includes(key);
+    const lessons = withOrphans.filter((lesson) => !lesson.isOrphan || isSought(lesson));
+    const index = lessons.findIndex(isSought);
+    if (index < 0) return null;
+    return {
+      lesson: lessons[index],
+      previous: lessons[index - 1] ?? null,
+      next: lessons[index + 1] ?? null,
+      usualNextDay: today && nextUsualDay(timetable, subjectKey, date > today ? date : today),
+      homeworkSet,
+      homeworkDue: homeworkDue.filter((item) => item.dueOn === date && item.assignedOn !== date),
+      marks,
+    };
   },
 };
 
@@ -43,8 +58,7 @@ export const savedLessons = {
   tables: LESSON_TABLES,
   async load(sql, profileId) {
     const days = await sql.column(
-      `SELECT DISTINCT date FROM annotations
-       WHERE profileId = $profileId AND (note != '' OR isBookmarked)`,
+      'SELECT DISTINCT date FROM annotations WHERE profileId = $profileId',
       { profileId },
     );
     return (await loadLessonDays(sql, profileId, days)).withOrphans.filter(isSaved).reverse();

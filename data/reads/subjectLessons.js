@@ -1,21 +1,23 @@
 import { distinctSpellings } from '../../utils/folding';
+import { sumOf } from '../../utils/lists';
 import { LESSON_TABLES, loadLessonDays } from './lessonDays';
 
-const HOURS_TAUGHT = 'count(DISTINCT date || hour) AS hours';
+// `totalOf` in SQL, since a year's lessons are too many to read for a count.
+const TOTAL = 'count(DISTINCT date || hour) AS hours, sum(hour IS NULL) AS lessonsWithoutHour';
 const TEACHERS = 'json_group_array(DISTINCT teacher) AS teachers';
 const OF_SUBJECT = 'profileId = $profileId AND subjectKey = $subjectKey';
 
 export const teacherList = (names) => distinctSpellings(names.map((name) => name?.trim())).sort();
 
-/** Every subject with lessons, with its teachers and hours taught. */
+/** Every subject with lessons, with its teachers and total. Lessons of no subject come last, as ''. */
 export const taughtSubjects = {
   tables: ['topics', 'subjects'],
   async load(sql, profileId) {
     const subjects = await sql.all(
-      `SELECT subjectKey, subject, hours, teachers FROM (
-         SELECT profileId, subjectKey, ${HOURS_TAUGHT}, ${TEACHERS} FROM topics
+      `SELECT subjectKey, subject, hours, lessonsWithoutHour, teachers FROM (
+         SELECT profileId, subjectKey, ${TOTAL}, ${TEACHERS} FROM topics
          WHERE profileId = $profileId GROUP BY subjectKey)
-       JOIN subjects USING (profileId, subjectKey) ORDER BY subjectKey`,
+       LEFT JOIN subjects USING (profileId, subjectKey) ORDER BY subjectKey = '', subjectKey`,
       { profileId },
     );
     return subjects.map((each) => ({ ...each, teachers: teacherList(JSON.parse(each.teachers)) }));
@@ -29,7 +31,7 @@ export const subjectYear = {
     const scope = { profileId, subjectKey, limit };
     const [months, days] = await Promise.all([
       sql.all(
-        `SELECT substr(date, 1, 7) AS month, ${HOURS_TAUGHT}, ${TEACHERS} FROM topics
+        `SELECT substr(date, 1, 7) AS month, ${TOTAL}, ${TEACHERS} FROM topics
          WHERE ${OF_SUBJECT} GROUP BY month`,
         scope,
       ),
@@ -40,7 +42,11 @@ export const subjectYear = {
     ]);
     const { lessons } = await loadLessonDays(sql, profileId, days, subjectKey);
     return {
-      hoursByMonth: Object.fromEntries(months.map(({ month, hours }) => [month, hours])),
+      total: {
+        hours: sumOf(months, (month) => month.hours),
+        lessonsWithoutHour: sumOf(months, (month) => month.lessonsWithoutHour),
+      },
+      totalsByMonth: Object.fromEntries(months.map((total) => [total.month, total])),
       teachers: teacherList(months.flatMap((month) => JSON.parse(month.teachers))),
       lessons: lessons.reverse(),
       hasMore: days.length === limit,

@@ -61,10 +61,10 @@ test("homework shows once, at its subject's first lesson or else after the lesso
   assert.deepEqual([wednesday.alsoDue, thursday.alsoDue], [[], [due('music'), due(null)]]);
 });
 
-test('a name too long for a cell becomes its initials, or its start', () => {
+test('a cell holds the first and last word of a name, cut where they are too long', () => {
   const names = ['Maths', 'Philosophy', 'Physical education', 'Lingua e cultura inglese'];
   assert.deepEqual(
-    names.map((name) => shortName(name, 5)),
-    ['Maths', 'Phil.', 'PE', 'LCI'],
+    names.map((name) => shortName(name, 7).join(' ')),
+    ['Maths', 'Phil.', 'Phys. educ.', 'Lingua inglese'],
   );
 });

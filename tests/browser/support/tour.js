@@ -42,7 +42,13 @@ export const TOUR = {
       homework(LONG_SUBJECT, '2026-11-19', TEXT, { assignedOn: '2026-11-16' }),
       homework('Italian', '2026-11-24', 'Essay'),
     ],
-    topics: [9, 10].map((hour) => lesson(LONG_SUBJECT, '2026-11-16', hour, TEXT, { teacher })),
+    topics: [
+      ...[9, 10].map((hour) => lesson(LONG_SUBJECT, '2026-11-16', hour, TEXT, { teacher })),
+      ...['2026-10-29', '2026-11-05', '2026-11-12'].flatMap((thursday) => [
+        lesson('Italian', thursday, 1, 'Dante'),
+        lesson('Lingua e cultura straniera, conversazione', thursday, 3, TEXT),
+      ]),
+    ],
     attendance: [
       event('absence', '2026-11-16', { justified: true, justification }),
       event('late', '2026-11-10'),
@@ -105,7 +111,10 @@ export async function walkEveryScreen(app, inspect) {
   await at('Homework', TEXT);
   await app.choose('Lesson topics');
   await at('Lesson topics', '9–10');
-  await app.press('Hours 9–10');
+  await app.press('Thu 19 Nov');
+  await at('A day ahead', 'Last time: Dante', 'Also due');
+  await glance('Timetable', '1 hour a week');
+  await app.press('Mon 16 Nov', 'Hours 9–10');
   await app.field('My note').fill('Ask about the second example');
   await tick(app, 'Bookmark');
   await at('A lesson', 'Marks of that day');
@@ -125,6 +134,8 @@ export async function walkEveryScreen(app, inspect) {
   await glance('Saved', 'My note');
   await app.field('Search lessons').fill('projections');
   await at('Search', 'All subjects', 'My note');
+  await app.field('Search lessons').fill('nothing like this');
+  await at('A search without matches', 'Try fewer');
   await app.choose('Attendance');
   await at('Attendance', 'Medical appointment');
   await app.choose('Notes');

@@ -8,7 +8,9 @@ import { phone, setConnected } from '../harness/phone';
 import { controls, fillRegisters, PARENT, TODAY } from '../harness/register';
 
 const NOT_DOWNLOADED = 'Nothing downloaded yet';
-const lesson = { date: TODAY, subjectKey: 'maths', hour: 1 };
+const lesson = () => ({
+  key: phone.database.prepare(`SELECT key FROM topics WHERE topic LIKE '%Giulia'`).pluck().get(),
+});
 const accountId = () => phone.database.prepare('SELECT id FROM accounts').pluck().get();
 
 // A route's file, its address, what it shows, and what it shows before the first sync.
@@ -28,11 +30,12 @@ const PAGES = () => [
   ['(student)/homework/new', PATHS.homeworkNews, 'No new homework', NOT_DOWNLOADED],
   ['(student)/homework/tests', PATHS.tests, 'No test is announced', NOT_DOWNLOADED],
   ['(student)/homework/task', PATHS.task({ day: TODAY }), 'What to do'],
-  ['(student)/lessons/lesson', PATHS.lesson(lesson), 'My note', NOT_DOWNLOADED],
+  ['(student)/lessons/lesson', PATHS.lesson(lesson()), 'My note', NOT_DOWNLOADED],
   ['(student)/lessons/subjects', PATHS.taughtSubjects, /1 hour taught/, NOT_DOWNLOADED],
   ['(student)/lessons/subject', PATHS.subjectYear('maths'), 'Topic of Giulia', NOT_DOWNLOADED],
   ['(student)/lessons/revise', PATHS.revise('maths'), 'Topic of Giulia', NOT_DOWNLOADED],
   ['(student)/lessons/missed', PATHS.missed(), 'Topic of Giulia', NOT_DOWNLOADED],
+  ['(student)/lessons/timetable', PATHS.timetable, 'No usual timetable to show', NOT_DOWNLOADED],
   ['(student)/lessons/saved', PATHS.saved, 'Nothing saved yet', NOT_DOWNLOADED],
   ['(student)/profile', PATHS.profile, 'Mean of the subject averages'],
   ['(household)/family', PATHS.family, /Note of Marco/, NOT_DOWNLOADED],

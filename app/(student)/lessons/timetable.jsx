@@ -1,0 +1,1 @@
+export { TimetablePage as default } from '../../../components/lessons/TimetablePage';

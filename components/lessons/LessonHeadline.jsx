@@ -1,0 +1,95 @@
+import { StyleSheet } from 'react-native';
+import { metaLine } from '../../constants/labels/common';
+import { longDay } from '../../constants/labels/dates';
+import { LESSONS } from '../../constants/labels/lessons';
+import { useProfile } from '../../context/profile';
+import { annotate } from '../../data/db/annotations';
+import { setFlags } from '../../data/db/flags';
+import { useInstantToggle, useWrite } from '../../hooks/useWrite';
+import { SPACE } from '../../theme/metrics';
+import { subjectLook } from '../../theme/subjects';
+import { hasLargeText } from '../../theme/typography';
+import { IconSquare } from '../ui/Accented';
+import { GlyphButton } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Column, Row } from '../ui/Layout';
+import { LinkedText } from '../ui/RichText';
+import { Meta, Text } from '../ui/Text';
+import { Tick } from '../ui/Tick';
+import { awayTag, LessonTags, useOrphanTag } from './LessonTags';
+
+/** A longer topic is a paragraph, and is set as one. */
+const LONGEST_TITLE = 120;
+
+const styles = StyleSheet.create({ bookmark: { marginRight: -SPACE.sm } });
+
+function Bookmark({ lesson: { key, keys, isBookmarked } }) {
+  const save = useWrite(annotate);
+  const [isOn, toggle] = useInstantToggle(key, isBookmarked, (value) =>
+    save({ keys, isBookmarked: value }),
+  );
+  return (
+    <Column style={styles.bookmark}>
+      <GlyphButton
+        role="checkbox"
+        aria-checked={isOn}
+        label={LESSONS.bookmark}
+        icon={isOn ? 'bookmark' : 'bookmark-border'}
+        tone="onPrimaryContainer"
+        disabled={useProfile().isPast}
+        onPress={toggle}
+      />
+    </Column>
+  );
+}
+
+function CaughtUpTick({ lesson: { key, keys, isCaughtUp } }) {
+  const save = useWrite(setFlags);
+  const [isChecked, toggle] = useInstantToggle(key, isCaughtUp, (isOn) =>
+    save({ section: 'topics', kind: 'caughtUp', keys, isOn }),
+  );
+  return (
+    <Tick
+      label={LESSONS.caughtUp}
+      isChecked={isChecked}
+      onToggle={toggle}
+      disabled={useProfile().isPast}
+    >
+      <Text variant="strong" fills>
+        {LESSONS.caughtUp}
+      </Text>
+    </Tick>
+  );
+}
+
+/** The top of a lesson's page: its topic as the title, when it was, and the bookmark. */
+export function LessonHeadline({ lesson }) {
+  const orphanTag = useOrphanTag();
+  const topic = lesson.topic ?? LESSONS.noTopic;
+  return (
+    <Card variant="primary">
+      <LinkedText
+        role="heading"
+        aria-level={2}
+        variant={topic.length > LONGEST_TITLE ? 'large' : 'title'}
+        tone={lesson.topic ? 'onPrimaryContainer' : 'secondary'}
+      >
+        {topic}
+      </LinkedText>
+      <Row>
+        {!hasLargeText() && <IconSquare {...subjectLook(lesson.subjectKey)} />}
+        <Column fills>
+          <Text variant="strong" tone="onPrimaryContainer">
+            {longDay(lesson.date)}
+          </Text>
+          <Meta tone="onPrimaryContainer">
+            {metaLine(LESSONS.hours(lesson.hours), lesson.teachers.join(', '))}
+          </Meta>
+        </Column>
+        <Bookmark lesson={lesson} />
+      </Row>
+      <LessonTags tags={[lesson.isOrphan && orphanTag, awayTag(lesson)].filter(Boolean)} />
+      {lesson.away && <CaughtUpTick lesson={lesson} />}
+    </Card>
+  );
+}

@@ -1,0 +1,165 @@
+import { View } from 'react-native';
+import { accessibleName, metaLine } from '../../constants/labels/common';
+import { LESSONS } from '../../constants/labels/lessons';
+import { REVISION } from '../../constants/labels/revision';
+import { TIMETABLE } from '../../constants/labels/timetable';
+import { PATHS } from '../../constants/routes';
+import { themedStyles } from '../../context/appearance';
+import { openPage } from '../../hooks/navigation';
+import { RADIUS, SPACE } from '../../theme/metrics';
+import { subjectLook } from '../../theme/subjects';
+import { hasLargeText } from '../../theme/typography';
+import { excerptOf } from '../../utils/search';
+import { Icon } from '../ui/Icon';
+import { Column, Row } from '../ui/Layout';
+import { Tap } from '../ui/Tap';
+import { Heading, Meta, Text } from '../ui/Text';
+
+const LEAD_WIDTH = 36;
+
+// An outline with no fill, so that a guess never looks like a recorded lesson.
+const useStyles = themedStyles((palette) => ({
+  frame: {
+    padding: SPACE.md,
+    paddingBottom: SPACE.sm,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: palette.outline,
+  },
+  lesson: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.sm },
+  lead: { minWidth: LEAD_WIDTH, alignSelf: 'flex-start', alignItems: 'center' },
+  indented: { marginLeft: LEAD_WIDTH + SPACE.md },
+  alsoDue: { paddingVertical: SPACE.sm },
+  test: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    marginBottom: SPACE.xs,
+    padding: SPACE.sm,
+    paddingLeft: SPACE.md,
+    borderRadius: RADIUS.chip,
+    backgroundColor: palette.accents.warning.tint,
+  },
+}));
+
+const dueText = (item) => TIMETABLE.dueItem({ ...item, text: excerptOf(item.text) });
+const isToRevise = (item) => item.isTest && item.subjectKey;
+
+function DueLine({ item, subject }) {
+  return (
+    <Text tone={item.isDone ? 'secondary' : 'primary'} numberOfLines={3}>
+      {metaLine(subject, dueText(item))}
+    </Text>
+  );
+}
+
+function TestLink({ test, subject }) {
+  const styles = useStyles();
+  const kind = metaLine(TIMETABLE.test(test), subject);
+  const text = excerptOf(test.text);
+  return (
+    <Tap
+      label={accessibleName(kind, text, REVISION.title)}
+      onPress={() => openPage(PATHS.revise(test.subjectKey))}
+      style={[styles.test, !hasLargeText() && styles.indented]}
+    >
+      <Column fills>
+        <Text variant="label" tone="warning">
+          {kind}
+        </Text>
+        <Text variant="strong" numberOfLines={3}>
+          {text}
+        </Text>
+      </Column>
+      <Icon name="chevron-right" size="medium" tone="warning" />
+    </Tap>
+  );
+}
+
+/** It opens the subject's last lesson, which is where the class left off. */
+function UsualLesson({ lesson: { subjectKey, subject, hours, last, isRepeat, due } }) {
+  const styles = useStyles();
+  const { icon, accent } = subjectLook(subjectKey);
+  const lastTopic = last && !isRepeat && TIMETABLE.lastTopic(excerptOf(last.topic));
+  const homework = due.filter((item) => !isToRevise(item));
+  return (
+    <>
+      <Tap
+        label={accessibleName(
+          TIMETABLE.usually,
+          LESSONS.hours(hours),
+          subject,
+          lastTopic,
+          ...homework.map(dueText),
+        )}
+        onPress={() => openPage(last ? PATHS.lesson(last) : PATHS.subjectYear(subjectKey))}
+        style={styles.lesson}
+      >
+        {!hasLargeText() && (
+          <View style={styles.lead}>
+            {hours.length ? (
+              <Text variant="control" tone={accent}>
+                {LESSONS.hourSpan(hours)}
+              </Text>
+            ) : (
+              <Icon name={icon} size="medium" tone={accent} />
+            )}
+          </View>
+        )}
+        <Column fills>
+          <Meta>{hasLargeText() && LESSONS.hours(hours)}</Meta>
+          <Text variant="strong">{subject}</Text>
+          {lastTopic ? (
+            <Text tone="secondary" numberOfLines={2}>
+              {lastTopic}
+            </Text>
+          ) : null}
+          {homework.map((item) => (
+            <DueLine key={item.key} item={item} />
+          ))}
+        </Column>
+      </Tap>
+      {due.filter(isToRevise).map((test) => (
+        <TestLink key={test.key} test={test} />
+      ))}
+    </>
+  );
+}
+
+function AlsoDue({ items }) {
+  const styles = useStyles();
+  return (
+    <>
+      <Column style={[styles.alsoDue, !hasLargeText() && styles.indented]}>
+        <Text variant="strong">{TIMETABLE.alsoDue}</Text>
+        {items
+          .filter((item) => !isToRevise(item))
+          .map((item) => (
+            <DueLine key={item.key} item={item} subject={item.subject} />
+          ))}
+      </Column>
+      {items.filter(isToRevise).map((test) => (
+        <TestLink key={test.key} test={test} subject={test.subject} />
+      ))}
+    </>
+  );
+}
+
+/** What a day usually holds, with where each subject left off and what is due. */
+export function UsualDay({ lessons, alsoDue }) {
+  return (
+    <View style={useStyles().frame}>
+      <Row wraps gap="sm">
+        <Heading level={4} variant="strong" tone="primary">
+          {TIMETABLE.usually}
+        </Heading>
+        <Meta>{TIMETABLE.notRecorded}</Meta>
+      </Row>
+      {lessons.map((lesson) => (
+        <UsualLesson key={`${lesson.hours} ${lesson.subjectKey}`} lesson={lesson} />
+      ))}
+      {alsoDue.length > 0 && <AlsoDue items={alsoDue} />}
+    </View>
+  );
+}
