@@ -1,9 +1,4 @@
 import { isWholeDay } from './attendance.js';
-import { isWeekendDay, shiftDay } from './days.js';
-import { ascending, groupBy, runsOf } from './lists.js';
-
-export const hasKnownHours = (event) =>
-  isWholeDay(event) || (event.type !== 'absence' && event.hours !== null);
 
 const between0And1 = (value) => Math.max(0, Math.min(1, value));
 
@@ -30,39 +25,3 @@ export function missedPartOf({ hours }, dayEvents) {
   const isCertain = takenBy(dayEvents.filter((event) => event.type === 'late')).length > 0;
   return { missedHours, away: isCertain ? 'missed' : 'probably' };
 }
-
-function nextSchoolDay(day, hasLessons) {
-  let next = shiftDay(day, 1);
-  while (isWeekendDay(next) && !hasLessons(next)) next = shiftDay(next, 1);
-  return next;
-}
-
-/**
- * Spells away, newest first. Whole days in a row are one spell, also across a weekend without
- * lessons. A part of a day is a spell of its own.
- */
-export function spellsOf(events, hasLessons) {
-  const days = [...groupBy(events, (event) => event.date)]
-    .map(([date, own]) => ({ date, events: own, isWhole: own.some(isWholeDay) }))
-    .sort(ascending((day) => day.date));
-  const continues = (before, day) =>
-    before.isWhole && day.isWhole && day.date <= nextSchoolDay(before.date, hasLessons);
-  return runsOf(days, continues)
-    .map((run) => ({
-      days: run.map((day) => day.date),
-      isWhole: run[0].isWhole,
-      events: run.flatMap((day) => day.events),
-    }))
-    .reverse();
-}
-
-/** The last due day on which homework with no date of setting may stem from a spell. */
-export function undatedHomeworkHorizon({ days, isWhole }, hasLessons) {
-  const returnDay = isWhole ? nextSchoolDay(days.at(-1), hasLessons) : days[0];
-  return shiftDay(returnDay, 7);
-}
-
-export const isHomeworkOfSpell = (homework, days, horizon) =>
-  homework.assignedOn
-    ? days.includes(homework.assignedOn)
-    : homework.dueOn >= days[0] && homework.dueOn <= horizon;

@@ -1,37 +1,28 @@
 import { ATTENDANCE } from '../../constants/labels/attendance';
-import { metaLine, accessibleName } from '../../constants/labels/common';
-import { shortDay } from '../../constants/labels/dates';
+import { accessibleName, metaLine } from '../../constants/labels/common';
 import { PATHS } from '../../constants/routes';
 import { openPage } from '../../hooks/navigation';
-import { Pill } from '../ui/Accented';
-import { Row } from '../ui/Layout';
 import { LinkRow } from '../ui/LinkRow';
-import { Meta } from '../ui/Text';
+import { Text } from '../ui/Text';
+import { EVENT_LOOKS, lengthOf, statusOf } from './eventWords';
+import { StatusPills } from './StatusPills';
 
-export const EVENT_LOOKS = {
-  absence: { icon: 'event-busy', accent: 'pink' },
-  late: { icon: 'schedule', accent: 'gold' },
-  earlyExit: { icon: 'logout', accent: 'blue' },
-};
-
-/** An event, which leads to the lessons that it missed. */
-export function AttendanceRow({ event }) {
-  const title = ATTENDANCE.types[event.type];
-  const meta = metaLine(shortDay(event.date), ATTENDANCE.hours(event));
-  const status = ATTENDANCE.status(event.justified);
-  const justification = ATTENDANCE.justification(event);
+/** An entry, which opens its own page. `news` is its pill while it is new or changed. */
+export function AttendanceRow({ entry, news }) {
+  const title = ATTENDANCE.types[entry.type];
+  const meta = metaLine(ATTENDANCE.days(entry.days), lengthOf(entry));
+  const pills = [statusOf(entry), news].filter(Boolean);
+  const justification = ATTENDANCE.justification(entry);
   return (
     <LinkRow
-      {...EVENT_LOOKS[event.type]}
+      {...EVENT_LOOKS[entry.type]}
       title={title}
-      meta={meta}
-      label={accessibleName(title, meta, status, justification)}
-      onPress={() => openPage(PATHS.missed(event.date))}
+      label={accessibleName(title, meta, ...pills.map((pill) => pill.text), justification)}
+      onPress={() => openPage(PATHS.attendanceEvent(entry.key))}
     >
-      <Row>
-        <Pill accent={event.justified ? 'good' : 'bad'}>{status}</Pill>
-      </Row>
-      <Meta>{justification}</Meta>
+      <Text tone="secondary">{meta}</Text>
+      <StatusPills pills={pills} />
+      {Boolean(justification) && <Text tone="secondary">{justification}</Text>}
     </LinkRow>
   );
 }

@@ -1,45 +1,64 @@
+import { useMemo } from 'react';
 import { ATTENDANCE } from '../../constants/labels/attendance';
+import { monthName } from '../../constants/labels/dates';
 import { attendanceRecord } from '../../data/reads/attendance';
 import { useRead } from '../../hooks/useRead';
+import { useSeen } from '../../hooks/useSeen';
 import { useShownSection } from '../../hooks/useShownSection';
+import { attendanceTotals } from '../../utils/attendance';
+import { groupBy } from '../../utils/lists';
+import { monthOf } from '../../utils/months';
 import { SectionEmpty } from '../status/SectionEmpty';
 import { SectionNotices } from '../status/SectionNotices';
+import { GroupHeading } from '../ui/GroupHeading';
 import { List, Spaced } from '../ui/List';
 import { Meta } from '../ui/Text';
-import { FigureTile, TileGrid } from '../ui/Tiles';
 import { AttendanceRow } from './AttendanceRow';
+import { AttendanceSummary } from './AttendanceSummary';
+import { newsOf } from './eventWords';
+import { MonthCalendar } from './MonthCalendar';
 
-function Totals({ totals }) {
+const rowsByMonth = (entries) =>
+  [...groupBy(entries, (entry) => monthOf(entry.date))].flatMap(([month, own]) => [
+    { type: 'month', key: month, entries: own },
+    ...own.map((entry) => ({ type: 'entry', key: entry.key, entry })),
+  ]);
+
+function MonthHeading({ month, entries }) {
+  const totals = attendanceTotals(entries.flatMap((entry) => entry.events));
   return (
-    <Spaced>
-      <TileGrid>
-        <FigureTile columns={3} figure={totals.daysAbsent} title={ATTENDANCE.daysAbsent} />
-        <FigureTile columns={3} figure={totals.lateEntries} title={ATTENDANCE.lateEntries} />
-        <FigureTile
-          columns={3}
-          figure={totals.toJustify}
-          title={ATTENDANCE.toJustify}
-          tone={totals.toJustify ? 'bad' : 'good'}
-        />
-      </TileGrid>
-      <Meta>{ATTENDANCE.otherTotals(totals)}</Meta>
-    </Spaced>
+    <>
+      <GroupHeading title={monthName(month)} />
+      <Meta>{ATTENDANCE.monthTotals(totals)}</Meta>
+    </>
   );
 }
-
-const renderRow = (event) => <AttendanceRow event={event} />;
 
 export function AttendanceScreen() {
   useShownSection('attendance');
   const record = useRead(attendanceRecord);
+  const { onItemsInView, isShownAsNew } = useSeen('attendance');
+  const rows = useMemo(() => record && rowsByMonth(record.entries), [record]);
   return (
     <List
-      rows={record?.events}
-      renderRow={renderRow}
+      rows={rows}
+      renderRow={({ key, entry, entries }) =>
+        entry ? (
+          <AttendanceRow entry={entry} news={newsOf(entry, isShownAsNew)} />
+        ) : (
+          <MonthHeading month={key} entries={entries} />
+        )
+      }
+      onItemsInView={(inView) => onItemsInView(inView.flatMap((row) => row.entry?.events ?? []))}
       header={
         <>
           <SectionNotices section="attendance" />
-          {record?.events.length > 0 && <Totals totals={record.totals} />}
+          {record?.events.length > 0 && (
+            <Spaced>
+              <AttendanceSummary totals={record.totals} share={record.share} />
+              <MonthCalendar events={record.events} recordedDays={record.recordedDays} />
+            </Spaced>
+          )}
         </>
       }
       empty={

@@ -7,7 +7,7 @@ import { FAMILY } from '../../constants/labels/profiles';
 import { PATHS } from '../../constants/routes';
 import { subjectLook } from '../../theme/subjects';
 import { distinct } from '../../utils/lists';
-import { EVENT_LOOKS } from '../attendance/AttendanceRow';
+import { EVENT_LOOKS, lengthOf, statusOf } from '../attendance/eventWords';
 
 const MARKS_SHOWN = 3;
 const DAYS_SHOWN = 3;
@@ -79,7 +79,7 @@ const FEED_LINES = {
   attendance: (event) => ({
     ...EVENT_LOOKS[event.type],
     title: ATTENDANCE.types[event.type],
-    meta: metaLine(ATTENDANCE.hours(event), ATTENDANCE.status(event.justified)),
+    meta: metaLine(lengthOf(event), statusOf(event)?.text),
     tab: PATHS.attendance,
   }),
   communications: ({ title, key }) => ({

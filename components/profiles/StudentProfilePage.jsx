@@ -1,3 +1,4 @@
+import { ATTENDANCE } from '../../constants/labels/attendance';
 import { GRADES } from '../../constants/labels/grades';
 import { PROFILES } from '../../constants/labels/profiles';
 import { studentFigures, subjectOverview } from '../../data/reads/overview';
@@ -41,7 +42,7 @@ function SubjectRows({ summaries, knowsAbsences }) {
           summary={summaryOf(each) ?? { ...each, ...NO_MARKS }}
           details={[
             each.teachers.join(', '),
-            knowsAbsences && PROFILES.hoursMissed(each.hoursMissed),
+            knowsAbsences && ATTENDANCE.missedOfSubject(each.missed),
           ]}
         />
       ))}

@@ -1,5 +1,7 @@
 import { AGENDA } from './agenda';
 import { counted, metaLine } from './common';
+import { shortDay } from './dates';
+import { LESSONS } from './lessons';
 import { block, blocks, bullet, flaggedLine, groupedBlocks } from './sharedText';
 
 export const MISSED = {
@@ -7,26 +9,50 @@ export const MISSED = {
   empty: 'Nothing missed',
   emptyHint: 'After an absence, its lessons and homework are listed here.',
   daysAway: (count) => `${counted(count, 'day')} absent`,
-  left: (count, total) =>
-    count ? `${count} of ${counted(total, 'lesson')} left` : 'All caught up',
-  wholeSpell: 'Caught up on all',
-  unknownHours: 'The register does not say which hours were missed.',
+  left: ({ lessons, homework }) =>
+    metaLine(
+      lessons.left > 0 && `${lessons.left} of ${counted(lessons.total, 'lesson')} left`,
+      homework.left > 0 && `${counted(homework.left, 'homework item')} to do`,
+    ),
+  allCaughtUp: 'All caught up',
+  allListedDone: 'Nothing left of what is listed',
+  contents: (lessons, tests, homework) =>
+    metaLine(
+      lessons > 0 && counted(lessons, 'lesson'),
+      tests > 0 && counted(tests, 'test'),
+      homework > 0 && counted(homework, 'homework item'),
+    ),
+  tickAll: 'Caught up on all lessons',
+  remarks: {
+    unknownHours: 'The register does not say which hours were missed.',
+    dayNotOver: 'The day’s last lessons may not be recorded yet.',
+    noneRecorded: 'No lessons are recorded for this time.',
+    someNotRecorded: 'Some of these days have no recorded lessons.',
+    noWholeLesson: 'No recorded lesson was missed for a whole hour.',
+    notDownloaded: 'The lessons are not downloaded yet.',
+  },
   seeTheDay: 'Lessons of that day',
-  noneRecorded: 'No lessons are recorded for this time.',
-  noneInHours: 'No recorded lesson falls in the hours missed.',
-  homework: 'Homework',
+  stillDue: 'Homework still due',
+  tests: 'Tests missed',
+  probableTest: 'Probably missed this test',
+  lessons: 'Lessons',
+  pastDue: 'Earlier homework',
   undated: 'No date of setting: it may be from this time',
   showAll: 'Show every absence',
   share: (span) => `Share catch-up list, ${span}`,
 };
 
-export const catchUpText = (span, { lessons, homework, hasUnknownHours }) =>
+const homeworkLine = (item) => bullet(metaLine(item.subject, AGENDA.due(item)), item.text);
+
+const testLine = ({ subject, date, isGuess, text }) =>
+  bullet(metaLine(subject, shortDay(date), isGuess && MISSED.probableTest), text);
+
+export const catchUpText = (title, span, { stillDue, tests, lessons, pastDue, remark }) =>
   blocks(
-    metaLine(MISSED.title(), span),
-    hasUnknownHours && MISSED.unknownHours,
-    groupedBlocks(lessons, (lesson) => lesson.subject, flaggedLine),
-    block(
-      MISSED.homework,
-      homework.map((item) => bullet(metaLine(item.subject, AGENDA.due(item.dueOn)), item.text)),
-    ),
+    metaLine(title, span),
+    MISSED.remarks[remark],
+    block(MISSED.stillDue, stillDue.map(homeworkLine)),
+    block(MISSED.tests, tests.map(testLine)),
+    groupedBlocks(lessons, LESSONS.subjectName, flaggedLine),
+    block(MISSED.pastDue, pastDue.map(homeworkLine)),
   );

@@ -28,7 +28,6 @@ export const PROFILES = {
   toJustify: (count) => `${count} to justify`,
   missedLately: `Lessons missed in the last ${RECENT_DAYS} days`,
   subjects: 'Subject by subject',
-  hoursMissed: (count) => `${counted(count, 'hour')} missed`,
   hoursMissedNote: 'Hours missed leave out events whose hours the register does not give.',
   dataAge: 'How fresh this is',
 

@@ -1,13 +1,15 @@
 import { parseISO } from 'date-fns/parseISO';
 import { FEED_DAYS, RECENT_DAYS } from '../../config/limits';
+import { eventsToJustify } from '../../utils/attendance';
 import { dayOf, shiftDay } from '../../utils/days';
 import { isNew, withSubjectName } from '../db/fragments';
+import { ATTENDANCE_TABLES, selectEvents } from './attendance';
 import { homeworkAhead } from './homework';
 import { newsCounts } from './status';
 
 /** What a parent should look at for one child, and the child's last days. It marks nothing. */
 export const childDigest = {
-  tables: [...newsCounts.tables, ...homeworkAhead.tables, 'attendance'],
+  tables: [...newsCounts.tables, ...homeworkAhead.tables, ...ATTENDANCE_TABLES],
   async load(sql, profileId, { today }) {
     const since = shiftDay(today, 1 - RECENT_DAYS);
     const feedStart = shiftDay(today, 1 - FEED_DAYS);
@@ -21,24 +23,23 @@ export const childDigest = {
       recent('grades', 'subjectKey, subject, valueText', { from: withSubjectName('grades') }),
       recent('notes', 'text, kind'),
       recent('communications', 'title', { start: parseISO(since).toISOString() }),
-      sql.all(
-        `SELECT 'attendance' AS section, key, date, type, hours, justified FROM attendance
-         WHERE profileId = $profileId AND (date >= $feedStart OR NOT justified) ORDER BY date DESC`,
-        { profileId, feedStart },
-      ),
+      selectEvents(sql, profileId),
       homeworkAhead.load(sql, profileId, { today, from: shiftDay(today, 1) }),
     ]);
     const communications = notices.map((each) => ({ ...each, date: dayOf(parseISO(each.date)) }));
     const unread = (items) => items.filter((item) => item.isUnread);
     return {
-      toJustify: events.filter((event) => !event.justified),
+      toJustify: eventsToJustify(events),
       newMarks: unread(marks),
       unreadNotes: unread(notes),
       unreadCommunications: unread(communications),
       nextHomework: homework.items.filter((item) => item.dueOn && item.dueOn === homework.day),
-      feed: [...events, ...notes, ...marks, ...communications].filter(
-        (item) => item.date >= feedStart && item.date <= today,
-      ),
+      feed: [
+        ...events.map((event) => ({ ...event, section: 'attendance' })),
+        ...notes,
+        ...marks,
+        ...communications,
+      ].filter((item) => item.date >= feedStart && item.date <= today),
     };
   },
 };

@@ -3,6 +3,7 @@ import { mergeLessons } from '../../utils/lessons';
 import { groupBy } from '../../utils/lists';
 import { missedPartOf } from '../../utils/missed';
 import { hasFlag, inList, withSubjectName } from '../db/fragments';
+import { selectEvents } from './attendance';
 
 export const LESSON_TABLES = [
   'topics',
@@ -12,18 +13,6 @@ export const LESSON_TABLES = [
   'attendance',
   'homework',
 ];
-
-/**
- * Events with their day's last recorded hour, from which an early exit counts back.
- * Left to choose, SQLite would read the whole year's lessons for each event.
- */
-export const selectEventsWithLastHour = (sql, condition, parameters) =>
-  sql.all(
-    `SELECT date, type, hours, (SELECT max(hour) FROM topics INDEXED BY topicsByDate
-       WHERE topics.profileId = attendance.profileId AND topics.date = attendance.date) AS lastHour
-     FROM attendance WHERE ${condition}`,
-    parameters,
-  );
 
 /**
  * Everything about the lessons of some days, oldest first, in one subject or all. Every view of
@@ -43,7 +32,7 @@ export async function loadLessonDays(sql, profileId, days, subjectKey = null) {
       parameters,
     ),
     sql.all(`SELECT * FROM annotations WHERE ${inScope}`, parameters),
-    selectEventsWithLastHour(sql, onTheDays, parameters),
+    selectEvents(sql, profileId, days),
   ]);
   const eventsByDay = groupBy(events, (event) => event.date);
   const subjectDay = (each) => each.date + each.subjectKey;

@@ -2,10 +2,9 @@ import { RECENT_DAYS } from '../../config/limits';
 import { attendanceTotals, daysWithEvents } from '../../utils/attendance';
 import { shiftDay } from '../../utils/days';
 import { ascending, groupBy } from '../../utils/lists';
-import { missedPartOf } from '../../utils/missed';
-import { selectEvents } from './attendance';
+import { selectEvents, subjectsMissed } from './attendance';
 import { HOMEWORK_TABLES, loadHomework } from './homework';
-import { LESSON_TABLES, loadLessonDays, selectEventsWithLastHour } from './lessonDays';
+import { LESSON_TABLES, loadLessonDays } from './lessonDays';
 import { taughtSubjects, teacherList } from './subjectLessons';
 
 /** The figures on a profile's tiles, but for the mean. */
@@ -29,45 +28,26 @@ export const studentFigures = {
   },
 };
 
-async function hoursMissedBySubject(sql, profileId) {
-  const [events, taught] = await Promise.all([
-    selectEventsWithLastHour(sql, 'profileId = $profileId', { profileId }),
-    sql.all(
-      `SELECT date, subjectKey, json_group_array(DISTINCT hour) AS hours FROM topics
-       WHERE profileId = $profileId
-       AND date IN (SELECT date FROM attendance WHERE profileId = $profileId)
-       GROUP BY date, subjectKey`,
-      { profileId },
-    ),
-  ]);
-  const eventsByDay = groupBy(events, (event) => event.date);
-  const totals = new Map();
-  for (const { date, subjectKey, hours } of taught) {
-    const { missedHours } = missedPartOf({ hours: JSON.parse(hours) }, eventsByDay.get(date));
-    totals.set(subjectKey, (totals.get(subjectKey) ?? 0) + missedHours.length);
-  }
-  return totals;
-}
-
-/** Every subject with a lesson or a mark, with its teachers and the hours missed. */
+/** Every subject with a lesson or a mark, with its teachers and what it missed. */
 export const subjectOverview = {
-  tables: ['topics', 'grades', 'subjects', 'attendance'],
+  tables: [...subjectsMissed.tables, 'grades', 'subjects'],
   async load(sql, profileId) {
-    const [taught, markers, hoursMissed] = await Promise.all([
+    const [taught, markers, missed] = await Promise.all([
       taughtSubjects.load(sql, profileId),
       sql.all(
         `SELECT DISTINCT subjectKey, subject, teacher FROM grades
          JOIN subjects USING (profileId, subjectKey) WHERE profileId = $profileId`,
         { profileId },
       ),
-      hoursMissedBySubject(sql, profileId),
+      subjectsMissed.load(sql, profileId),
     ]);
     return [...groupBy([...taught, ...markers], (each) => each.subjectKey)]
+      .filter(([subjectKey]) => subjectKey)
       .map(([subjectKey, mentions]) => ({
         subjectKey,
         subject: mentions[0].subject,
         teachers: teacherList(mentions.flatMap((each) => each.teachers ?? [each.teacher])),
-        hoursMissed: hoursMissed.get(subjectKey) ?? 0,
+        missed: missed.get(subjectKey) ?? { hours: 0, lessons: 0 },
       }))
       .sort(ascending((each) => each.subjectKey));
   },

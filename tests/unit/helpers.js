@@ -48,11 +48,3 @@ export const anyLessonRows = fc.array(
     .map(({ hour, topic, ...rest }) => lessonRow(hour, topic, rest)),
   { maxLength: 25, size: 'max' },
 );
-
-export const eventOn = (date, type = 'absence', hours = null, more = {}) => ({
-  date,
-  type,
-  hours,
-  justified: true,
-  ...more,
-});

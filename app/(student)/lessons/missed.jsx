@@ -1,4 +1,4 @@
-import { MissedPage } from '../../../components/lessons/MissedPage';
+import { MissedPage } from '../../../components/missed/MissedPage';
 import { useRouteText } from '../../../hooks/navigation';
 
 export default function Route() {

@@ -89,7 +89,7 @@ const SECTION_TABLES = `
     `subjectKey TEXT NOT NULL, date TEXT NOT NULL, hour INTEGER, topic TEXT, teacher TEXT,
      search TEXT NOT NULL`,
   )}
-  CREATE INDEX topicsByDate ON topics (profileId, date, subjectKey, search);
+  CREATE INDEX topicsByDate ON topics (profileId, date, subjectKey, hour, search);
   CREATE INDEX topicsBySubject ON topics (profileId, subjectKey, date, hour, teacher);
   ${sectionTable(
     'attendance',

@@ -11,6 +11,8 @@ const NOT_DOWNLOADED = 'Nothing downloaded yet';
 const lesson = () => ({
   key: phone.database.prepare(`SELECT key FROM topics WHERE topic LIKE '%Giulia'`).pluck().get(),
 });
+const eventKey = () =>
+  phone.database.prepare(`SELECT key FROM attendance WHERE reason LIKE '%Giulia'`).pluck().get();
 const accountId = () => phone.database.prepare('SELECT id FROM accounts').pluck().get();
 
 // A route's file, its address, what it shows, and what it shows before the first sync.
@@ -23,6 +25,7 @@ const PAGES = () => [
   ['(tabs)/index', PATHS.grades, 'Subject of Giulia', NOT_DOWNLOADED],
   ['(student)/subject', PATHS.subject('subject of giulia'), 'What I need', NOT_DOWNLOADED],
   ['(student)/marks', PATHS.marks(), 'Subject of Giulia · Other', NOT_DOWNLOADED],
+  ['(student)/attendance-event', PATHS.attendanceEvent(eventKey()), 'Reason', NOT_DOWNLOADED],
   ['(student)/report-cards', PATHS.reportCards, 'Available offline', NOT_DOWNLOADED],
   ['(student)/communications', PATHS.communications, 'Notice of Giulia', NOT_DOWNLOADED],
   ['(student)/communication', PATHS.communication('1#0'), 'Notice of Giulia', NOT_DOWNLOADED],

@@ -1,0 +1,6 @@
+import { EventPage } from '../../components/attendance/EventPage';
+import { useRouteText } from '../../hooks/navigation';
+
+export default function Route() {
+  return <EventPage {...useRouteText()} />;
+}
