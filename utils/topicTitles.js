@@ -6,10 +6,12 @@ const ACTIVITY_WORDS = new Set(
   `and at in of on with the e di a alla con sugli degli dei del della
   exercise exercises practice guided problems drills examples questions answers discussion
   review revision recap introduction continued conclusion part explanation reading analysis
+  commentary context key ideas summary concept map translation worked textbook textbooks passages
   homework corrected correction work group groups small pairs teams class board warm up
   oral written test tests
   esercizi esercitazione problemi esempi domande discussione ripasso riepilogo introduzione
   continuazione conclusione parte spiegazione lettura analisi compiti correzione lavoro gruppo
+  commento contesto riassunto sintesi mappa concettuale traduzione
   gruppi coppie classe lavagna orale orali scritta verifica verifiche interrogazione interrogazioni`.split(
     /\s+/,
   ),

@@ -102,7 +102,11 @@ export function HomeworkCard(props) {
           <Text tone="secondary">{metaLine(AGENDA.due(homework), remark)}</Text>
         ) : (
           <Meta>
-            {metaLine(assignedOn && AGENDA.setOn(assignedOn), isInferred && HOMEWORK.inferred)}
+            {metaLine(
+              assignedOn && AGENDA.setOn(assignedOn),
+              isInferred && HOMEWORK.inferred,
+              homework.isSubjectGuessed && HOMEWORK.subjectGuessed,
+            )}
           </Meta>
         )}
         {children}

@@ -1,14 +1,14 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AGENDA } from '../../constants/labels/agenda';
 import { SPACE } from '../../theme/metrics';
-import { textScale } from '../../theme/typography';
+import { hasLargeText } from '../../theme/typography';
 import { SectionEmpty } from '../status/SectionEmpty';
 import { SectionNotices } from '../status/SectionNotices';
 import { List, Spaced } from '../ui/List';
 import { WeekBar } from './WeekBar';
 
-/** With less room, which takes large text, the week's controls scroll away with the list. */
-const ROOM_TO_PIN = 480;
+/** With large text on a shorter screen, the week's controls scroll away with the list. */
+const ROOM_TO_PIN = 720;
 
 const styles = StyleSheet.create({ pinned: { paddingHorizontal: SPACE.gutter } });
 
@@ -28,9 +28,7 @@ function soughtRow(rows, { day, itemKey }) {
  */
 export function WeekList(props) {
   const { section, week, dots, rows, shownMonday, above, header, emptyAction, ...rest } = props;
-  const isPinned = useWindowDimensions().height / textScale() >= ROOM_TO_PIN;
-  // Controls that scroll stay in view until the user asks for a day.
-  const seeksDay = shownMonday === week.monday && (isPinned || week.move > 0);
+  const isPinned = useWindowDimensions().height >= ROOM_TO_PIN || !hasLargeText();
 
   const controls = (
     <>
@@ -45,7 +43,7 @@ export function WeekList(props) {
       <List
         rows={rows}
         showing={`${shownMonday} ${week.day} ${week.move}`}
-        startRow={seeksDay ? soughtRow(rows, week) : 0}
+        startRow={shownMonday === week.monday ? soughtRow(rows, week) : 0}
         header={
           <>
             {!isPinned && <Spaced>{controls}</Spaced>}

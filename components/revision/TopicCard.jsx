@@ -7,12 +7,13 @@ import { setFlags } from '../../data/db/flags';
 import { openPage } from '../../hooks/navigation';
 import { useInstantToggle, useWrite } from '../../hooks/useWrite';
 import { SPACE } from '../../theme/metrics';
+import { distinct } from '../../utils/lists';
 import { Pill } from '../ui/Accented';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { Tap } from '../ui/Tap';
-import { Text } from '../ui/Text';
+import { Meta, Text } from '../ui/Text';
 import { Tick } from '../ui/Tick';
 
 const ASIDE_LINES = 2;
@@ -38,20 +39,21 @@ export function TopicCard({ item }) {
   const [isRevised, toggle] = useInstantToggle(key, item.isRevised, (isOn) =>
     flag({ section: 'topics', kind: 'revised', keys, isOn }),
   );
-  const dates = lessons.map(REVISION.lesson);
-  const homework = item.homework.map(({ text }) => REVISION.homework(text));
+  const dates = REVISION.lessons(lessons);
+  const missed = lessons.filter((lesson) => lesson.away);
+  const homework = distinct(item.homework.map(({ text }) => text));
   const notes = item.notes.map(REVISION.note);
-  const toCatchUp = lessons.some((lesson) => lesson.away && !lesson.isCaughtUp);
   return (
     <Card row variant={isRevised ? 'low' : 'usual'} style={styles.card}>
       <Tick label={topic} isChecked={isRevised} onToggle={toggle} disabled={isPast} />
       <Tap
         label={accessibleName(
           topic,
-          ...dates,
+          dates,
+          ...missed.map(REVISION.missed),
+          homework.length > 0 && REVISION.homework,
           ...homework,
           ...notes,
-          toCatchUp && REVISION.toCatchUp,
         )}
         onPress={() => openPage(PATHS.lesson(lessons.at(-1)))}
         style={styles.link}
@@ -60,20 +62,25 @@ export function TopicCard({ item }) {
           <Text variant="heading" tone={isRevised ? 'secondary' : 'text'}>
             {topic}
           </Text>
-          <Text tone="secondary">{dates.join('\n')}</Text>
-          {homework.map((text, index) => (
-            <Aside key={index}>{text}</Aside>
+          <Text tone="secondary">{dates}</Text>
+          {missed.length > 0 && (
+            <Row wraps gap="xs">
+              {missed.map((lesson) => (
+                <Pill key={lesson.key} accent={lesson.isCaughtUp ? 'good' : 'bad'}>
+                  {REVISION.missed(lesson)}
+                </Pill>
+              ))}
+            </Row>
+          )}
+          <Meta variant="label">{homework.length > 0 && REVISION.homework}</Meta>
+          {homework.map((text) => (
+            <Aside key={text}>{REVISION.bullet(text)}</Aside>
           ))}
           {notes.map((text) => (
             <Aside key={text} tone="primary">
               {text}
             </Aside>
           ))}
-          {toCatchUp && (
-            <Row>
-              <Pill accent="bad">{REVISION.toCatchUp}</Pill>
-            </Row>
-          )}
         </Column>
         <Icon name="chevron-right" />
       </Tap>

@@ -9,6 +9,7 @@ export const HOMEWORK = {
   test: 'Test',
   own: 'Added by me',
   inferred: 'Day inferred from the lessons',
+  subjectGuessed: 'Subject taken from the text',
   options: (text) => `Options for ${text}`,
   edit: (text) => `Edit ${text}`,
   nextWork: (day) => `Next work: ${shortDay(day)}`,

@@ -1,5 +1,5 @@
 import { metaLine } from './common';
-import { shortDay } from './dates';
+import { dayAndMonth, shortDay } from './dates';
 import { LESSONS } from './lessons';
 import { block, blocks, bullet } from './sharedText';
 
@@ -31,11 +31,20 @@ export const REVISION = {
   progressTitle: 'Topics revised',
   progress: ({ revised, total }) => `${revised} of ${total}`,
   revised: ({ revised, total }) => `${revised} of ${total} revised`,
-  lesson: when,
-  homework: (text) => `Homework: ${text}`,
+  lessons: (lessons) =>
+    lessons
+      .map(({ date, hours }) =>
+        hours.length
+          ? `${dayAndMonth(date)} (${LESSONS.hours(hours).toLowerCase()})`
+          : dayAndMonth(date),
+      )
+      .join(', '),
+  missed: (lesson) =>
+    metaLine(LESSONS.away(lesson), dayAndMonth(lesson.date), lesson.isCaughtUp && LESSONS.caughtUp),
+  homework: 'Homework set',
+  bullet: (text) => `• ${text}`,
   note: (text) => `My note: ${text}`,
 
-  toCatchUp: 'To catch up',
   empty: 'No topics in this range',
   emptyHint: 'Change it to an earlier mark, or to other dates.',
 };

@@ -21,14 +21,6 @@ export const HOMEWORK_TABLES = [
   'topics',
 ];
 
-export const selectHomework = (sql, condition, parameters) =>
-  sql.all(
-    `SELECT key, subjectKey, subject, dueOn, assignedOn, text, ${hasFlag('homework', 'done')} AS isDone
-     FROM ${withSubjectName('homework')} WHERE profileId = $profileId AND ${condition}
-     ORDER BY +dueOn, subjectKey, key`,
-    parameters,
-  );
-
 const LAST_DAY = '9999-12-31';
 
 // Undated homework can fall due from `first` on only if it was set since its subject's last lesson
@@ -46,11 +38,12 @@ const MAY_FALL_DUE = `key IN (
     AND assignedOn BETWEEN date($first, '-${WAITING_DAYS + 7} days') AND $last)`;
 
 /** The conditions on the school's entries and, where they can match, on the user's tasks. */
-function conditionsOf({ due, setOn, keys }) {
+function conditionsOf({ due, setOn, keys, isNews }) {
   if (due) return { school: MAY_FALL_DUE, own: 'dueOn BETWEEN $first AND $last' };
   if (keys) return { school: inList('key', 'keys'), own: inList('key', 'keys') };
   if (setOn) return { school: inList('assignedOn', 'setOn') };
-  return { school: isNew('homework') };
+  if (isNews) return { school: isNew('homework') };
+  throw new TypeError('Say which homework to load');
 }
 
 const selectEntries = (sql, condition, parameters) =>

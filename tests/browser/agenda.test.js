@@ -58,7 +58,7 @@ appTest(
 
 appTest(
   'half past midnight on a Monday is that week',
-  { now: '2026-03-30T00:30:00+02:00' },
+  { now: '2026-03-30T00:30:00+02:00', giulia: { homework: [] } },
   async (app) => {
     await app.choose('Agenda');
     await app.shows('30 Mar – 5 Apr');
@@ -68,7 +68,7 @@ appTest(
 
 appTest(
   'weeks stay whole across the clock change',
-  { now: '2025-10-20T12:00:00+02:00' },
+  { now: '2025-10-20T12:00:00+02:00', giulia: { homework: [] } },
   async (app) => {
     await app.choose('Agenda');
     await showsDays(app, [20, 21, 22, 23, 24, 25, 26]);

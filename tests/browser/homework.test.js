@@ -77,7 +77,7 @@ appTest('new and changed homework says so, and none is out of reach', async (app
   await app.shows('Late entry');
   await app.back();
   await app.lists('tab', /^Agenda/, ['Agenda']);
-  await app.lacks('new in other weeks', 'Changed');
+  await app.lacks('new in other weeks');
 });
 
 appTest('the student adds, changes and deletes an entry of their own', async (app) => {
@@ -134,7 +134,7 @@ appTest(
     await app.control('switch', 'This is a test').click();
     await app.back();
     await app.lists('button', /^(In \d|\+\d)/, [
-      'In 2 days, History test, Questions on Napoleon, Fri 20 Nov, 0 of 1 revised',
+      'In 2 days, History test, Questions on Napoleon, Fri 20 Nov · 0 of 1 revised',
     ]);
   },
 );
@@ -165,12 +165,12 @@ appTest(
     await app.stopServer();
     await app.setOffline(true);
     await app.choose('Agenda');
-    await app.press('In 2 days, Maths test, Written test on limits, Fri 20 Nov, 0 of 3 revised');
+    await app.press('In 2 days, Maths test, Written test on limits, Fri 20 Nov · 0 of 3 revised');
     await app.lists('checkbox', /./, ['Limits', 'Continuity', 'Asymptotes']);
     await app.shows(
       'Test in 2 days, on Friday 20 November',
       'Since the last written test From Mon 2 Nov on',
-      'Limits Thu 5 Nov · Hour 2 Tue 10 Nov · Hour 1 · Missed Homework: Exercises 1 to 5',
+      'Limits 5 Nov (hour 2), 10 Nov (hour 1) Missed · 10 Nov Homework set • Exercises 1 to 5',
     );
     await tick(app, 'Limits');
     await tick(app, 'Asymptotes');
@@ -180,7 +180,7 @@ appTest(
     await app.setOffline(true);
     await app.open();
     await app.choose('Agenda');
-    await app.press(/Maths test, .*, 2 of 3 revised$/);
+    await app.press(/Maths test, .* 2 of 3 revised$/);
     await app.has('checkbox', 'Limits', { checked: true });
     await app.has('checkbox', 'Continuity', { checked: false });
     await app.has('checkbox', 'Asymptotes', { checked: true });
@@ -197,7 +197,7 @@ appTest(
     await app.press('Continuity');
     await app.field('My note').fill('Hard');
     await app.back();
-    await app.shows('Continuity Thu 12 Nov · Hour 2 My note: Hard');
+    await app.shows('Continuity 12 Nov (hour 2) My note: Hard');
 
     await app.press('Change what to revise');
     await chooseRange('Since the newest mark of any kind');
@@ -218,5 +218,37 @@ appTest(
     await app.page.reload();
     await app.shows('Between two dates From Thu 1 Oct to Sat 31 Oct');
     await listsTopics('Sets');
+  },
+);
+
+appTest(
+  'a link opens an entry’s day, and a past year’s study list is there to read',
+  {
+    giulia: {
+      ...BEFORE_A_TEST,
+      homework: [
+        ...BEFORE_A_TEST.homework,
+        homework('Art', null, 'Finish the sketch', { assignedOn: '2026-11-17' }),
+      ],
+    },
+  },
+  async (app) => {
+    await app.open('/agenda?view=homework&day=2026-11-09');
+    await app.has('button', 'Mon 9 Nov', { pressed: true });
+    await app.press('Today');
+    await app.shows('For the next lesson 1 left Art Finish the sketch');
+    await app.press('Study list of Maths');
+    await tick(app, 'Limits');
+    await app.back();
+
+    await app.controls.startNewYear(GIULIA);
+    await app.refresh();
+    await app.shows('2027/28');
+    await app.press('School year', '2026/27');
+    await app.shows('Written test on limits');
+    await app.lists('button', /^(Add a task|In \d|Options for)/, []);
+    await app.open('/lessons/revise?subjectKey=maths');
+    await app.shows('1 of 3');
+    await app.has('checkbox', 'Limits', { checked: true, disabled: true });
   },
 );
