@@ -41,6 +41,9 @@ export const TOUR = {
     homework: [
       homework(LONG_SUBJECT, '2026-11-19', TEXT, { assignedOn: '2026-11-16' }),
       homework('Italian', '2026-11-24', 'Essay'),
+      homework(LONG_SUBJECT, '2026-11-20', `Written test. ${TEXT}`),
+      homework(null, '2026-11-27', 'Verifica sulle proiezioni'),
+      homework(LONG_SUBJECT, null, 'Finish the second sheet', { assignedOn: '2026-11-17' }),
     ],
     topics: [
       ...[9, 10].map((hour) => lesson(LONG_SUBJECT, '2026-11-16', hour, TEXT, { teacher })),
@@ -108,7 +111,22 @@ export async function walkEveryScreen(app, inspect) {
   await app.back();
   await glance('All marks', 'Marks by date', 'Counts as 8.25');
   await app.choose('Agenda');
-  await at('Homework', TEXT);
+  await at('Homework', TEXT, '0 of 1 revised');
+  await visit('+1, all coming tests', 'Pick its subject');
+  await glance('In 9 days', 'This is a test', 'The school named none');
+  await app.back();
+  await app.press('Add a task or test');
+  await visit('Save', 'Write a few words');
+  await app.field('What to do').fill('Bring the set square');
+  await ask('Back', 'Leave without saving?');
+  await visit('Save', 'Added by me');
+  await visit('Edit Bring the set square', 'Edit my entry');
+  await ask('Delete', 'Delete this entry?');
+  await app.back();
+  await app.controls.addRecord(GIULIA, 'homework', homework(LONG_SUBJECT, '2026-12-10', TEXT));
+  await app.refresh();
+  await glance('1 new in other weeks', 'New homework', '10 Dec');
+  await app.press('Mon 16 Nov');
   await app.choose('Lesson topics');
   await at('Lesson topics', '9–10');
   await app.press('Thu 19 Nov');
@@ -120,11 +138,12 @@ export async function walkEveryScreen(app, inspect) {
   await at('A lesson', 'Marks of that day');
   await visit('All lessons of this subject', '2 hours taught');
   await visit('Revise', 'My note');
+  await app.press('Change what to revise');
   for (const [range, control] of [
-    ['Since a mark', 'Mark'],
-    ['Between dates', 'To'],
+    ['From a mark that I pick', 'Mark'],
+    ['Between two dates', 'To'],
   ]) {
-    await app.choose(range);
+    await app.control('radio', range).click();
     await app.field(control).waitFor();
     await at(range, 'My note');
   }

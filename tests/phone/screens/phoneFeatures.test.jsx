@@ -63,8 +63,9 @@ test('the date picker sets the range to revise, and the share sheet gets its lis
   await serve('s-1', { topics });
   await startSynced(STUDENT);
   go(PATHS.revise('maths'));
-  await press('Between dates', 'tab');
-  await see('No lessons in this range');
+  await press('Change what to revise');
+  await press('Between two dates', 'radio');
+  await see('No topics in this range');
   await pickDay('From', new Date(2020, 2, 3, 0, 10));
   await see('Day 4');
   await pickDay('To', new Date(2020, 2, 3, 23, 50));
