@@ -31,7 +31,9 @@ export async function clearCache(parts, { evenUnconfirmed = false } = {}) {
       : [];
   }
 
-  const unconfirmed = (await Promise.all(household.state.get().profiles.map(clearProfile))).flat();
+  const clearings = household.state.get().profiles.map(clearProfile);
+  // One that fails must not report before the others have finished.
+  await Promise.allSettled(clearings);
   await Promise.all([fileStore.sweep(), db.compact()]);
-  return { unconfirmed };
+  return { unconfirmed: (await Promise.all(clearings)).flat() };
 }

@@ -20,16 +20,19 @@ export function describeWithdrawal(gone, staying) {
 
 export const isWholesale = (record) => record.withdrawalSize !== null;
 
-/** Of the records still `withdrawn`, the rest of each wholesale withdrawal that has mostly returned. */
-export const leftBehind = (withdrawn) =>
-  [
-    ...groupBy(
-      withdrawn.filter(isWholesale),
-      (record) => `${record.withdrawnAt} ${record.withdrawalSize}`,
-    ).values(),
-  ]
+/**
+ * Of the records still `withdrawn`, the rest of each wholesale withdrawal that has mostly returned.
+ * Such a rest is judged anew, beside those `listed` now, so it is usually single.
+ */
+export function judgeRests(withdrawn, listed) {
+  const sameWithdrawal = (record) => `${record.withdrawnAt} ${record.withdrawalSize}`;
+  return [...groupBy(withdrawn.filter(isWholesale), sameWithdrawal).values()]
     .filter((rest) => rest.length * 2 < rest[0].withdrawalSize)
-    .flat();
+    .flatMap((rest) => {
+      const withdrawal = describeWithdrawal(rest, listed);
+      return rest.map((record) => ({ ...record, ...withdrawal }));
+    });
+}
 
 /** Whether a withdrawn record that is not back in its year has been kept long enough. */
 export function isDueForErasing(record, now) {

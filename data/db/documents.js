@@ -1,18 +1,24 @@
+import { files } from '../device/files';
+
 const ONE_DOCUMENT = `profileId = $profileId AND section = $section AND recordKey = $recordKey
   AND slot = $slot`;
 
 /** Changes when the record points at another document. */
 export const sourceOf = ({ url, revision }) => `${revision} ${url}`;
 
-/** What is stored of a document. Its copy `isOutdated` once the register is known to have another. */
+/**
+ * What is stored of a document: a `path` only if its file is there. That copy `isOutdated` once the
+ * register is known to have another.
+ */
 export async function findDocument(sql, profileId, document) {
   const stored = await sql.first(`SELECT * FROM documents WHERE ${ONE_DOCUMENT}`, {
     profileId,
     ...document,
   });
-  const isOutdated =
-    Boolean(stored?.path) && (stored.isOutdated || stored.source !== sourceOf(document));
-  return stored && { ...stored, isOutdated };
+  if (!stored?.path || !(await files.exists(stored.path))) {
+    return { ...stored, path: null, isOutdated: false };
+  }
+  return { ...stored, isOutdated: stored.isOutdated || stored.source !== sourceOf(document) };
 }
 
 /** The documents that a section lists, newest first, each with the `path` of its copy if it has one. */

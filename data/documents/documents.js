@@ -1,7 +1,6 @@
 import { MAX_AUTOMATIC_DOCUMENT_BYTES } from '../../contract/limits';
 import { isServed } from '../../utils/profiles';
 import { findDocument, readDocuments, sourceOf, storeDocument } from '../db/documents';
-import { files } from '../device/files';
 import { Failure } from '../Failure';
 import { SECTIONS } from '../sections';
 import { createTransfers } from './transfers';
@@ -14,14 +13,11 @@ export function createDocuments(parts) {
   const store = (profile, document, fields) =>
     db.write((sql) => storeDocument(sql, profile.id, document, fields));
 
-  async function findCopy(profile, document) {
-    const stored = await db.read((sql) => findDocument(sql, profile.id, document));
-    return { ...stored, isThere: Boolean(stored?.path) && (await files.exists(stored.path)) };
-  }
+  const findCopy = (profile, document) => db.read((sql) => findDocument(sql, profile.id, document));
 
   /** Holds a copy against the `version` that the register has now, and records what that shows. */
   async function compare(profile, document, copy, version) {
-    if (!copy.isThere || !version || copy.source !== sourceOf(document)) return copy;
+    if (!copy.path || !version || copy.source !== sourceOf(document)) return copy;
     const isOutdated = version !== copy.version;
     if (!isOutdated) transfers.forgetFailure(profile.id, document);
     // On a full disk the copy must still open.
@@ -34,7 +30,7 @@ export function createDocuments(parts) {
     // Some hosts refuse HEAD. The record alone then says whether the document changed.
     const { version, size } = await transfers.describe(profile, document).catch(() => ({}));
     const copy = await compare(profile, document, await findCopy(profile, document), version);
-    if (copy.isThere && !copy.isOutdated) return;
+    if (copy.path && !copy.isOutdated) return;
     const oversizedVersion = `${sourceOf(document)} ${version}`;
     const isKnownOversized = version
       ? copy.oversizedVersion === oversizedVersion
@@ -87,7 +83,7 @@ export function createDocuments(parts) {
   async function obtain(profileId, document) {
     const profile = household.find(profileId);
     const stored = await findCopy(profile, document);
-    if (!stored.isThere) return download(profileId, document);
+    if (!stored.path) return download(profileId, document);
     if (!isServed(profile) || profile.isClosed || connection.isOffline.get()) return stored;
     const remote = await describeQuickly(profile, document);
     const copy = await compare(profile, document, stored, remote?.version);

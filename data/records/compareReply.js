@@ -7,7 +7,7 @@ import { RECENT_DAYS } from '../../config/limits';
 import { dayOf, shiftDay } from '../../utils/days';
 import { ascending } from '../../utils/lists';
 import { isPlaceholder, matchRecords } from '../../utils/matcher';
-import { describeWithdrawal, leftBehind, SINGLE } from '../../utils/withdrawals';
+import { describeWithdrawal, judgeRests, SINGLE } from '../../utils/withdrawals';
 
 const LISTED = { status: 'listed', isShown: true, withdrawnAt: null, ...SINGLE };
 
@@ -92,7 +92,7 @@ export function compareReply(section, stored, { records, unreadable }, state, no
         ? { ...record, withdrawnAt: at, ...(!isPlaceholder(record) && withdrawal) }
         : record,
     ),
-    ...leftBehind(missing.filter(isWithdrawn)).map((record) => ({ ...record, ...SINGLE })),
+    ...judgeRests(missing.filter(isWithdrawn), incoming),
   ];
   return { listed, unlisted, lastKey };
 }

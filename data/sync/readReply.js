@@ -47,8 +47,10 @@ export async function readReply(section, text) {
   const unreadable = [];
   await forEachInSlices(values, (value) => {
     const record = readSent(section, value);
-    if (record.row) distinctRecords.set(`${record.id} ${record.contentPrint}`, record);
-    else unreadable.push({ value, field: record.field });
+    const name = `${record.id} ${record.contentPrint}`;
+    if (!record.row) unreadable.push({ value, field: record.field });
+    // Of a record that is repeated, the same copy is kept whatever the reply's order.
+    else if (!(distinctRecords.get(name)?.sent < record.sent)) distinctRecords.set(name, record);
   });
   const skippedField = commonestField(unreadable);
   if (unreadable.length && !distinctRecords.size) {

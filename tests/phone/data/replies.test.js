@@ -143,7 +143,7 @@ test('an exact repeat counts once, and two records with one id both show', async
 });
 
 test('unreadable records are left out and counted, also after an unchanged sync', async () => {
-  const bad = [null, 7, [], { id: 2 }, grade(3, { date: '2026-02-30' }), grade(null)];
+  const bad = [null, 7, [], { id: 2 }, grade(3, { date: '2026-02-30' }), grade({})];
   expect(await stored('grades', [...bad, grade(1)])).toHaveLength(1);
   await diary.refresh();
   expect(await diary.stateOf('grades')).toMatchObject({ skippedCount: 6, errorCode: null });

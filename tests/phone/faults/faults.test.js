@@ -42,7 +42,14 @@ test(
     );
     if (process.env.FAULT_STEPS) process.stdout.write(`${JSON.stringify(tally)}\n`);
     if (failed) throw await shortened(counterexample[0], errorInstance);
-    for (const event of ['crashes', 'fullDisks', 'badReplies', 'removals', 'newYears']) {
+    for (const event of [
+      'crashes',
+      'fullDisks',
+      'badReplies',
+      'removals',
+      'newYears',
+      'closedYears',
+    ]) {
       expect(tally[event]).toBeGreaterThan(0);
     }
   },

@@ -1,72 +1,48 @@
 // What must hold after every step. `step` says what the step asked for, and what came of it.
-import { SECTION_NAMES } from '../../../contract/records';
 import { everythingStored, phone } from '../harness/phone';
-import { ACCOUNTS, documentOf, ownerOf, STUDENTS } from './register';
+import { ACCOUNTS, STUDENTS } from './register';
+import { documentOf, ownerOf } from './schoolYear';
 
-function ensure(holds, problem, ...details) {
-  const withMaps = (_, value) => (value instanceof Map ? [...value] : value);
-  if (!holds) throw new Error(`${problem}: ${JSON.stringify(details, withMaps)}`);
+export function ensure(holds, problem, ...details) {
+  if (!holds) throw new Error(`${problem}: ${JSON.stringify(details)}`);
 }
 
-const holdsAll = (stamps, others) => [...others].every(([id, stamp]) => stamps.get(id) === stamp);
-const same = (a, b) => a.size === b.size && holdsAll(a, b);
-const ownerOfProfile = ({ student, schoolYear }) => ownerOf(student, schoolYear);
-const NO_ROWS = new Map();
-
-function sectionsAreWhole({ before, after, step, register }) {
-  for (const profile of after.profiles.values()) {
-    const earlier = before.profiles.get(profile.id);
-    // A sync in the same step may close or reopen the year first.
-    const mayBeCleared = step.clears && [earlier, profile].some((p) => p?.isServed && !p.isClosed);
-    for (const section of SECTION_NAMES) {
-      const old = earlier?.stamps[section] ?? NO_ROWS;
-      // A list sent without a year belongs to the student's current profile.
-      const owners = [ownerOfProfile(profile), !earlier?.isPast && ownerOf(profile.student, null)];
-      const sent = owners.flatMap((owner) => register.sent.get(owner + section) ?? []);
-      const allowed = [old, ...sent, ...(mayBeCleared ? [NO_ROWS] : [])];
-      // While it may be closed, a year takes in new rows and deletes none.
-      if (earlier?.isClosed || profile.isClosed) {
-        allowed.push(...sent.map((list) => new Map([...old, ...list])));
-      }
-      const now = profile.stamps[section];
-      const isWhole = allowed.some((stamps) => same(now, stamps));
-      ensure(isWhole, 'A section is neither old nor new', section, now, old, sent);
-    }
-  }
-}
+export const ownerOfProfile = ({ student, schoolYear }) => ownerOf(student, schoolYear);
 
 function rowsAreTheirOwners({ after }) {
   ensure(!after.strays.length, 'Rows have no profile', after.strays);
   for (const profile of after.profiles.values()) {
     const owner = ownerOfProfile(profile);
-    for (const stamp of Object.values(profile.stamps).flatMap((stamps) => [...stamps.values()])) {
+    for (const { stamp } of Object.values(profile.rows).flat()) {
       ensure(stamp.startsWith(owner), 'A row is under the wrong profile', owner, stamp);
     }
     for (const { path } of profile.documents) {
       const text = after.files.get(`files/${path}`);
-      const isWhole = text === documentOf(`${owner} ${/> (\d+) /.exec(text)?.[1]}`);
-      ensure(isWhole && path.startsWith(profile.id), 'A document is not whole', owner, text);
+      const isWhole = text === documentOf(`${owner} ${/> (\S+) /.exec(text)?.[1]}`);
+      ensure(
+        (isWhole || !text) && path.startsWith(profile.id),
+        'A document is not whole',
+        owner,
+        text,
+      );
     }
   }
 }
 
-function nothingIsLost({ before, after, step, register }) {
+function nothingIsLost({ before, after, step }) {
+  const filesOf = ({ documents }, { files }) =>
+    documents
+      .filter(({ path }) => files.has(`files/${path}`))
+      .map((each) => each.section + each.recordKey);
   for (const earlier of before.profiles.values()) {
     const profile = after.profiles.get(earlier.id);
     ensure(profile || step.removes.has(earlier.id), 'A profile is lost', earlier);
-    const student = register.students.get(earlier.student);
-    const isSummer = student.isEmptied && earlier.stamps.grades.size && earlier.stamps.topics.size;
-    const years = [earlier.schoolYear, register.yearOf(student)];
-    const isOver = earlier.isPast || (!years.includes(null) && years[0] !== years[1]);
-    const wasOver = earlier.isPast || (isSummer && earlier.isClosed);
-    if (!profile || (step.clears ? !wasOver : !isSummer && !isOver)) continue;
-    if (step.changesRegister && !earlier.isPast) continue;
-    const isKept =
-      SECTION_NAMES.every((name) => same(profile.stamps[name], earlier.stamps[name])) &&
-      earlier.documents.every(({ path }) => profile.documents.some((each) => each.path === path));
-    ensure(isKept, 'A year that is over has changed', earlier, profile);
+    if (!profile || (step.clears && !(earlier.isLetGo && profile.isLetGo))) continue;
+    const kept = filesOf(profile, after);
+    for (const file of filesOf(earlier, before))
+      ensure(kept.includes(file), 'A file is lost', file);
   }
-  const owners = [...after.profiles.values()].flatMap(({ id, studentId }) => [id, studentId]);
+  const owners = [...after.profiles.values()].map(({ studentId }) => studentId);
   for (const name of new Set([...before.deeds.keys(), ...after.deeds.keys(), step.deed?.name])) {
     if (!owners.some((owner) => name?.startsWith(owner))) continue;
     const old = before.deeds.get(name);
@@ -129,33 +105,10 @@ function nobodyIsLockedOut({ after, register }) {
   }
 }
 
-/** Whatever went wrong before, a sync that meets no trouble leaves the register's truth. */
-function cleanSyncCatchesUp({ after, step, register }) {
-  for (const profile of after.profiles.values()) {
-    const student = register.students.get(profile.student);
-    const isReadable = profile.isServed && !profile.lastAuthError && step.synced.has(profile.id);
-    if (!isReadable || student.isEmptied) continue;
-    if (register.forbidden.has(`${profile.userCode} ${profile.student}`)) continue;
-    const hasWitness = student.stamps.grades.size || student.stamps.topics.size;
-    if (!hasWitness) continue;
-    ensure(!profile.isClosed, 'A year in progress counts as closed', profile);
-    for (const section of SECTION_NAMES) {
-      const [now, truth] = [profile.stamps[section], student.stamps[section]];
-      ensure(same(now, truth), 'A clean sync left a section behind', section, now, truth);
-    }
-    const cached = profile.documents.filter(({ section }) => section === 'reportCards');
-    const texts = cached.map(({ path }) => after.files.get(`files/${path}`)).sort();
-    const truth = [...student.stamps.reportCards.values()].map(documentOf).sort();
-    ensure(`${texts}` === `${truth}`, 'A clean sync left a document behind', texts, truth);
-  }
-}
-
 export const INVARIANTS = [
   rowsAreTheirOwners,
-  sectionsAreWhole,
   nothingIsLost,
   removedLeaveNothing,
   memoryMatchesDisk,
   nobodyIsLockedOut,
-  cleanSyncCatchesUp,
 ];

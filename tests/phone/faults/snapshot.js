@@ -1,6 +1,6 @@
-import { SECTION_NAMES } from '../../../contract/records';
+import { SECTION_NAMES } from '../../../contract/sections';
 import { filesUnder, phone } from '../harness/phone';
-import { STAMPED } from './register';
+import { STAMPED } from './schoolYear';
 
 const prepared = new WeakMap();
 
@@ -11,15 +11,18 @@ function all(source) {
   return statements.get(source).all();
 }
 
-const STAMPS = SECTION_NAMES.map(
-  (name) => `SELECT profileId, '${name}' AS section, id, ${STAMPED[name]} AS stamp FROM ${name}`,
+// Each row on the screens, with what the user did to it: a flag or, on a lesson, a note.
+const ROWS = SECTION_NAMES.map(
+  (name) =>
+    `SELECT profileId, '${name}' AS section, key, ${STAMPED[name]} AS stamp, ${
+      name === 'topics'
+        ? `(SELECT nullif(note, '') FROM annotations WHERE profileId = row.profileId AND key = row.key)`
+        : `(SELECT 'on' FROM flags WHERE profileId = row.profileId AND section = '${name}' AND key = row.key)`
+    } AS deed FROM ${name} AS row`,
 ).join(' UNION ALL ');
 
-// Each thing that the user did, as its owner, a name and a value.
-const DEEDS = `
-  SELECT profileId AS owner, section || ' ' || key AS name, 'on' AS value FROM flags
-  UNION ALL SELECT profileId, 'note ' || hour, note FROM annotations
-  UNION ALL SELECT id, 'nickname', nickname FROM students WHERE nickname NOT NULL
+const STUDENTS_DEEDS = `
+  SELECT id AS owner, 'nickname' AS name, nickname AS value FROM students WHERE nickname NOT NULL
   UNION ALL SELECT id, 'photo', photoPath FROM students WHERE photoPath NOT NULL`;
 
 /** What the phone holds, read past the app's code. */
@@ -31,22 +34,20 @@ export function takeSnapshot() {
        FROM profiles JOIN students ON students.id = studentId JOIN accounts ON accounts.id = accountId
        ORDER BY profiles.rowid`,
     ).map((row) => {
-      const stamps = Object.fromEntries(SECTION_NAMES.map((name) => [name, new Map()]));
-      return [row.id, { ...row, stamps, documents: [] }];
+      const rows = Object.fromEntries(SECTION_NAMES.map((name) => [name, []]));
+      return [row.id, { ...row, rows, documents: [], isLetGo: !row.isServed || row.isClosed }];
     }),
   );
   const strays = [...all('PRAGMA foreign_key_check')];
   if (!strays.length) {
-    for (const { profileId, section, id, stamp } of all(STAMPS)) {
-      profiles.get(profileId).stamps[section].set(Number(id), stamp);
-    }
+    for (const row of all(ROWS)) profiles.get(row.profileId).rows[row.section].push(row);
     for (const row of all('SELECT * FROM documents WHERE path NOT NULL')) {
       profiles.get(row.profileId).documents.push(row);
     }
   }
   const files = new Map([...filesUnder('documents')].map(([path, bytes]) => [path, `${bytes}`]));
   const deeds = new Map(
-    all(DEEDS).map(({ owner, name, value }) => [
+    all(STUDENTS_DEEDS).map(({ owner, name, value }) => [
       `${owner} ${name}`,
       name === 'photo' ? (files.get(`files/${value}`) ?? 'a missing file') : value,
     ]),

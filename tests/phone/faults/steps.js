@@ -1,12 +1,12 @@
 // What can happen in a step. Each gets the world, and two random numbers to choose with.
 import fc from 'fast-check';
-import { SECTION_NAMES } from '../../../contract/records';
+import { SECTION_NAMES } from '../../../contract/sections';
 import { annotate } from '../../../data/db/annotations';
 import { setFlags } from '../../../data/db/flags';
 import { attachmentDocuments } from '../../../data/sections';
 import { phone } from '../harness/phone';
-import { TODAY } from '../harness/register';
 import { BAD_REPLY_KINDS } from './register';
+import { serialOf } from './schoolYear';
 
 const pick = ([...items], number) => items[number % items.length];
 
@@ -38,17 +38,20 @@ export const USER_STEPS = {
     step.synced = new Set(before.profiles.keys());
     return diary.sync.syncEveryone();
   },
-  flag: onProfile((world, { id }, b) => {
-    const section = pick(['homework', 'notes', 'grades', 'communications'], b >> 3);
-    const [key, isOn] = [`${b % 2}#0`, b % 8 > 1];
-    deed(world, id, `${section} ${key}`, isOn ? 'on' : undefined);
-    return world.diary.db.write((sql) => setFlags(sql, id, { section, keys: [key], isOn }));
+  flag: onProfile(({ diary, step }, { id, rows }, b) => {
+    const section = pick(['homework', 'homework', 'notes', 'grades', 'communications'], b >> 3);
+    const row = pick(rows[section], b);
+    if (!row) return undefined;
+    const [kind, isOn] = [section === 'homework' ? 'done' : 'seen', b % 8 > 1];
+    step.rowDeed = { ...row, deed: isOn ? 'on' : null };
+    return diary.db.write((sql) => setFlags(sql, id, { section, kind, keys: [row.key], isOn }));
   }),
-  note: onProfile((world, { id }, b) => {
-    const lesson = { date: TODAY, subjectKey: 'maths', subject: 'Maths', hours: [1 + (b % 2)] };
+  note: onProfile(({ diary, step }, { id, rows }, b) => {
+    const row = pick(rows.topics, b);
+    if (!row) return undefined;
     const note = b % 5 ? `Note ${b} in ${id}` : '';
-    deed(world, id, `note ${lesson.hours}`, note || undefined);
-    return world.diary.db.write((sql) => annotate(sql, id, { lessons: [lesson], note }));
+    step.rowDeed = { ...row, deed: note || null };
+    return diary.db.write((sql) => annotate(sql, id, { keys: [row.key], note }));
   }),
   nickname: onProfile((world, { studentId, student }, b) => {
     deed(world, studentId, 'nickname', `${student} ${b}`);
@@ -60,15 +63,16 @@ export const USER_STEPS = {
     return world.diary.students.choosePhoto(studentId);
   }),
   switchProfile: onProfile(({ diary }, { id }) => diary.household.activate(id)),
-  openAttachment: onProfile(({ diary }, { id, student, stamps }, b) => {
-    const record = pick(stamps.communications.keys(), b) ?? 0;
-    const url = `/students/${student.split('/')[1]}/communications/${record}`;
-    const notice = { key: `${record}#0`, attachments: [{ name: 'a.pdf', url }] };
-    return diary.documents.obtain(id, attachmentDocuments(notice)[0]);
+  openAttachment: onProfile(({ diary }, { id, student, rows }, b) => {
+    const row = pick(rows.communications, b);
+    if (!row) return undefined;
+    const url = `/students/${student.split('/')[1]}/communications/${serialOf(row.stamp)}`;
+    const [document] = attachmentDocuments({ ...row, attachments: [{ name: 'a.pdf', url }] });
+    return diary.documents.obtain(id, document);
   }),
-  clearCache({ diary, step }) {
-    step.clears = true;
-    return diary.clearCache();
+  clearCache({ diary, step }, a) {
+    step.clears = { evenUnconfirmed: a % 5 === 0 };
+    return diary.clearCache(step.clears);
   },
   removeAccount: onProfile((world, { accountId }) => {
     removing(world, (profile) => profile.accountId === accountId);
@@ -87,15 +91,20 @@ export const USER_STEPS = {
 };
 
 const onStudent = (act) => (world, a, b) =>
-  act(world.register, pick(world.register.students.values(), a), b);
+  act(pick(world.register.students.values(), a), b, world);
+
+const inSection = (act) => onStudent((year, b) => act(year, pick(SECTION_NAMES, b), b >> 3));
 
 export const SCHOOL_STEPS = {
-  edit: onStudent((register, student, b) =>
-    register.put(student, pick(SECTION_NAMES, b), (b >> 4) % 3),
+  add: inSection((year, section, b) => year.add(section, b)),
+  edit: inSection((year, section, b) => year.edit(pick(year.changeable(section), b))),
+  remove: inSection((year, section, b) => year.remove(pick(year.changeable(section), b))),
+  renumber: inSection((year, section, b) => year.renumber(section, b)),
+  emptySection: inSection((year, section) => year.hide((record) => record.section === section)),
+  emptyPart: onStudent((year, b) =>
+    year.hide((record) => record.part === pick(['T1', 'T2', 'bulk'], b)),
   ),
-  withdraw: onStudent((_, student, b) =>
-    student.stamps[pick(SECTION_NAMES, b)].delete((b >> 4) % 2),
-  ),
+  addResit: onStudent((year) => year.listed('grades').length || year.add('grades', 0)),
   expireTokens: ({ register }) => register.tokens.clear(),
   changePassword({ register }, a, b) {
     const account = pick(register.accounts, a);
@@ -104,16 +113,12 @@ export const SCHOOL_STEPS = {
       (token, key) => token.account === account && register.tokens.delete(key),
     );
   },
-  emptyForSummer: onStudent((_, student, b) =>
-    Object.assign(student, { isEmptied: true, hidesYear: b % 2 === 0 }),
-  ),
-  comeBack: onStudent((_, student) =>
-    Object.assign(student, { isEmptied: false, hidesYear: false }),
-  ),
-  newYear: onStudent((register, student) => {
-    student.year++;
-    register.fill(student);
+  emptyForSummer: onStudent((year, b) => {
+    year.hide((record) => b % 3 > 0 || record.section !== 'communications');
+    year.hidesYear ||= b % 3 === 1;
   }),
+  comeBack: onStudent((year) => year.listAll()),
+  newYear: onStudent(({ key, year }, _, { register }) => register.startYear(key, year + 1)),
   leaveOrReturn({ register }, a, b) {
     const { listed, students } = pick(register.accounts, a);
     const id = pick(students, b);
@@ -121,7 +126,18 @@ export const SCHOOL_STEPS = {
   },
 };
 
-const WEIGHTS = { sync: 6, edit: 5, signIn: 3, flag: 3, note: 2, syncEveryone: 2, withdraw: 2 };
+const WEIGHTS = {
+  sync: 9,
+  syncEveryone: 4,
+  signIn: 3,
+  flag: 4,
+  note: 2,
+  add: 3,
+  edit: 3,
+  remove: 2,
+  renumber: 2,
+  comeBack: 2,
+};
 const names = Object.keys({ ...USER_STEPS, ...SCHOOL_STEPS });
 const sometimes = (arbitrary, oneIn) =>
   fc.oneof({ arbitrary: fc.constant(null), weight: oneIn - 1 }, { arbitrary, weight: 1 });

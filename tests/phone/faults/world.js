@@ -3,6 +3,7 @@ import { Failure } from '../../../data/Failure';
 import { isSyncing, QUICK } from '../harness/diary';
 import { hasSetIn, newPhone, phone } from '../harness/phone';
 import { INVARIANTS } from './invariants';
+import { RECORD_INVARIANTS } from './recordInvariants';
 import { Register } from './register';
 import { takeSnapshot } from './snapshot';
 import { SCHOOL_STEPS, USER_STEPS } from './steps';
@@ -14,6 +15,8 @@ export class World {
   constructor(tally) {
     newPhone();
     this.tally = tally;
+    /** What the checks remember of each profile, over all steps. */
+    this.history = new Map();
     this.register = new Register();
     phone.fetch = this.register.fetch;
     phone.storage.set('settings', '{"autoSync":false}');
@@ -57,12 +60,10 @@ export class World {
   }
 
   async take(plan) {
-    const { name, delays, duringSync, trouble, bad } = plan;
+    const { delays, duringSync, trouble, bad } = plan;
     const { register, before } = this;
-    // No app can tell a register that empties itself between two replies from one that deletes.
-    const isDuringSync = duringSync !== null && name !== 'emptyForSummer';
-    const changesRegister = name in SCHOOL_STEPS && isDuringSync;
-    const step = { isDuringSync, changesRegister, removes: new Set(), synced: new Set() };
+    const isDuringSync = duringSync !== null;
+    const step = { isDuringSync, removes: new Set(), synced: new Set() };
     this.step = step;
     register.sent.clear();
     register.forbidden.clear();
@@ -85,7 +86,10 @@ export class World {
     phone.trouble = null;
 
     const after = takeSnapshot();
-    for (const check of INVARIANTS) check({ before, after, step, register, diary: this.diary });
+    const { diary, history } = this;
+    for (const check of [...INVARIANTS, ...RECORD_INVARIANTS]) {
+      check({ before, after, step, register, diary, history });
+    }
     this.before = after;
     const profiles = [...after.profiles.values()];
     const events = {
