@@ -17,6 +17,7 @@ import { Meta, Text } from '../ui/Text';
 import { awayTag, LessonTags, useOrphanTag } from './LessonTags';
 
 const TOPIC_LINES = 4;
+const NOTE_LINES = 3;
 
 const styles = StyleSheet.create({
   card: { alignItems: 'stretch', paddingVertical: SPACE.md, paddingLeft: SPACE.md },
@@ -66,7 +67,7 @@ function LessonFace({ lesson, leadsWithDate, showsDate, showsNote, words, orphan
         hours,
         leadsWithDate ? day : subject,
         topic,
-        metaLine(showsDate && day, teachers),
+        metaLine(showsDate && !leadsWithDate && day, teachers),
         note,
         ...tags.map(([text]) => text),
       )}
@@ -100,7 +101,7 @@ function LessonFace({ lesson, leadsWithDate, showsDate, showsNote, words, orphan
           </Highlighted>
         ) : null}
         {note ? (
-          <Highlighted tone="primary" words={words}>
+          <Highlighted tone="primary" numberOfLines={words ? undefined : NOTE_LINES} words={words}>
             {note}
           </Highlighted>
         ) : null}

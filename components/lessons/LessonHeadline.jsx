@@ -4,18 +4,18 @@ import { longDay } from '../../constants/labels/dates';
 import { LESSONS } from '../../constants/labels/lessons';
 import { useProfile } from '../../context/profile';
 import { annotate } from '../../data/db/annotations';
-import { setFlags } from '../../data/db/flags';
+import { setCaughtUp } from '../../data/db/caughtUp';
 import { useInstantToggle, useWrite } from '../../hooks/useWrite';
 import { SPACE } from '../../theme/metrics';
 import { subjectLook } from '../../theme/subjects';
 import { hasLargeText } from '../../theme/typography';
+import { CaughtUpTick } from '../missed/CaughtUpTick';
 import { IconSquare } from '../ui/Accented';
 import { GlyphButton } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
 import { LinkedText } from '../ui/RichText';
 import { Meta, Text } from '../ui/Text';
-import { Tick } from '../ui/Tick';
 import { awayTag, LessonTags, useOrphanTag } from './LessonTags';
 
 /** A longer topic is a paragraph, and is set as one. */
@@ -40,25 +40,6 @@ function Bookmark({ lesson: { key, keys, isBookmarked } }) {
         onPress={toggle}
       />
     </Column>
-  );
-}
-
-function CaughtUpTick({ lesson: { key, keys, isCaughtUp } }) {
-  const save = useWrite(setFlags);
-  const [isChecked, toggle] = useInstantToggle(key, isCaughtUp, (isOn) =>
-    save({ section: 'topics', kind: 'caughtUp', keys, isOn }),
-  );
-  return (
-    <Tick
-      label={LESSONS.caughtUp}
-      isChecked={isChecked}
-      onToggle={toggle}
-      disabled={useProfile().isPast}
-    >
-      <Text variant="strong" fills>
-        {LESSONS.caughtUp}
-      </Text>
-    </Tick>
   );
 }
 
@@ -89,7 +70,13 @@ export function LessonHeadline({ lesson }) {
         <Bookmark lesson={lesson} />
       </Row>
       <LessonTags tags={[lesson.isOrphan && orphanTag, awayTag(lesson)].filter(Boolean)} />
-      {lesson.away && <CaughtUpTick lesson={lesson} />}
+      {lesson.away && (
+        <CaughtUpTick lessons={[lesson]} change={setCaughtUp} label={LESSONS.caughtUp}>
+          <Text variant="strong" tone="onPrimaryContainer" fills>
+            {LESSONS.caughtUp}
+          </Text>
+        </CaughtUpTick>
+      )}
     </Card>
   );
 }

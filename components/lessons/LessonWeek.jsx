@@ -1,10 +1,10 @@
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { longDay, shortDay } from '../../constants/labels/dates';
 import { LESSONS } from '../../constants/labels/lessons';
 import { dayText } from '../../constants/labels/sharedText';
 import { lessonWeek } from '../../data/reads/lessonWeek';
 import { useWeekRead } from '../../hooks/useAgendaWeek';
-import { ROOMY_WIDTH } from '../../theme/metrics';
+import { ROOMY_WIDTH, SPACE } from '../../theme/metrics';
 import { daysOfWeek } from '../../utils/days';
 import { totalOf } from '../../utils/lessons';
 import { DayHeading } from '../agenda/dayRows';
@@ -12,6 +12,8 @@ import { WeekList } from '../agenda/WeekList';
 import { LessonCard } from './LessonCard';
 import { ShareButton } from './ShareButton';
 import { UsualDay } from './UsualDay';
+
+const styles = StyleSheet.create({ share: { marginRight: -SPACE.md } });
 
 const rowsOfWeek = ({ monday, lessons, coming }) =>
   daysOfWeek(monday).flatMap((day) => {
@@ -38,7 +40,12 @@ function LessonDayHeading({ day, recorded }) {
   if (!recorded.length) return <DayHeading day={day} title={title} />;
   return (
     <DayHeading day={day} title={title} meta={LESSONS.total(totalOf(recorded))}>
-      <ShareButton label={LESSONS.shareDay(longDay(day))} compose={() => dayText(day, recorded)} />
+      <View style={styles.share}>
+        <ShareButton
+          label={LESSONS.shareDay(longDay(day))}
+          compose={() => dayText(day, recorded)}
+        />
+      </View>
     </DayHeading>
   );
 }

@@ -17,9 +17,15 @@ import { NoLessons } from './NoLessons';
 
 const MATCHES_PER_PAGE = 12;
 
-const renderRow = ({ lesson, homework, words }) =>
+const renderMatch = ({ lesson, homework }, { words, subjectKey }) =>
   lesson ? (
-    <LessonCard lesson={lesson} showsDate showsNote words={words} />
+    <LessonCard
+      lesson={lesson}
+      leadsWithDate={subjectKey !== null}
+      showsDate
+      showsNote
+      words={words}
+    />
   ) : (
     <HomeworkCard homework={homework} showsDueDay words={words} />
   );
@@ -76,7 +82,7 @@ export function SearchResults({ words }) {
       <List
         rows={found?.matches}
         showing={`${found?.subjectKey} ${found?.words}`}
-        renderRow={renderRow}
+        renderRow={(match) => renderMatch(match, found)}
         onEndReached={loadMore}
         header={<SectionNotices section="topics" alsoNeeds={['homework']} />}
         empty={<NoMatches />}

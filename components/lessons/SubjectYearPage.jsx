@@ -9,17 +9,13 @@ import { subjectYear } from '../../data/reads/subjectLessons';
 import { openPage } from '../../hooks/navigation';
 import { useSubjectName } from '../../hooks/useGrades';
 import { usePagedRead, useReadOnce } from '../../hooks/useRead';
-import { subjectLook } from '../../theme/subjects';
 import { groupBy } from '../../utils/lists';
 import { StudentPage } from '../shell/Page';
 import { SectionNotices } from '../status/SectionNotices';
-import { IconSquare } from '../ui/Accented';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
 import { GroupHeading } from '../ui/GroupHeading';
-import { Column, Row } from '../ui/Layout';
 import { List, Spaced } from '../ui/List';
-import { Meta, Text } from '../ui/Text';
+import { SummaryCard } from '../ui/SummaryCard';
 import { LessonCard } from './LessonCard';
 import { NoLessons } from './NoLessons';
 import { ShareButton } from './ShareButton';
@@ -42,21 +38,19 @@ const renderRow = (row) =>
 function YearSummary({ subjectKey, year }) {
   return (
     <Spaced>
-      <Card>
-        <Row>
-          <IconSquare {...subjectLook(subjectKey)} />
-          <Column fills>
-            <Text variant="title">{LESSONS.taught(year.total)}</Text>
-            <Meta>{year.teachers.join(', ')}</Meta>
-          </Column>
-        </Row>
-        <Button
-          variant="filled"
-          icon="school"
-          title={REVISION.title}
-          onPress={() => openPage(PATHS.revise(subjectKey))}
-        />
-      </Card>
+      <SummaryCard
+        title={year.teachers.join(', ') || LESSONS.inTheYear}
+        figure={year.total.hours || year.total.lessonsWithoutHour}
+        caption={LESSONS.taughtAfterFigure(year.total)}
+      >
+        {subjectKey !== '' && (
+          <Button
+            icon="school"
+            title={REVISION.title}
+            onPress={() => openPage(PATHS.revise(subjectKey))}
+          />
+        )}
+      </SummaryCard>
     </Spaced>
   );
 }

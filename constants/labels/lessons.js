@@ -61,6 +61,8 @@ export const LESSONS = {
 
   bySubject: 'By subject',
   taught: (total) => `${totalText(total)} taught`,
+  taughtAfterFigure: (total) => `${totalText(total).replace(/^\d+ /, '')} taught`,
+  inTheYear: 'This school year',
   noLessons: 'No lessons recorded yet',
   noLessonsHint: 'Topics appear here as teachers record their lessons.',
 

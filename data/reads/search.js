@@ -64,14 +64,13 @@ async function findMatches(sql, profileId, query) {
         holdsEveryWord([each.topic, each.subject, ...each.teachers, each.note], words),
       )
       .reverse()
-      .map((lesson) => ({ key: `lesson ${lesson.key}`, date: lesson.date, lesson, words })),
+      .map((lesson) => ({ key: `lesson ${lesson.key}`, date: lesson.date, lesson })),
     ...homework
       .filter((item) => holdsEveryWord([item.text, item.subject], words))
       .map((item) => ({
         key: `homework ${item.key}`,
         date: dayOfHomework(item),
         homework: item,
-        words,
       })),
   ].sort(descending((match) => match.date));
   // On these days the words were spread over different lessons.
