@@ -57,7 +57,7 @@ export const ACCOUNTS = {
   deleteProfileTitle: (name) => `Delete the profile of ${name}?`,
   deleteConfirm: 'Delete for good',
   removalMessage:
-    'These years leave this device, with their records and documents, and with your ticks, tasks, targets and notes. The register itself is not touched.',
+    'All that is named below leaves this device: its records and documents, and your own ticks, tasks, targets and notes. The register itself is not touched.',
   yearsThatGo: (years) => `${years.length === 1 ? 'Year' : 'Years'}: ${years.join(', ')}`,
   studentGoes: 'The nickname, colour and photo go too.',
   studentStays: 'The nickname, colour and photo stay, for the student’s other profiles.',

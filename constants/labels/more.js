@@ -23,7 +23,8 @@ export const SETTINGS = {
   clearTitle: 'Clear downloaded data?',
   clearMessage:
     'This updates every student, then removes the records and documents that the register has just confirmed it can send again. Accounts, ticks, read marks, your own tasks and notes, and past or closed years all stay.',
-  clearOffline: 'You are offline, so the register can confirm nothing. You will be asked again.',
+  clearOffline:
+    'You are offline, so the register can confirm nothing. It all stays, unless you then erase it anyway.',
   clearConfirm: 'Clear now',
   clearing: 'Checking what the register can send again…',
   cleared: 'Cache cleared. Refresh to download again.',

@@ -29,6 +29,10 @@ function withBooleans(rows) {
   return rows;
 }
 
+// Finalizing a statement that failed fails too. In a browser that would hide the cause, such as a
+// full disk, so `runAsync` is not used.
+const discard = (statement) => statement.finalizeAsync().catch(() => {});
+
 function statementsOn(connection) {
   // Each call crosses to another thread, so a query is prepared once and kept while it is idle.
   const idle = new Map();
@@ -42,7 +46,7 @@ function statementsOn(connection) {
       if (!idle.has(source)) idle.set(source, statement);
       return withBooleans(rows);
     } finally {
-      if (idle.get(source) !== statement) await statement.finalizeAsync();
+      if (idle.get(source) !== statement) await discard(statement);
     }
   }
 
@@ -53,14 +57,22 @@ function statementsOn(connection) {
       return query(source, parameters);
     });
 
+  /** Gives the number of rows changed. */
+  async function run(source, parameters) {
+    const statement = await connection.prepareAsync(source);
+    try {
+      return (await statement.executeAsync(bindings(parameters))).changes;
+    } finally {
+      await discard(statement);
+    }
+  }
+
   return {
     all,
     first: async (source, parameters) => (await all(source, parameters))[0] ?? null,
     column: async (source, parameters) =>
       (await all(source, parameters)).map((row) => Object.values(row)[0]),
-    /** Gives the number of rows changed. */
-    run: async (source, parameters) =>
-      (await connection.runAsync(source, bindings(parameters))).changes,
+    run,
     release: () => Promise.all([...idle.values()].map((statement) => statement.finalizeAsync())),
   };
 }

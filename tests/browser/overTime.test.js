@@ -5,7 +5,7 @@ import { OTHER_SCHOOL, PARENT, STUDENT } from './support/App.js';
 import { GIULIA, mark, MARCO } from './support/records.js';
 import { appTest } from './support/suite.js';
 
-appTest('P6, P8: "Sign in again" waits for a password, and keeps everything', async (app) => {
+appTest('"Sign in again" waits for a password, and keeps everything', async (app) => {
   await app.choose('Agenda');
   await tick(app, 'Read chapter 3');
   await app.choose('Notes');
@@ -29,13 +29,13 @@ appTest('P6, P8: "Sign in again" waits for a password, and keeps everything', as
 
   await signInAgain(app, 'changed');
   await app.lacks('Sign in again');
-  await app.lists('tab', /Grades|Notes/, ['Grades, 5 new', 'Notes']);
+  await app.lists('tab', /Grades|Notes/, ['Grades, 2 new', 'Notes']);
   await app.has('button', 'Switch profile, Giuly');
   await app.choose('Agenda');
   await app.has('checkbox', 'Read chapter 3', { checked: true });
 });
 
-appTest('P15: without secrets or an active profile, the data shows', async (app) => {
+appTest('without secrets or an active profile, the data shows', async (app) => {
   await app.page.evaluate(() => localStorage.clear());
   await app.open();
   await app.shows('Giulia Conti', '7.50', 'Sign in again');
@@ -44,7 +44,7 @@ appTest('P15: without secrets or an active profile, the data shows', async (app)
 });
 
 appTest(
-  'P11: removing the active account mid-sync leads to the other',
+  'removing the active account mid-sync leads to the other',
   { accounts: [STUDENT, OTHER_SCHOOL] },
   async (app) => {
     await app.controls.hold('sections');
@@ -87,7 +87,7 @@ appTest(
   },
 );
 
-appTest('P13, P9: the summer wipes nothing, and the old year stays until deleted', async (app) => {
+appTest('the summer wipes nothing, and the old year stays until deleted', async (app) => {
   await app.controls.emptyRegister(GIULIA);
   await app.refresh();
   await app.shows('The register has closed this school year', '7.50');

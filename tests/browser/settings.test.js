@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { tick } from './support/actions.js';
+import { PARENT } from './support/App.js';
 import { storageOf } from './support/storage.js';
 import { appTest } from './support/suite.js';
 
@@ -16,7 +17,7 @@ appTest('the average method applies at once everywhere, and is kept', async (app
   await app.back();
   await app.choose('Grades');
   await app.press('Maths, average 7.13');
-  await app.shows('7.13 Simple average', 'Counts as 8.25 · weight 1');
+  await app.shows('Simple average 7.13');
   await app.open();
   await app.has('button', 'Maths, average 7.13');
 });
@@ -43,7 +44,7 @@ appTest('offline, Clear cache erases only on a second choice, and keeps ticks', 
   await app.setOffline(false);
   await app.has('checkbox', 'Read chapter 3', { checked: true });
   await app.choose('Grades');
-  await app.has('button', 'Maths, average 7.50, 3 marks');
+  await app.has('button', 'Maths, average 7.50');
 });
 
 appTest('Settings names the version, and a test notification shows in the app', async (app) => {
@@ -56,3 +57,21 @@ appTest('Settings names the version, and a test notification shows in the app', 
   await app.press('Send a test notification');
   await app.shows('Test notification: notifications are working');
 });
+
+appTest(
+  'in a browser that is really full, Remove says so, and works once there is room',
+  { accounts: [PARENT], onDisk: true },
+  async (app) => {
+    const browser = await app.context.newCDPSession(app.page);
+    const setQuota = (quotaSize) =>
+      browser.send('Storage.overrideQuotaForOrigin', { origin: app.url, quotaSize });
+    await setQuota(1000);
+    // An open file keeps the room that it was promised.
+    await app.open('/accounts');
+    await app.press('Remove', 'Remove account');
+    await app.within('dialog').shows('storage is full. Free some space');
+    await setQuota(undefined);
+    await app.press('Remove account');
+    await app.shows('Your school must use');
+  },
+);

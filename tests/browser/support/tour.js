@@ -172,6 +172,8 @@ export async function walkEveryScreen(app, inspect) {
   await app.back();
   await visit('Settings', 'App version');
   await ask('Clear cache', 'Clear downloaded data?');
+  await visit('Privacy', 'What is sent');
+  await app.back();
   await app.back();
 
   await app.choose('Grades');
