@@ -40,10 +40,11 @@ function Plot({ marks }) {
     .map(({ value }, place) => ({ place: `${place}`, value, average: averages[place] }))
     .slice(-MOST_POINTS);
   const values = points.map((point) => point.value);
-  const drawPoint = ({ seriesKey, x, y, value }) =>
-    seriesKey === 'value' && (
-      <Circle cx={x} cy={y} r={POINT_RADIUS} fill={palette.accents[levelOf(value)].ink} />
-    );
+  function drawPoint({ seriesKey, x, y, value }) {
+    if (seriesKey !== 'value') return null;
+    const { tint, ink } = palette.accents[levelOf(value)];
+    return <Circle cx={x} cy={y} r={POINT_RADIUS} fill={tint} stroke={ink} strokeWidth={2} />;
+  }
   return (
     <LineChart
       testID="trend-chart"

@@ -110,7 +110,7 @@ export const NEEDS = {
   tryHint: 'They are not saved, and change no real average.',
   tryMark: (value) => `Try ${quarterText(value)}`,
   tried: (number) => ({
-    label: `Tried mark ${number}`,
+    label: `Mark ${number}`,
     lower: `Lower tried mark ${number}`,
     raise: `Raise tried mark ${number}`,
   }),
