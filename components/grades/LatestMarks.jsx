@@ -7,8 +7,10 @@ import { PATHS } from '../../constants/routes';
 import { openPage } from '../../hooks/navigation';
 import { useToday } from '../../hooks/useToday';
 import { SPACE } from '../../theme/metrics';
+import { hasLargeText } from '../../theme/typography';
 import { exclusionOf } from '../../utils/averages';
 import { latestMarks } from '../../utils/latestMarks';
+import { levelOf } from '../../utils/marks';
 import { Pill } from '../ui/Accented';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -17,15 +19,17 @@ import { Column, Row } from '../ui/Layout';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 import { changeText, newsText } from './MarkCard';
-import { MarkChip, markName } from './MarkChip';
+import { MarkChip } from './MarkChip';
 
 const styles = StyleSheet.create({
   section: { paddingTop: SPACE.sm },
   card: { padding: SPACE.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  stacked: { gap: SPACE.xs },
   chip: { maxWidth: '40%' },
+  chipAbove: { alignSelf: 'flex-start' },
   line: { justifyContent: 'space-between', rowGap: 0 },
-  subject: { flexShrink: 1 },
+  subject: { flexShrink: 1, maxWidth: '100%' },
 });
 
 function LatestMark({ mark, before, after, period, method }) {
@@ -33,19 +37,22 @@ function LatestMark({ mark, before, after, period, method }) {
   const when = metaLine(day, changeText(mark));
   const news = mark.isNew && newsText(mark);
   const hasNoEffect = exclusionOf(mark, method) && before === after;
+  const effect = hasNoEffect ? GRADES.notAveraged : GRADES.effect(before, after);
+  const name = accessibleName(GRADES.markText(mark.valueText), mark.subject, news, when, effect);
+  const isStacked = hasLargeText();
   return (
     <Tap
-      label={accessibleName(
-        GRADES.markIn(markName(mark), mark.subject),
-        news,
-        when,
-        hasNoEffect ? GRADES.notAveraged : GRADES.effectName(before, after),
-      )}
+      label={GRADES.withLevel(name, levelOf(mark.value))}
       onPress={() => openPage(PATHS.subject(mark.subjectKey, period))}
-      style={styles.row}
+      style={isStacked ? styles.stacked : styles.row}
     >
-      <MarkChip valueText={mark.valueText} value={mark.value} size="large" style={styles.chip} />
-      <Column fills>
+      <MarkChip
+        valueText={mark.valueText}
+        value={mark.value}
+        size="large"
+        style={isStacked ? styles.chipAbove : styles.chip}
+      />
+      <Column fills={!isStacked}>
         <Row wraps gap="sm" style={styles.line}>
           <Text variant="strong" style={styles.subject}>
             {mark.subject}
@@ -56,7 +63,7 @@ function LatestMark({ mark, before, after, period, method }) {
           <Text tone="secondary" style={styles.subject}>
             {when}
           </Text>
-          <Text>{hasNoEffect ? GRADES.notAveraged : GRADES.effect(before, after)}</Text>
+          <Text>{effect}</Text>
         </Row>
       </Column>
     </Tap>

@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
   chip: { maxWidth: '40%' },
   stacked: { alignSelf: 'stretch' },
   headline: { justifyContent: 'space-between', rowGap: 0 },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, maxWidth: '100%' },
 });
 
 export const newsText = (mark) => (mark.changedAt ? GRADES.isChanged : GRADES.isNew);

@@ -39,18 +39,13 @@ export const GRADES = {
     change === 0 ? 'Steady' : `${change > 0 ? '+' : '−'}${decimal(Math.abs(change), 2)}`,
   trendSince: (day) => `since ${dayAndMonth(day)}`,
   subjectsBelowSix: (count) => `${count === 1 ? 'subject' : 'subjects'} below 6`,
-  belowSixLately: 'below 6 in their latest term',
+  belowSixLately: 'below 6 in the latest term',
   marksFigure: (count) => (count === 1 ? 'mark' : 'marks'),
 
   latest: 'Latest marks',
   allMarks: 'All marks',
   byDate: 'Marks by date',
-  markIn: (mark, subject) => `${mark} in ${subject}`,
   effect: (before, after) => `${averageText(before)} → ${averageText(after)}`,
-  effectName: (before, after) =>
-    before === null
-      ? `the subject starts at ${averageText(after)}`
-      : `takes the subject from ${averageText(before)} to ${averageText(after)}`,
   newMarks: (count) => counted(count, 'new mark'),
   isNew: 'New',
   isChanged: 'Changed',

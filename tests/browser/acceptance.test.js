@@ -43,13 +43,14 @@ appTest('3. a wrong password is refused and nothing is stored', { accounts: [] }
 });
 
 appTest('4. 6, 8+ at weight 2 and "good" average 7.50', async (app) => {
-  await app.shows('Maths average 7.50', '3 marks · latest good; 8+; 6');
+  await app.shows(/Maths good 8\+ 6 .*7\.50/);
   await app.press('Maths, average 7.50');
   await app.shows(
-    '7.50 Weighted average · 2 of 3 marks averaged',
-    /good Written · Mon 16 Nov New Not averaged/,
-    /8\+ Oral · Tue 20 Oct New Counts as 8\.25 · weight 2/,
-    /6 Written · Mon 5 Oct New Counts as 6 · weight 1 Paola Ferrari Check the signs/,
+    'Weighted average 7.50',
+    '2 of 3 marks averaged',
+    'good Written New Mon 16 Nov · Paola Ferrari Not averaged',
+    '8+ Oral Tue 20 Oct · Paola Ferrari Counts as 8.25 · Weight 2',
+    '6 Written Check the signs Mon 5 Oct · Paola Ferrari',
   );
 });
 

@@ -3,7 +3,7 @@ import axe from 'axe-core';
 import { axeFaults, columnFaults, controlFaults, layoutFaults } from './support/inspections.js';
 import { DOUBLE_TEXT } from './support/launch.js';
 import { appTest } from './support/suite.js';
-import { LONG_SUBJECT, TOUR, walkEveryScreen } from './support/tour.js';
+import { LONG_SUBJECT_NAME, TOUR, walkEveryScreen } from './support/tour.js';
 
 /** Every fault that the `inspections` find on the tour, by the screens that have it. */
 async function faultsOnTour(app, inspections, onScreen) {
@@ -48,9 +48,9 @@ appTest(
   async (app) => {
     async function checkAverage(screen) {
       if (screen !== 'Grades') return;
-      const card = app.button(LONG_SUBJECT);
+      const card = app.button(LONG_SUBJECT_NAME);
       const sizeOf = (text) => getComputedStyle(text).fontSize;
-      assert.equal(await card.getByText(LONG_SUBJECT).evaluate(sizeOf), '32px');
+      assert.equal(await card.getByText(LONG_SUBJECT_NAME).evaluate(sizeOf), '32px');
       await card.getByText('6.88').click({ trial: true });
     }
     assertNone(await faultsOnTour(app, [layoutFaults, controlFaults], checkAverage));

@@ -19,7 +19,7 @@ appTest(
 
     await app.openFromMore('Family');
     await app.within('group', 'Sofia Conti').press('New mark: 7½ in English');
-    await app.shows('English Sofia Conti', '7½ Written · Fri 13 Nov New Counts as 7.5');
+    await app.shows('English Sofia Conti', '7½ Written New Fri 13 Nov');
     await app.back();
     await app.within('group', 'Sofia Conti').lacks('New mark');
     await app.within('group', 'Marco Conti').press('1 homework item for Fri 20 Nov');

@@ -71,7 +71,7 @@ appTest(
     await app.refresh();
     await app.open();
     await isInReach(app.root.getByText('Overall average'));
-    await isInReach(app.button('9 in Astronomy, New, Today').getByText('— → 9.00'));
+    await isInReach(app.button('9, Astronomy, New, Today').getByText('— → 9.00'));
   },
 );
 
@@ -91,7 +91,7 @@ appTest(
     await app.controls.addRecord(GIULIA, 'grades', mark('Maths', TODAY, '10'));
     await app.refresh();
     await app.has('tab', 'Grades, 2 new');
-    await app.press('4, well below 6 in Maths, New');
+    await app.press(/^4, Maths, New, .*, well below 6$/);
     await eventually(async () => assert.deepEqual(await gradesTabNames(app), ['Grades, 1 new']));
     await app.shows('10 Written New Wed 18 Nov');
     await app.back();

@@ -16,6 +16,8 @@ import {
 import { breakQueries } from './storage.js';
 
 export const LONG_SUBJECT = 'TECNOLOGIE E TECNICHE DI RAPPRESENTAZIONE GRAFICA APPLICATA';
+/** As the app shows it. */
+export const LONG_SUBJECT_NAME = 'Tecnologie e tecniche di rappresentazione grafica applicata';
 const STUDENT = 'Maria Antonietta Giuseppina Castiglioni-Montefeltro';
 const SCHOOL = 'Istituto di Istruzione Superiore Statale Leonardo da Vinci';
 const teacher = 'Pierfrancesco Massimiliano Buonarroti-Simoni';
@@ -103,7 +105,7 @@ export async function walkEveryScreen(app, inspect) {
   await app.waitForFamilySync();
 
   await at('Grades', '6.88');
-  await app.press(LONG_SUBJECT);
+  await app.press(LONG_SUBJECT_NAME);
   await app.field('Trend chart, oldest mark first: 5.5, 8.25').waitFor();
   await at('A subject', 'What I need');
   await app.press('Adjust and try');

@@ -43,7 +43,7 @@ test('Grades opens on the mean of the subjects, its trend and each latest mark�
   for (const text of ['Overall average', '6.00', '−0.50', 'subject below 6', '8.00 → 7.00']) {
     await see(text);
   }
-  await find('button', '6 in Maths, New, Today, takes the subject from 8.00 to 7.00');
+  await find('button', '6, Maths, New, Today, 8.00 → 7.00');
   await find('button', 'Art, average 5.00, Below 6');
 });
 
@@ -114,12 +114,12 @@ test('the period is remembered for each student, and hides no new mark in silenc
   await find('tab', 'First term', { selected: true });
   await see('1 new mark outside this term');
   await press('Show the year');
-  await find('button', '8 in Maths, New');
+  await find('button', '8, Maths, New');
 });
 
 test('a failing second term is below 6 though the year passes, and is answered first', async () => {
   await startWith({ valueText: '6,9' }, { valueText: '5,36', period: 'T2' });
-  await see('below 6 in their latest term');
+  await see('below 6 in the latest term');
   await press('Maths, average 6.13, Below 6: 5.36 in the second term');
   await see('One more mark of 6¾');
   expect(screen.getAllByText(/^to (reach|keep)/).map(({ props }) => props.children)).toEqual([
@@ -168,7 +168,7 @@ test('a mark entered five weeks late is new until it is seen in the list by date
   await startWith({ valueText: '8', date: shiftDay(TODAY, -20) });
   await controls.addRecord('s-1', 'grades', grade(9, { valueText: '6', date: LONG_AGO }));
   await press('Refresh');
-  await find('button', '6 in Maths, New');
+  await find('button', '6, Maths, New');
   await find('button', 'Maths, average 7.00, 1 new');
   await find('tab', 'Grades, 1 new');
   await press('All marks');
