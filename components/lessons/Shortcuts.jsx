@@ -10,16 +10,16 @@ import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 
 const styles = StyleSheet.create({
-  row: { flexShrink: 1, flexDirection: 'row', marginLeft: SPACE.xs, marginRight: -SPACE.sm },
+  row: { flexShrink: 1, flexDirection: 'row', marginLeft: SPACE.xs, marginRight: -SPACE.md },
   shortcut: { alignItems: 'center', paddingTop: SPACE.xs, paddingHorizontal: SPACE.xs },
-  wrapping: { flexShrink: 1, maxWidth: 124 },
+  wrapping: { flexShrink: 1, maxWidth: 124, paddingHorizontal: SPACE.hair },
 });
 
 function Shortcut({ icon, title, path, style }) {
   return (
     <Tap label={title} onPress={() => openPage(path)} style={[styles.shortcut, style]}>
       <Icon name={icon} size="medium" tone="primary" />
-      <Text variant="compact" centred numberOfLines={2}>
+      <Text variant="compact" centred numberOfLines={3}>
         {title}
       </Text>
     </Tap>

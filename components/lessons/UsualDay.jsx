@@ -27,6 +27,7 @@ const useStyles = themedStyles((palette) => ({
     borderStyle: 'dashed',
     borderColor: palette.outline,
   },
+  heading: { justifyContent: 'space-between' },
   lesson: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.sm },
   lead: { minWidth: LEAD_WIDTH, alignSelf: 'flex-start', alignItems: 'center' },
   indented: { marginLeft: LEAD_WIDTH + SPACE.md },
@@ -43,12 +44,14 @@ const useStyles = themedStyles((palette) => ({
   },
 }));
 
+/** Large text would be cut after a few words, so it is not. */
+const linesFor = (count) => (hasLargeText() ? undefined : count);
 const dueText = (item) => TIMETABLE.dueItem({ ...item, text: excerptOf(item.text) });
 const isToRevise = (item) => item.isTest && item.subjectKey;
 
 function DueLine({ item, subject }) {
   return (
-    <Text tone={item.isDone ? 'secondary' : 'primary'} numberOfLines={3}>
+    <Text tone={item.isDone ? 'secondary' : 'primary'} numberOfLines={linesFor(3)}>
       {metaLine(subject, dueText(item))}
     </Text>
   );
@@ -68,7 +71,7 @@ function TestLink({ test, subject }) {
         <Text variant="label" tone="warning">
           {kind}
         </Text>
-        <Text variant="strong" numberOfLines={3}>
+        <Text variant="strong" numberOfLines={linesFor(3)}>
           {text}
         </Text>
       </Column>
@@ -111,7 +114,7 @@ function UsualLesson({ lesson: { subjectKey, subject, hours, last, isRepeat, due
           <Meta>{hasLargeText() && LESSONS.hours(hours)}</Meta>
           <Text variant="strong">{subject}</Text>
           {lastTopic ? (
-            <Text tone="secondary" numberOfLines={2}>
+            <Text tone="secondary" numberOfLines={linesFor(2)}>
               {lastTopic}
             </Text>
           ) : null}
@@ -150,11 +153,11 @@ function AlsoDue({ items }) {
 export function UsualDay({ lessons, alsoDue }) {
   return (
     <View style={useStyles().frame}>
-      <Row wraps gap="sm">
+      <Row wraps gap="sm" style={styles.heading}>
         <Heading level={4} variant="strong" tone="primary">
           {TIMETABLE.usually}
         </Heading>
-        <Meta>{TIMETABLE.notRecorded}</Meta>
+        <Meta>{TIMETABLE.guess}</Meta>
       </Row>
       {lessons.map((lesson) => (
         <UsualLesson key={`${lesson.hours} ${lesson.subjectKey}`} lesson={lesson} />

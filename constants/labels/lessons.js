@@ -62,7 +62,7 @@ export const LESSONS = {
   bySubject: 'By subject',
   taught: (total) => `${totalText(total)} taught`,
   taughtAfterFigure: (total) => `${totalText(total).replace(/^\d+ /, '')} taught`,
-  inTheYear: 'This school year',
+  inTheYear: 'In the school year',
   noLessons: 'No lessons recorded yet',
   noLessonsHint: 'Topics appear here as teachers record their lessons.',
 

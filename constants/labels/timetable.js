@@ -16,7 +16,7 @@ export const TIMETABLE = {
   yearOverHint: 'Its lessons are still in Agenda, and under By subject.',
 
   usually: 'Usually',
-  notRecorded: 'not recorded yet',
+  guess: 'A guess from recent weeks',
   usuallyOn: (day) => `Usually ${shortDay(day)}`,
   lastTopic: (topic) => `Last time: ${topic}`,
   alsoDue: 'Also due',
