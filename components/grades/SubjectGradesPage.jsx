@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { SECTION_TITLES } from '../../constants/labels/common';
 import { REVISION } from '../../constants/labels/revision';
 import { PATHS } from '../../constants/routes';
+import { useProfile } from '../../context/profile';
 import { allMarks } from '../../data/reads/grades';
 import { openPage } from '../../hooks/navigation';
 import { useSubjectName } from '../../hooks/useGrades';
@@ -39,6 +40,7 @@ function LessonLinks({ subjectKey }) {
 }
 
 function SubjectMarks({ yearMarks, subjectKey, linkedPeriod }) {
+  const { isPast } = useProfile();
   const [wantedPeriod, setPeriod] = useState(linkedPeriod);
   const period = offeredPeriod(yearMarks, wantedPeriod);
   const own = useMemo(
@@ -55,7 +57,9 @@ function SubjectMarks({ yearMarks, subjectKey, linkedPeriod }) {
           {own.length > 0 && <SubjectCard marks={own} period={period} />}
           <SectionNotices isInline section="grades" />
           <OutsidePeriod marks={own} period={period} onChange={setPeriod} />
-          {own.length > 0 && <WhatINeed subjectKey={subjectKey} marks={own} period={period} />}
+          {own.length > 0 && !isPast && (
+            <WhatINeed subjectKey={subjectKey} marks={own} period={period} />
+          )}
           <TrendChart marks={marks} />
         </Spaced>
       }

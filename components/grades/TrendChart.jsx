@@ -91,8 +91,10 @@ export const TrendChart = memo(function TrendChart({ marks }) {
         <Heading style={styles.title}>
           {numeric.length > MOST_POINTS ? GRADES.trendOfLatest(MOST_POINTS) : GRADES.trend}
         </Heading>
-        <View style={styles.swatch} />
-        <Meta>{GRADES.runningAverage}</Meta>
+        <Row gap="sm">
+          <View style={styles.swatch} />
+          <Meta>{GRADES.runningAverage}</Meta>
+        </Row>
       </Row>
       <View style={styles.room}>{isPageUp && <Plot marks={numeric} />}</View>
     </Card>

@@ -17,13 +17,15 @@ import {
 } from '../../utils/targets';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { GroupHeading } from '../ui/GroupHeading';
-import { Column } from '../ui/Layout';
-import { Text } from '../ui/Text';
+import { Column, Row } from '../ui/Layout';
+import { Heading, Text } from '../ui/Text';
 import { Stepper } from './Stepper';
 import { TryMarks } from './TryMarks';
 
-const styles = StyleSheet.create({ card: { paddingTop: SPACE.xs, gap: SPACE.sm } });
+const styles = StyleSheet.create({
+  card: { paddingTop: SPACE.xs, gap: SPACE.sm },
+  headline: { justifyContent: 'space-between' },
+});
 
 function answerText({ average, isReached, count, value }) {
   if (count === null) return NEEDS.outOfReach(MOST_MARKS_AHEAD);
@@ -60,7 +62,8 @@ export function WhatINeed({ subjectKey, marks, period }) {
   const periods = periodsToAnswer(marks, period, method);
   return (
     <Card style={styles.card}>
-      <GroupHeading title={NEEDS.title}>
+      <Row wraps gap="xs" style={styles.headline}>
+        <Heading>{NEEDS.title}</Heading>
         <Button
           variant="plain"
           isPinned
@@ -69,7 +72,7 @@ export function WhatINeed({ subjectKey, marks, period }) {
           aria-expanded={isOpen}
           onPress={() => setOpen(!isOpen)}
         />
-      </GroupHeading>
+      </Row>
       {periods.map((each) => (
         <Answer
           key={each}
