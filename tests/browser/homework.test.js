@@ -222,7 +222,7 @@ appTest(
 );
 
 appTest(
-  'a link opens an entry’s day, and a past year’s study list is there to read',
+  'a past year’s homework and study list are there to read, and a link opens a day',
   {
     giulia: {
       ...BEFORE_A_TEST,
@@ -233,9 +233,7 @@ appTest(
     },
   },
   async (app) => {
-    await app.open('/agenda?view=homework&day=2026-11-09');
-    await app.has('button', 'Mon 9 Nov', { pressed: true });
-    await app.press('Today');
+    await app.choose('Agenda');
     await app.shows('For the next lesson 1 left Art Finish the sketch');
     await app.press('Study list of Maths');
     await tick(app, 'Limits');
@@ -247,6 +245,8 @@ appTest(
     await app.press('School year', '2026/27');
     await app.shows('Written test on limits');
     await app.lists('button', /^(Add a task|In \d|Options for)/, []);
+    await app.open('/agenda?view=homework&day=2026-11-09');
+    await app.has('button', 'Mon 9 Nov', { pressed: true });
     await app.open('/lessons/revise?subjectKey=maths');
     await app.shows('1 of 3');
     await app.has('checkbox', 'Limits', { checked: true, disabled: true });
