@@ -1,5 +1,5 @@
 import { isWeekendDay, shiftDay } from './days.js';
-import { ascending, distinct, groupBy, runsOf, sumOf } from './lists.js';
+import { ascending, descending, distinct, groupBy, runsOf, sumOf } from './lists.js';
 
 /**
  * An event with what the recorded lessons say about its day. `lessonHours` has the hour of each of
@@ -80,6 +80,6 @@ export function entriesOf(events) {
   const partDays = oldestFirst.filter((event) => !isWholeDay(event)).map((event) => [event]);
   return [...wholeDayRuns, ...partDays]
     .map((run) => ({ ...run[0], events: run, days: daysWithEvents(run) }))
-    .sort(ascending((entry) => entry.date))
-    .reverse();
+    .sort(ascending((entry) => entry.type))
+    .sort(descending((entry) => entry.date));
 }

@@ -69,10 +69,19 @@ function testsOf(announced, lessons) {
   const isAnnounced = (lesson) =>
     announced.some((item) => item.dueOn === lesson.date && item.subjectKey === lesson.subjectKey);
   return [
-    ...announced.map((item) => ({ ...item, date: item.dueOn, isGuess: item.isInferred })),
+    ...announced.map((item) => ({
+      ...item,
+      date: item.dueOn,
+      guessed: item.isInferred ? 'day' : null,
+    })),
     ...lessons
       .filter((lesson) => lesson.topic && mentionsTest(lesson.topic) && !isAnnounced(lesson))
-      .map((lesson) => ({ ...lesson, text: lesson.topic, isGuess: true })),
+      .map((lesson) => ({
+        ...lesson,
+        key: `topic ${lesson.key}`,
+        text: lesson.topic,
+        guessed: 'test',
+      })),
   ].sort(ascending((test) => test.date));
 }
 

@@ -1,28 +1,47 @@
+import { StyleSheet } from 'react-native';
 import { ATTENDANCE } from '../../constants/labels/attendance';
 import { accessibleName, metaLine } from '../../constants/labels/common';
 import { PATHS } from '../../constants/routes';
 import { openPage } from '../../hooks/navigation';
-import { LinkRow } from '../ui/LinkRow';
+import { SPACE } from '../../theme/metrics';
+import { hasLargeText } from '../../theme/typography';
+import { IconSquare } from '../ui/Accented';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { EVENT_LOOKS, lengthOf, statusOf } from './eventWords';
 import { StatusPills } from './StatusPills';
 
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACE.md, paddingRight: SPACE.sm },
+  status: { rowGap: SPACE.hair },
+  when: { flexShrink: 1 },
+});
+
 /** An entry, which opens its own page. `news` is its pill while it is new or changed. */
 export function AttendanceRow({ entry, news }) {
   const title = ATTENDANCE.types[entry.type];
-  const meta = metaLine(ATTENDANCE.days(entry.days), lengthOf(entry));
+  const when = metaLine(ATTENDANCE.days(entry.days), lengthOf(entry));
   const pills = [statusOf(entry), news].filter(Boolean);
   const justification = ATTENDANCE.justification(entry);
   return (
-    <LinkRow
-      {...EVENT_LOOKS[entry.type]}
-      title={title}
-      label={accessibleName(title, meta, ...pills.map((pill) => pill.text), justification)}
+    <Card
+      row
+      label={accessibleName(title, when, ...pills.map((pill) => pill.text), justification)}
       onPress={() => openPage(PATHS.attendanceEvent(entry.key))}
+      style={styles.card}
     >
-      <Text tone="secondary">{meta}</Text>
-      <StatusPills pills={pills} />
-      {Boolean(justification) && <Text tone="secondary">{justification}</Text>}
-    </LinkRow>
+      {!hasLargeText() && <IconSquare {...EVENT_LOOKS[entry.type]} />}
+      <Column fills>
+        <Text variant="heading">{title}</Text>
+        <Row wraps gap="sm" style={styles.status}>
+          <Text style={styles.when}>{when}</Text>
+          <StatusPills pills={pills} />
+        </Row>
+        {Boolean(justification) && <Text tone="secondary">{justification}</Text>}
+      </Column>
+      <Icon name="chevron-right" />
+    </Card>
   );
 }

@@ -1,6 +1,5 @@
 import { ATTENDANCE_SUMMARY as SUMMARY } from '../../constants/labels/attendance';
-import { SummaryCard } from '../ui/SummaryCard';
-import { Meta } from '../ui/Text';
+import { SummaryCard, SummaryText } from '../ui/SummaryCard';
 
 /** Leads with the share attended or, where no lessons are known, with the days absent. */
 export function AttendanceSummary({ totals, share }) {
@@ -11,21 +10,24 @@ export function AttendanceSummary({ totals, share }) {
         caption: SUMMARY.shareOf(share),
       }
     : { title: SUMMARY.daysAbsent, figure: totals.daysAbsent };
+  const notes = [
+    SUMMARY.otherTotals(totals),
+    share?.uncounted && SUMMARY.uncounted(share.uncounted),
+  ];
   return (
-    <>
-      <SummaryCard
-        {...lead}
-        figures={[
-          share && { figure: totals.daysAbsent, label: SUMMARY.daysAbsent },
-          { figure: totals.lateEntries, label: SUMMARY.lateEntries },
-          { figure: totals.toJustify, label: SUMMARY.toJustify },
-        ]}
-      />
-      <Meta centred>
-        {[SUMMARY.otherTotals(totals), share?.uncounted && SUMMARY.uncounted(share.uncounted)]
-          .filter(Boolean)
-          .join('\n')}
-      </Meta>
-    </>
+    <SummaryCard
+      {...lead}
+      figures={[
+        share && { figure: totals.daysAbsent, label: SUMMARY.daysAbsent },
+        { figure: totals.lateEntries, label: SUMMARY.lateEntries },
+        { figure: totals.toJustify, label: SUMMARY.toJustify },
+      ]}
+    >
+      {notes.some(Boolean) && (
+        <SummaryText variant="meta" centred>
+          {notes.filter(Boolean).join('\n')}
+        </SummaryText>
+      )}
+    </SummaryCard>
   );
 }

@@ -16,15 +16,22 @@ import { EVENT_LOOKS, statusOf } from './eventWords';
 
 /** As many icons as fit under a day's number. */
 const MOST_ICONS = 2;
+const TILE_WIDTH = 38;
 const NUMBER_HEIGHT = 20;
 
 export const useDayStyles = themedStyles((palette) => ({
   plain: { paddingVertical: (TOUCH_TARGET - NUMBER_HEIGHT) / 2 },
-  today: { textDecorationLine: 'underline' },
+  today: {
+    width: TILE_WIDTH,
+    borderRadius: RADIUS.chip,
+    overflow: 'hidden',
+    backgroundColor: palette.chosen,
+  },
+  todayOnTile: { textDecorationLine: 'underline' },
   // On the narrowest phones a target is wider than its column, so the tile lies inside it.
   target: { alignItems: 'center', justifyContent: 'center' },
   tile: {
-    width: 38,
+    width: TILE_WIDTH,
     minHeight: 42,
     alignItems: 'center',
     borderRadius: RADIUS.chip,
@@ -49,7 +56,7 @@ function EventDay({ day, number, events, isToday }) {
       style={styles.target}
     >
       <View style={[styles.tile, tint, isToJustify(opened) && styles.toJustify]}>
-        <Text variant="control" tone={accent} style={isToday && styles.today}>
+        <Text variant="control" tone={accent} style={isToday && styles.todayOnTile}>
           {number}
         </Text>
         <View style={styles.icons}>
@@ -72,7 +79,8 @@ export function CalendarDay({ date, marking: { events, isToday } = {} }) {
     <Text
       aria-hidden
       variant={isToday ? 'control' : 'banner'}
-      tone={isToday ? 'primary' : 'secondary'}
+      tone={isToday ? 'onChosen' : 'secondary'}
+      centred
       style={[styles.plain, isToday && styles.today]}
     >
       {date.day}

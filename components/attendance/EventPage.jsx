@@ -43,8 +43,10 @@ function EventCard({ entry }) {
         {!hasLargeText() && <IconSquare {...EVENT_LOOKS[entry.type]} />}
         <Column fills>
           <Heading>{EVENT.longDays(entry.days)}</Heading>
-          <Text tone="secondary">{lengthOf(entry)}</Text>
-          <StatusPills pills={[statusOf(entry), newsOf(entry, isShownAsNew)].filter(Boolean)} />
+          <Row wraps gap="sm">
+            <Text tone="secondary">{lengthOf(entry) ?? EVENT.noLength}</Text>
+            <StatusPills pills={[statusOf(entry), newsOf(entry, isShownAsNew)].filter(Boolean)} />
+          </Row>
         </Column>
       </Row>
       {facts.map(([label, value]) => (

@@ -7,11 +7,11 @@ export const EVENT_LOOKS = {
   earlyExit: { icon: 'logout', accent: 'blue' },
 };
 
-/** How long an event, or an entry of several `days`, lasted. */
-export const lengthOf = (event) =>
-  isWholeDay(event)
-    ? ATTENDANCE.wholeDays(event.days?.length ?? 1)
-    : ATTENDANCE.length(event.hours);
+/** How long an event, or an entry of several `days`, lasted. Null where that is not given. */
+export function lengthOf(event) {
+  if (isWholeDay(event)) return ATTENDANCE.wholeDays(event.days?.length ?? 1);
+  return event.hours ? ATTENDANCE.length(event.hours) : null;
+}
 
 /** Null where the register gives no status. */
 export function statusOf(event) {

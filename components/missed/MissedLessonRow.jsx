@@ -6,6 +6,7 @@ import { PATHS } from '../../constants/routes';
 import { setCaughtUp } from '../../data/db/caughtUp';
 import { openPage } from '../../hooks/navigation';
 import { SPACE } from '../../theme/metrics';
+import { subjectLook } from '../../theme/subjects';
 import { hasLargeText } from '../../theme/typography';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -21,14 +22,14 @@ const styles = StyleSheet.create({
   link: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingVertical: SPACE.xs },
 });
 
-/** A lesson to tick off or to open. In a time away of several days it `showsDate`. */
-export function MissedLessonRow({ lesson, showsDate }) {
+/** A lesson to tick off or to open. */
+export function MissedLessonRow({ lesson }) {
   const subject = LESSONS.subjectName(lesson);
   const [day, hours] = [shortDay(lesson.date), LESSONS.hours(lesson.hours)];
   const topic = lesson.topic ?? LESSONS.noTopic;
   // That a lesson here was missed needs saying only when it is not all there is to it.
   const isPlain = lesson.away === 'missed' && lesson.missedHours.length === lesson.hours.length;
-  const meta = metaLine(subject, showsDate && day, hours, !isPlain && LESSONS.away(lesson));
+  const away = !isPlain && LESSONS.away(lesson);
   return (
     <Card row style={styles.card}>
       <CaughtUpTick
@@ -37,7 +38,7 @@ export function MissedLessonRow({ lesson, showsDate }) {
         label={accessibleName(LESSONS.caughtUp, subject, day, hours, topic)}
       />
       <Tap
-        label={accessibleName(topic, meta)}
+        label={accessibleName(topic, metaLine(subject, hours, away))}
         onPress={() => openPage(PATHS.lesson(lesson))}
         style={styles.link}
       >
@@ -49,7 +50,7 @@ export function MissedLessonRow({ lesson, showsDate }) {
           >
             {topic}
           </Text>
-          <Text tone="secondary">{meta}</Text>
+          <Text tone={subjectLook(lesson.subjectKey).accent}>{metaLine(subject, hours, away)}</Text>
         </Column>
         <Icon name="chevron-right" />
       </Tap>

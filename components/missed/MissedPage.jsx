@@ -5,6 +5,7 @@ import { missedWork } from '../../data/reads/missed';
 import { useMissedTitle } from '../../hooks/useMissedTitle';
 import { usePagedRead } from '../../hooks/useRead';
 import { useToday } from '../../hooks/useToday';
+import { groupBy } from '../../utils/lists';
 import { HomeworkCard } from '../agenda/HomeworkCard';
 import { StudentPage } from '../shell/Page';
 import { SectionEmpty } from '../status/SectionEmpty';
@@ -18,38 +19,38 @@ import { TimeAwayCard } from './TimeAwayCard';
 
 const TIMES_AWAY_PER_PAGE = 3;
 
-/** The groups under a time away, the urgent ones first. Each has a label of its name. */
-const GROUPS = [
-  ['stillDue', 'homework'],
-  ['tests', 'test'],
-  ['lessons', 'lesson'],
-  ['pastDue', 'homework'],
-];
-
+/** A time away and its groups, the urgent ones first. */
 function rowsOf(timeAway) {
-  const row = (type, name, item) => ({ type, key: `${timeAway.days[0]} ${name}`, timeAway, item });
+  const { days, stillDue, tests, lessons, pastDue } = timeAway;
+  const group = (title, type, items) =>
+    items.length
+      ? [
+          { type: 'heading', key: `${days[0]} ${title}`, item: title },
+          ...items.map((item) => ({ type, key: `${days[0]} ${title} ${item.key}`, item })),
+        ]
+      : [];
   return [
-    row('timeAway', 'head'),
-    ...GROUPS.filter(([group]) => timeAway[group].length).flatMap(([group, type]) => [
-      row('heading', group, group),
-      ...timeAway[group].map((item) => row(type, `${group} ${item.key}`, item)),
-    ]),
+    { type: 'timeAway', key: days[0], item: timeAway },
+    ...group(MISSED.stillDue, 'homework', stillDue),
+    ...group(MISSED.tests, 'test', tests),
+    ...[...groupBy(lessons, (lesson) => lesson.date)].flatMap(([day, own]) =>
+      group(days.length > 1 ? MISSED.lessonsOf(day) : MISSED.lessons, 'lesson', own),
+    ),
+    ...group(MISSED.pastDue, 'homework', pastDue),
   ];
 }
 
 const ROWS = {
-  timeAway: ({ timeAway }) => <TimeAwayCard timeAway={timeAway} />,
-  heading: ({ item }) => <GroupHeading title={MISSED[item]} level={3} />,
-  test: ({ item }) => <MissedTestRow test={item} />,
-  lesson: ({ item, timeAway }) => (
-    <MissedLessonRow lesson={item} showsDate={timeAway.days.length > 1} />
-  ),
-  homework: ({ item }) => (
-    <HomeworkCard homework={item} showsDueDay remark={!item.assignedOn && MISSED.undated} />
+  timeAway: (timeAway) => <TimeAwayCard timeAway={timeAway} />,
+  heading: (title) => <GroupHeading title={title} level={3} />,
+  test: (test) => <MissedTestRow test={test} />,
+  lesson: (lesson) => <MissedLessonRow lesson={lesson} />,
+  homework: (homework) => (
+    <HomeworkCard homework={homework} showsDueDay remark={!homework.assignedOn && MISSED.undated} />
   ),
 };
 
-const renderRow = (row) => ROWS[row.type](row);
+const renderRow = (row) => ROWS[row.type](row.item);
 
 /** Every time away or, coming from an event in Attendance, the one that holds its `date`. */
 export function MissedPage({ date }) {

@@ -11,15 +11,13 @@ import { Text } from '../ui/Text';
 
 const styles = StyleSheet.create({ card: { padding: SPACE.md } });
 
-export function MissedTestRow({ test: { text, subject, date, isGuess } }) {
+export function MissedTestRow({ test: { text, subject, date, guessed } }) {
   return (
     <Card row accessible style={styles.card}>
       {!hasLargeText() && <IconSquare icon="assignment-late" accent="bad" />}
       <Column fills>
         <Text variant="strong">{text}</Text>
-        <Text tone="secondary">
-          {metaLine(subject, shortDay(date), isGuess && MISSED.probableTest)}
-        </Text>
+        <Text tone="secondary">{metaLine(subject, shortDay(date), MISSED.guesses[guessed])}</Text>
       </Column>
     </Card>
   );

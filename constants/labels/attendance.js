@@ -11,7 +11,7 @@ const lengthText = (hours) =>
 export const ATTENDANCE = {
   types: { absence: 'Absence', late: 'Late entry', earlyExit: 'Early exit' },
   wholeDays: (count) => (count === 1 ? 'Whole day' : counted(count, 'day')),
-  length: (hours) => (hours ? lengthText(hours) : 'Hours not given'),
+  length: lengthText,
   days: (days) => daySpan(days[0], days.at(-1)),
   justified: 'Justified',
   toJustify: 'To justify',
@@ -43,8 +43,7 @@ export const ATTENDANCE_SUMMARY = {
   percent: (percent) => `${percent}%`,
   shareOf: ({ total, hasHours }) =>
     `of ${counted(total, hasHours ? 'recorded lesson hour' : 'recorded lesson')}`,
-  uncounted: (count) =>
-    `The share leaves out ${counted(count, 'event')} without hours or recorded lessons.`,
+  uncounted: (count) => `Not in the share: ${counted(count, 'event')} of unknown length`,
   daysAbsent: 'Days absent',
   lateEntries: 'Late entries',
   toJustify: 'Still to justify',
@@ -64,7 +63,8 @@ export const ATTENDANCE_EVENT = {
   title: 'Attendance',
   longDays: (days) =>
     days.length > 1 ? `${longDay(days[0])} – ${longDay(days.at(-1))}` : longDay(days[0]),
-  howToJustify: 'This is justified in the school’s register, not in this app.',
+  noLength: 'Hours not given',
+  howToJustify: 'Justifying is done in the school’s register, not in this app.',
   noStatus: 'The register does not say whether this is justified.',
   reason: 'Reason',
   justifiedOn: 'Justified on',

@@ -34,8 +34,9 @@ export const MISSED = {
   seeTheDay: 'Lessons of that day',
   stillDue: 'Homework still due',
   tests: 'Tests missed',
-  probableTest: 'Probably missed this test',
+  guesses: { test: 'Probably a test', day: 'Day inferred' },
   lessons: 'Lessons',
+  lessonsOf: (day) => `Lessons of ${shortDay(day)}`,
   pastDue: 'Earlier homework',
   undated: 'No date of setting: it may be from this time',
   showAll: 'Show every absence',
@@ -44,8 +45,8 @@ export const MISSED = {
 
 const homeworkLine = (item) => bullet(metaLine(item.subject, AGENDA.due(item)), item.text);
 
-const testLine = ({ subject, date, isGuess, text }) =>
-  bullet(metaLine(subject, shortDay(date), isGuess && MISSED.probableTest), text);
+const testLine = ({ subject, date, guessed, text }) =>
+  bullet(metaLine(subject, shortDay(date), MISSED.guesses[guessed]), text);
 
 export const catchUpText = (title, span, { stillDue, tests, lessons, pastDue, remark }) =>
   blocks(

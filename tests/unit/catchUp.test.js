@@ -82,10 +82,10 @@ test('a test is missed if its lesson was, whether it was announced or is only a 
   );
   const { tests, pastDue } = catchUp([eventOn(MON, 'late', 3)], lessons, homework);
   assert.deepEqual(
-    tests.map(({ text, isGuess }) => [text, isGuess]),
+    tests.map(({ text, guessed }) => [text, guessed]),
     [
-      ['Test in maths', false],
-      ['Verifica scritta', true],
+      ['Test in maths', null],
+      ['Verifica scritta', 'test'],
     ],
   );
   assert.deepEqual(pastDue, []);
