@@ -151,7 +151,7 @@ export async function walkEveryScreen(app, inspect) {
   }
   await app.back(3);
   await glance('By subject', '2 hours taught');
-  await glance('What I missed', '1 of 1 lesson left');
+  await glance(/^What \w+ missed/, '1 of 1 lesson left');
   await glance('Saved', 'My note');
   await app.field('Search lessons').fill('projections');
   await at('Search', 'All subjects', 'My note');
@@ -159,6 +159,8 @@ export async function walkEveryScreen(app, inspect) {
   await at('A search without matches', 'Try fewer');
   await app.choose('Attendance');
   await at('Attendance', 'Medical appointment');
+  await glance('Monday 16 November', 'Justified by', '1 lesson');
+  await glance('Tuesday 10 November', 'not in this app');
   await app.choose('Notes');
   await at('Notes', 'Noise');
 
