@@ -37,7 +37,8 @@ function nothingIsLost({ before, after, step }) {
   for (const earlier of before.profiles.values()) {
     const profile = after.profiles.get(earlier.id);
     ensure(profile || step.removes.has(earlier.id), 'A profile is lost', earlier);
-    if (!profile || (step.clears && !(earlier.isLetGo && profile.isLetGo))) continue;
+    // On a full disk a removal deletes the files first, and may get no further.
+    if (step.removes.has(earlier.id) || (step.clears && !(earlier.isLetGo && profile.isLetGo))) continue;
     const kept = filesOf(profile, after);
     for (const file of filesOf(earlier, before))
       ensure(kept.includes(file), 'A file is lost', file);

@@ -2,7 +2,7 @@ import { openDiary } from '../../../data/diary';
 import { Failure } from '../../../data/Failure';
 import { isSyncing, QUICK } from '../harness/diary';
 import { hasSetIn, newPhone, phone } from '../harness/phone';
-import { INVARIANTS } from './invariants';
+import { ensure, INVARIANTS } from './invariants';
 import { RECORD_INVARIANTS } from './recordInvariants';
 import { Register } from './register';
 import { takeSnapshot } from './snapshot';
@@ -84,6 +84,9 @@ export class World {
       for (const account of register.accounts) account.refusals = 0;
     }
     phone.trouble = null;
+    // Only an app that has died meets errors that it does not expect.
+    const logged = phone.consoleLines.splice(0);
+    ensure(hasCrashed || !logged.length, 'An error was logged', logged);
 
     const after = takeSnapshot();
     const { diary, history } = this;
