@@ -123,6 +123,7 @@ test('marks are written as teachers write them, and a judgement is never average
     ['2026-12-23', 'O', '99.00', '8/10'],
     ['2026-12-23', 'O', null, 'Assente'],
     ['2026-12-23', 'O', '99.00', ''],
+    ['2026-12-23', 'O', '99.00', 'Non ha svolto i compiti assegnati'],
   ];
   const valutazioni = rows.map(([data, tipo, voto, giudizio]) => ({ data, tipo, voto, giudizio }));
   replay.diary.valutazioni.materie = [{ materia: 'FISICA', valutazioni }];
@@ -137,9 +138,11 @@ test('marks are written as teachers write them, and a judgement is never average
       ['0', 'T2', 'oral', true],
       ['8/10', 'T2', 'oral', false],
       ['Assente', 'T2', 'oral', false],
+      ['—', 'T2', 'oral', false],
     ],
   );
   assert.equal(marks[1].comment, 'a < 0');
+  assert.equal(marks.at(-1).comment, 'Non ha svolto i compiti assegnati');
 });
 
 test('activities are homework set on a day, and entries for coming days are due and expire', async (t) => {

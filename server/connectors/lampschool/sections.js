@@ -2,6 +2,7 @@ import { day } from '../../../contract/fields.js';
 import { fromHtml, fromStored, plain } from './text.js';
 
 const NO_NUMBER = 99;
+const LONGEST_MARK = 24;
 const AUGUST = 8;
 const KINDS = { S: 'written', O: 'oral', P: 'practical' };
 
@@ -23,11 +24,15 @@ function writeMark(value) {
   return quarters[value - whole] ?? String(value);
 }
 
+/** A word or two is the mark itself. A sentence is a comment, on a mark with no value. */
+const judgementOf = (words) =>
+  words.length > LONGEST_MARK ? { valueText: '—', comment: words } : { valueText: words };
+
 function markOf({ voto, giudizio }) {
   const words = fromStored(giudizio);
   const value = Number(plain(voto) || NO_NUMBER);
   // The platform averages no judgement, not even one that reads like a number.
-  if (value === NO_NUMBER) return { valueText: words, counts: false };
+  if (value === NO_NUMBER) return { ...judgementOf(words), counts: false };
   const comment = words || undefined;
   if (Number.isNaN(value)) return { valueText: plain(voto), counts: false, comment };
   return { valueText: writeMark(value), valueNumeric: value, comment };
