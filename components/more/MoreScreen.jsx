@@ -18,7 +18,7 @@ import { Meta, Text } from '../ui/Text';
 import { Tile, TileGrid } from '../ui/Tiles';
 
 /** What a tile needs for its longest word, at the usual text size. */
-const TILE_WIDTH = 156;
+const TILE_WIDTH = 164;
 
 const styles = StyleSheet.create({ tile: { paddingHorizontal: SPACE.md } });
 

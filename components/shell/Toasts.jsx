@@ -14,8 +14,14 @@ const ABOVE_TAB_BAR = 88;
 const useStyles = themedStyles((palette) => ({
   // Touches pass through, so a toast never blocks the control under it.
   layer: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'none' },
-  place: { marginHorizontal: SPACE.gutter },
-  toast: { padding: SPACE.gutter, borderRadius: RADIUS.chip, backgroundColor: palette.text },
+  place: { alignItems: 'center', marginHorizontal: SPACE.gutter },
+  toast: {
+    paddingHorizontal: SPACE.gutter,
+    paddingVertical: SPACE.md,
+    maxWidth: '100%',
+    borderRadius: RADIUS.chip,
+    backgroundColor: palette.text,
+  },
 }));
 
 export function Toasts() {

@@ -45,25 +45,21 @@ appTest('P1, P3: no frame and no tick crosses between siblings', AS_PARENT, asyn
   await app.shows('Marco Conti', 'Spanish');
 });
 
-appTest(
-  'P1: a tab chosen in the instant after a switch is the new child’s',
-  AS_PARENT,
-  async (app) => {
-    await app.choose('Notes');
-    await app.shows('Forgot the lab coat');
-    await app.choose('Grades');
-    await app.press('Switch profile');
-    await app.page.evaluate(recordFrames);
-    await app.button('Marco Conti').evaluate(async (choice) => {
-      choice.click();
-      await Promise.resolve();
-      document.querySelector('[role=tab][aria-label^=Notes]').click();
-    });
-    await app.shows('No notes');
-    const frames = await app.page.evaluate(() => window.frameTexts);
-    for (const [, text] of frames) assert.doesNotMatch(text, /lab coat/);
-  },
-);
+appTest('a tab chosen in the instant after a switch is the new child’s', AS_PARENT, async (app) => {
+  await app.choose('Notes');
+  await app.shows('Forgot the lab coat');
+  await app.choose('Grades');
+  await app.press('Switch profile');
+  await app.page.evaluate(recordFrames);
+  await app.button('Marco Conti').evaluate(async (choice) => {
+    choice.click();
+    await Promise.resolve();
+    document.querySelector('[role=tab][aria-label^=Notes]').click();
+  });
+  await app.shows('No notes');
+  const frames = await app.page.evaluate(() => window.frameTexts);
+  for (const [, text] of frames) assert.doesNotMatch(text, /lab coat/);
+});
 
 appTest('a tab that crashed for one child is tried again for the next', AS_PARENT, async (app) => {
   await breakQueries(app, 'FROM attendance');
@@ -74,7 +70,7 @@ appTest('a tab that crashed for one child is tried again for the next', AS_PAREN
   await app.shows('Late entry');
 });
 
-appTest('P2: a switch during a sync, and Back after it, mix nothing', AS_PARENT, async (app) => {
+appTest('a switch during a sync, and Back after it, mix nothing', AS_PARENT, async (app) => {
   await app.controls.addRecord(GIULIA, 'grades', mark('Latin', '2026-11-18', '9'));
   await app.controls.hold('sections', { student: GIULIA });
   await app.controls.clearRequests();
@@ -95,7 +91,7 @@ appTest('P2: a switch during a sync, and Back after it, mix nothing', AS_PARENT,
   await app.lacks('Latin', 'Giulia');
 });
 
-appTest('P12: a child who never synced says so on every screen', { accounts: [] }, async (app) => {
+appTest('a child who never synced says so on every screen', { accounts: [] }, async (app) => {
   await app.controls.hold('sections', { student: 's-2' });
   await app.addAccount(PARENT);
   await app.waitUntilInstalled();
@@ -124,27 +120,23 @@ appTest('P12: a child who never synced says so on every screen', { accounts: [] 
   await app.has('button', 'Days absent: —');
 });
 
-appTest(
-  'P14: one student id at two schools is two children',
-  { accounts: [STUDENT] },
-  async (app) => {
-    await app.choose('Agenda');
-    await tick(app, 'Exercises 4 to 9');
-    await app.addAccount(OTHER_SCHOOL);
-    await app.shows('Sofia Conti', /English .* 7\.50/);
-    await app.choose('Agenda');
-    await app.has('checkbox', 'Write a sonnet', { checked: false });
-    await app.press('Switch profile');
-    await app
-      .within('dialog')
-      .shows(
-        /Student account “student” · DEMO01 Giulia Conti 3A · Liceo Demo/,
-        /Parent account “parent” · DEMO02 Sofia Conti 3E · Liceo Ada Negri/,
-      );
-    await app.press('Family');
-    await app.lists('group', /Conti/, ['Giulia Conti', 'Sofia Conti']);
-  },
-);
+appTest('one student id at two schools is two children', { accounts: [STUDENT] }, async (app) => {
+  await app.choose('Agenda');
+  await tick(app, 'Exercises 4 to 9');
+  await app.addAccount(OTHER_SCHOOL);
+  await app.shows('Sofia Conti', /English .* 7\.50/);
+  await app.choose('Agenda');
+  await app.has('checkbox', 'Write a sonnet', { checked: false });
+  await app.press('Switch profile');
+  await app
+    .within('dialog')
+    .shows(
+      /Student account “student” · DEMO01 Giulia Conti 3A · Liceo Demo/,
+      /Parent account “parent” · DEMO02 Sofia Conti 3E · Liceo Ada Negri/,
+    );
+  await app.press('Family');
+  await app.lists('group', /Conti/, ['Giulia Conti', 'Sofia Conti']);
+});
 
 appTest('one student through two accounts is two profiles and one child', async (app) => {
   await app.choose('More');

@@ -83,10 +83,13 @@ test('offline and never synced, every route opens and claims no empty list', asy
   }
 });
 
-test('a link into the app without an account leads to Welcome', async () => {
-  start('/report-cards');
-  await see(/^Your school must use the register platform/);
-});
+test.each([PATHS.notes, PATHS.reportCards, PATHS.settings, PATHS.switcher])(
+  'a link to %s without an account leads to Welcome',
+  async (path) => {
+    start(path);
+    await see(/^Your school must use the register platform/);
+  },
+);
 
 test('a full school year draws on every tab', async () => {
   await controls.reset();
