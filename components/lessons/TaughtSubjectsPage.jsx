@@ -25,7 +25,6 @@ export function TaughtSubjectsPage() {
     <StudentPage title={LESSONS.bySubject} section="topics">
       <List
         rows={useRead(taughtSubjects)}
-        keyOf={(row) => row.subjectKey}
         renderRow={renderRow}
         header={<SectionNotices section="topics" />}
         empty={<NoLessons />}

@@ -20,6 +20,8 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: RADIUS.sheet,
     paddingHorizontal: SPACE.sm,
   },
+  // Four would otherwise wrap as three and one.
+  twoToARow: { flexBasis: '40%' },
   chosenSegment: { backgroundColor: palette.primary },
   chip: {
     flexGrow: 1,
@@ -37,6 +39,7 @@ const useStyles = themedStyles((palette) => ({
 /** One of a few `options`, which maps each value to its label. As tabs, or as radios in a form. */
 export function Segments({ label, options, value, onChange, role = 'tab' }) {
   const styles = useStyles();
+  const isMany = Object.keys(options).length > 3;
   const state = role === 'tab' ? 'aria-selected' : 'aria-checked';
   return (
     <View
@@ -51,7 +54,11 @@ export function Segments({ label, options, value, onChange, role = 'tab' }) {
           label={text}
           {...{ [state]: option === value }}
           onPress={() => onChange(option)}
-          style={[styles.segment, option === value && styles.chosenSegment]}
+          style={[
+            styles.segment,
+            isMany && styles.twoToARow,
+            option === value && styles.chosenSegment,
+          ]}
         >
           <Text variant="control" tone={option === value ? 'onPrimary' : 'secondary'} centred>
             {text}

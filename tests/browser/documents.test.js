@@ -1,7 +1,7 @@
 // Report cards, communications and their files.
 import assert from 'node:assert/strict';
 import { afterRetries, openDocument, saveDocument, statusesOf } from './support/actions.js';
-import { documentAt, GIULIA, notice, reportCard } from './support/records.js';
+import { documentAt, GIULIA, communication, reportCard } from './support/records.js';
 import { storageOf } from './support/storage.js';
 import { appTest } from './support/suite.js';
 
@@ -64,13 +64,13 @@ const NOTICES = {
   giulia: {
     reportCards: [],
     communications: [
-      notice('2026-11-02', 'Canteen menu'),
-      notice('2026-11-17', 'Trip', {
+      communication('2026-11-02', 'Canteen menu'),
+      communication('2026-11-17', 'Trip', {
         sender: 'Head teacher',
         body: 'Bring <b>lunch</b>.',
         attachments,
       }),
-      notice('2026-11-09', 'Strike'),
+      communication('2026-11-09', 'Strike'),
     ],
   },
   async prepare({ controls }) {
@@ -100,51 +100,43 @@ appTest(
   },
 );
 
-appTest(
-  'F1: odd and repeated names each give their own file, offline too',
-  NOTICES,
-  async (app) => {
-    await app.openFromMore('Communications');
-    await app.press('Trip');
-    await app.shows(...NAMES);
-    assert.deepEqual((await storageOf(app)).files, []);
-    for (const index of NAMES.keys()) {
-      assert.equal(await openDocument(app, app.button('Open').nth(index)), sizeOf(index));
-    }
+appTest('odd and repeated names each give their own file, offline too', NOTICES, async (app) => {
+  await app.openFromMore('Communications');
+  await app.press('Trip');
+  await app.shows(...NAMES);
+  assert.deepEqual((await storageOf(app)).files, []);
+  for (const index of NAMES.keys()) {
+    assert.equal(await openDocument(app, app.button('Open').nth(index)), sizeOf(index));
+  }
 
-    await app.setOffline(true);
-    const saved = ["Circ. 12-2026 l'uscita.pdf", 'a.pdf', 'form.pdf', 'form.pdf'];
-    for (const [index, expected] of saved.entries()) {
-      const { name, bytes } = await saveDocument(app, app.button('Share').nth(index));
-      assert.deepEqual([name, bytes.length], [expected, sizeOf(index)]);
-    }
-    const { files, local } = await storageOf(app);
-    assert.equal(files.length, 4);
-    for (const path of files)
-      assert.ok(path.startsWith(`/stored-files/${local.activeProfile}/`), path);
-  },
-);
+  await app.setOffline(true);
+  const saved = ["Circ. 12-2026 l'uscita.pdf", 'a.pdf', 'form.pdf', 'form.pdf'];
+  for (const [index, expected] of saved.entries()) {
+    const { name, bytes } = await saveDocument(app, app.button('Share').nth(index));
+    assert.deepEqual([name, bytes.length], [expected, sizeOf(index)]);
+  }
+  const { files, local } = await storageOf(app);
+  assert.equal(files.length, 4);
+  for (const path of files)
+    assert.ok(path.startsWith(`/stored-files/${local.activeProfile}/`), path);
+});
 
-appTest(
-  'F2: a failing attachment alone shows an error, and Retry opens it',
-  NOTICES,
-  async (app) => {
-    await app.controls.fail('documents', { status: 500 });
-    await app.openFromMore('Communications');
-    await app.press('Trip', 'Open, ../a.pdf');
-    await afterRetries(app, async () =>
-      assert.deepEqual(await app.names('button', 'Retry'), ['Retry, ../a.pdf']),
-    );
-    await app.shows('Bring <b>lunch</b>.', 'The register is not answering.');
-    assert.deepEqual((await storageOf(app)).files, []);
+appTest('a failing attachment alone shows an error, and Retry opens it', NOTICES, async (app) => {
+  await app.controls.fail('documents', { status: 500 });
+  await app.openFromMore('Communications');
+  await app.press('Trip', 'Open, ../a.pdf');
+  await afterRetries(app, async () =>
+    assert.deepEqual(await app.names('button', 'Retry'), ['Retry, ../a.pdf']),
+  );
+  await app.shows('Bring <b>lunch</b>.', 'The register is not answering.');
+  assert.deepEqual((await storageOf(app)).files, []);
 
-    await app.controls.clearFaults();
-    assert.equal(await openDocument(app, app.button('Retry')), sizeOf(1));
-    await app.lacks('Retry');
-    await app.setOffline(true);
-    await app.press('Open, Circ.');
-    await app.shows('This is not downloaded yet. Connect to the internet to open it.');
-    await app.back();
-    await app.has('button', /^Trip.*Attachment$/);
-  },
-);
+  await app.controls.clearFaults();
+  assert.equal(await openDocument(app, app.button('Retry')), sizeOf(1));
+  await app.lacks('Retry');
+  await app.setOffline(true);
+  await app.press('Open, Circ.');
+  await app.shows('This is not downloaded yet. Connect to the internet to open it.');
+  await app.back();
+  await app.has('button', /^Trip.*Attachment$/);
+});

@@ -43,7 +43,7 @@ appTest(
 );
 
 appTest(
-  'T2: at double text size and 320 wide, nothing overflows or overlaps',
+  'at double text size and 320 wide, nothing overflows or overlaps',
   { ...TOUR, args: [DOUBLE_TEXT], viewport: { width: 320, height: 640 } },
   async (app) => {
     async function checkAverage(screen) {

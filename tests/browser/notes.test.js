@@ -5,7 +5,7 @@ import { note } from './support/records.js';
 import { appTest } from './support/suite.js';
 
 appTest(
-  'A4: a note for the class says so in Notes and in Family',
+  'a note for the class says so in Notes and in Family',
   {
     accounts: [PARENT],
     giulia: { notes: [note('2026-11-17', 'Too noisy', { kind: 'class', teacher: 'Anna Ricci' })] },

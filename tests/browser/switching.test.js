@@ -23,7 +23,7 @@ function recordFrames() {
   });
 }
 
-appTest('P1, P3: no frame and no tick crosses between siblings', AS_PARENT, async (app) => {
+appTest('no frame and no tick crosses between siblings', AS_PARENT, async (app) => {
   await app.choose('Agenda');
   await tick(app, 'Exercises 4 to 9');
   await app.choose('Notes');
@@ -62,7 +62,7 @@ appTest('a tab chosen in the instant after a switch is the new child’s', AS_PA
 });
 
 appTest('a tab that crashed for one child is tried again for the next', AS_PARENT, async (app) => {
-  await breakQueries(app, 'FROM attendance');
+  await breakQueries(app, 'AS nextLessonDay');
   await app.choose('Attendance');
   await app.shows('ran into a problem');
   await app.page.evaluate(() => void (Worker.prototype.postMessage = window.send));
@@ -105,7 +105,7 @@ appTest('a child who never synced says so on every screen', { accounts: [] }, as
     await saysSo();
   }
   for (const pages of [
-    ['By subject', 'What I missed', 'Saved'],
+    ['By subject', 'What Marco missed', 'Saved'],
     ['Profile', 'Family', 'Report cards', 'Communications'],
   ]) {
     for (const page of pages) {

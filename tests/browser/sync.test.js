@@ -41,7 +41,7 @@ appTest('a launch syncs, unless auto-sync is off', async (app) => {
   await answered(app, '/grades', [304]);
 });
 
-appTest('P5: an expired token costs one silent sign-in', async (app) => {
+appTest('an expired token costs one silent sign-in', async (app) => {
   await app.controls.expireTokens();
   await app.controls.addRecord(GIULIA, 'grades', mark('Latin', '2026-11-18', '9'));
   await app.controls.clearRequests();
@@ -50,7 +50,7 @@ appTest('P5: an expired token costs one silent sign-in', async (app) => {
   assert.deepEqual(await statusesOf(app, '/login'), [200]);
 });
 
-appTest('N1: a portal’s page or half a reply harms no row and no file', async (app) => {
+appTest('a portal’s page or half a reply harms no row and no file', async (app) => {
   await app.controls.showPortal('sections');
   await app.controls.cutOff('attendance');
   await app.press('Refresh');
@@ -77,7 +77,7 @@ appTest('N1: a portal’s page or half a reply harms no row and no file', async 
   assert.equal(await openDocument(app, app.button('Open document')), 50_000);
 });
 
-appTest('N2: items that go for one sync return with their ticks', async (app) => {
+appTest('items that go for one sync return with their ticks', async (app) => {
   await app.choose('Agenda');
   await tick(app, 'Read chapter 3');
   await app.controls.answerRaw('homework', { body: '[]', times: 1 });

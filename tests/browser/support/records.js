@@ -18,7 +18,8 @@ export const lesson = (subject, date, hour, topic, more) =>
   record({ subject, date, hour, topic }, more);
 export const event = (type, date, more) => record({ type, date, justified: false }, more);
 export const note = (date, text, more) => record({ date, text, kind: 'individual' }, more);
-export const notice = (day, title, more) => record({ date: `${day}T08:00:00Z`, title }, more);
+export const communication = (day, title, more) =>
+  record({ date: `${day}T08:00:00Z`, title }, more);
 export const reportCard = (period, documentUrl, more) =>
   record({ period, documentUrl, publishedOn: '2026-11-02', marks: [] }, more);
 
@@ -55,7 +56,10 @@ const REGISTERS = {
       }),
     ],
     communications: [
-      notice('2026-11-17', 'Trip to Turin', { sender: 'Head teacher', body: 'We leave at seven.' }),
+      communication('2026-11-17', 'Trip to Turin', {
+        sender: 'Head teacher',
+        body: 'We leave at seven.',
+      }),
     ],
   },
   [MARCO]: {
@@ -64,7 +68,7 @@ const REGISTERS = {
     topics: [lesson('Spanish', '2026-11-16', 3, 'Ser and estar', { id: 't1' })],
     attendance: [event('late', '2026-11-16', { id: 'a1', hours: 1, justified: true })],
     reportCards: [reportCard('Autumn interim')],
-    communications: [notice('2026-11-16', 'Swimming gala')],
+    communications: [communication('2026-11-16', 'Swimming gala')],
   },
   [SOFIA]: {
     grades: [mark('English', '2026-11-13', '7½')],

@@ -10,7 +10,7 @@ import {
   mark,
   MARCO,
   note,
-  notice,
+  communication,
   reportCard,
 } from './records.js';
 import { breakQueries } from './storage.js';
@@ -66,7 +66,7 @@ export const TOUR = {
       }),
     ],
     communications: [
-      notice('2026-11-17', `Circular 112: ${SCHOOL}`, {
+      communication('2026-11-17', `Circular 112: ${SCHOOL}`, {
         sender: teacher,
         body: TEXT,
         attachments: [{ name: 'Circolare_112_uscita_didattica_2026.pdf', url: documentAt('file') }],

@@ -7,7 +7,14 @@ import { passDays } from '../harness/clock';
 import { launch, signedIn } from '../harness/diary';
 import { filesUnder, phone, setConnected } from '../harness/phone';
 import { keyOf } from '../harness/records';
-import { controls, fillRegisters, notice, requestsTo, serve, STUDENT } from '../harness/register';
+import {
+  controls,
+  fillRegisters,
+  communication,
+  requestsTo,
+  serve,
+  STUDENT,
+} from '../harness/register';
 import { eventually } from '../harness/waiting';
 
 let diary;
@@ -15,7 +22,7 @@ beforeEach(fillRegisters);
 
 const putCard = (options) => controls.putDocument('s-1', 'card-of-Giulia', options);
 const card = async () => (await diary.read(allReportCards))[0].document;
-const communication = async () =>
+const storedCommunication = async () =>
   diary.read(oneCommunication, { key: await keyOf(diary, 'communications', 1) });
 const errorOf = (document) =>
   diary.documents.transfers.states.get()[transferKey(diary.household.active().id, document)]
@@ -117,14 +124,14 @@ test('an erased record takes its file along, even one that is still arriving', a
   const url = await controls.putDocument('s-1', 'form');
   await serve('s-1', {
     reportCards: [],
-    communications: [notice(1, { attachments: [{ name: 'Form.pdf', url }] })],
+    communications: [communication(1, { attachments: [{ name: 'Form.pdf', url }] })],
   });
   diary = await signedIn(STUDENT);
-  const { attachments } = await communication();
+  const { attachments } = await storedCommunication();
   await controls.hold('documents');
   const opening = open(attachments[0]).catch((error) => error.code);
   await eventually(async () => expect(await downloads()).toBe(1));
-  await serve('s-1', { communications: [notice(2, { title: 'Other', sender: 'Office' })] });
+  await serve('s-1', { communications: [communication(2, { title: 'Other', sender: 'Office' })] });
   await diary.refresh();
   passDays(60);
   await diary.refresh();
@@ -149,10 +156,10 @@ describe('attachments', () => {
       name,
       url: await controls.putDocument('s-1', `a${index}`, { size: 5000 + index }),
     }));
-    const communications = [notice(1, { attachments: await Promise.all(listed) })];
+    const communications = [communication(1, { attachments: await Promise.all(listed) })];
     await serve('s-1', { communications, reportCards: [] });
     diary = await signedIn(STUDENT);
-    ({ attachments } = await communication());
+    ({ attachments } = await storedCommunication());
   });
 
   test('each opens under its own name, inside the profile’s folder, and then offline', async () => {

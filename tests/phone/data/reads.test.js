@@ -8,7 +8,7 @@ import { revisionList } from '../../../data/reads/revision';
 import { signedIn } from '../harness/diary';
 import { flag } from '../harness/records';
 import { absence, controls, fillRegisters, grade, homework, note } from '../harness/register';
-import { notice, PARENT, serve, topic } from '../harness/register';
+import { communication, PARENT, serve, topic } from '../harness/register';
 
 const march = (day) => `2026-03-${`${day}`.padStart(2, '0')}`;
 const taught = (day, hour, text, subject = 'Maths') =>
@@ -48,7 +48,7 @@ test('the Family digest holds what needs attention, and marks nothing as read', 
     grades: dated(grade, 6, 7, 13, 14),
     notes: dated(note, 6, 19, 20),
     attendance: [absence(1, { date: march(2) }), absence(2, { date: march(18), justified: true })],
-    communications: [6, 7].map((day) => notice(day, { date: late(day) })),
+    communications: [6, 7].map((day) => communication(day, { date: late(day) })),
     homework: [20, 23, 23, 24].map((day, id) => homework(id, { dueOn: march(day) })),
   });
   await flag(diary, 'notes', 'seen', 19);

@@ -17,7 +17,7 @@ import {
   homework,
   note,
 } from '../harness/register';
-import { notice, serve, STUDENT, TODAY, topic } from '../harness/register';
+import { communication, serve, STUDENT, TODAY, topic } from '../harness/register';
 
 let diary;
 beforeEach(async () => {
@@ -93,7 +93,9 @@ test('a day stays the one written, and only a communication’s date is an insta
     dates.map((date, id) => grade(id, { date })),
   );
   expect(column(rows, 'date')).toEqual(Array(3).fill('2026-03-02'));
-  const [row] = await stored('communications', [notice(1, { date: '2026-03-02T00:30:00+01:00' })]);
+  const [row] = await stored('communications', [
+    communication(1, { date: '2026-03-02T00:30:00+01:00' }),
+  ]);
   expect(row.date).toBe('2026-03-01T23:30:00.000Z');
 });
 
@@ -167,7 +169,7 @@ test.each([1, 'derived anew'])(
 
 test('one odd optional field never drops a record', async () => {
   await serve('s-1', {
-    communications: [notice(1, { attachments: [{ name: null, url: '/a' }] })],
+    communications: [communication(1, { attachments: [{ name: null, url: '/a' }] })],
     reportCards: [
       reportCard(1, { marks: null }),
       reportCard(2, { marks: [{ subject: '', mark: '' }] }),

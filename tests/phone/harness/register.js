@@ -17,7 +17,7 @@ export const topic = recordOf({ subject: 'Maths', date: TODAY, hour: 1, topic: '
 export const absence = recordOf({ date: TODAY, type: 'absence', justified: false });
 export const note = recordOf({ date: TODAY, text: 'Talks in class', kind: 'individual' });
 export const reportCard = recordOf({ period: 'First term', publishedOn: TODAY, marks: [] });
-export const notice = recordOf({ title: 'Trip', date: new Date().toISOString() });
+export const communication = recordOf({ title: 'Trip', date: new Date().toISOString() });
 
 export const serve = (student, sections) =>
   Promise.all(
@@ -38,7 +38,7 @@ export async function fillRegister(student, name) {
     attendance: [absence(1, { justified: true, justification })],
     notes: [note(1, { text: `Note of ${name}` })],
     reportCards: [reportCard(1, { period: `Term of ${name}`, documentUrl })],
-    communications: [notice(1, { title: `Notice of ${name}` })],
+    communications: [communication(1, { title: `Notice of ${name}` })],
   });
 }
 

@@ -3,7 +3,7 @@ import { signedIn } from '../harness/diary';
 import { filesUnder } from '../harness/phone';
 import { controls, eachSection, fillRegister, STUDENT } from '../harness/register';
 
-describe.each(['showPortal', 'cutOff'])('N1: %s', (fault) => {
+describe.each(['showPortal', 'cutOff'])('%s', (fault) => {
   test.each(['sections', 'documents'])('on %s leaves the old rows and files', async (target) => {
     await fillRegister('s-1', 'Giulia');
     const diary = await signedIn(STUDENT);

@@ -11,7 +11,7 @@ const countOf = (table) => phone.database.prepare(`SELECT count(*) FROM ${table}
 
 beforeEach(fillRegisters);
 
-test('1: a fresh install shows Welcome and no data', async () => {
+test('a fresh install shows Welcome and no data', async () => {
   start();
   await see('Your school must use the register platform for this app to work.');
   await find('button', 'Add account');
@@ -19,7 +19,7 @@ test('1: a fresh install shows Welcome and no data', async () => {
   expect(phone.requests).toEqual([]);
 });
 
-test('2: a parent with two children gets two profiles, and the first is active', async () => {
+test('a parent with two children gets two profiles, and the first is active', async () => {
   start();
   await addAccount({ ...PARENT, schoolCode: ' demo01 ' });
   await see('Subject of Giulia');
@@ -29,7 +29,7 @@ test('2: a parent with two children gets two profiles, and the first is active',
   expect(countOf('profiles')).toBe(2);
 });
 
-test('3: a wrong password is refused and stores no account', async () => {
+test('a wrong password is refused and stores no account', async () => {
   start();
   await addAccount({ ...PARENT, password: 'wrong' });
   await see('User code or password not accepted');
@@ -37,7 +37,7 @@ test('3: a wrong password is refused and stores no account', async () => {
   expect(phone.keychain.size).toBe(0);
 });
 
-test('4: 6, 8+ at weight 2 and a judgement average 7.50', async () => {
+test('6, 8+ at weight 2 and a judgement average 7.50', async () => {
   const marks = [{ valueText: '6' }, { valueText: '8+', weight: 2 }, { valueText: 'good' }];
   await serve('s-1', { grades: marks.map((mark, id) => grade(id, mark)) });
   await startSynced(PARENT);
@@ -45,7 +45,7 @@ test('4: 6, 8+ at weight 2 and a judgement average 7.50', async () => {
   await see('7.50');
 });
 
-test('5: a switch shows the other child on every tab, without a request', async () => {
+test('a switch shows the other child on every tab, without a request', async () => {
   const tabs = { Agenda: 'Homework', Attendance: 'Fever', Notes: 'Note', Grades: 'Subject' };
   async function expectEveryTabOf(name, other) {
     for (const [tab, word] of Object.entries(tabs)) {
@@ -63,7 +63,7 @@ test('5: a switch shows the other child on every tab, without a request', async 
   expect(phone.requests).toEqual([]);
 });
 
-test('6: an offline launch shows the cached events, with the banner and its time', async () => {
+test('an offline launch shows the cached events, with the banner and its time', async () => {
   await startSynced(PARENT);
   await quit();
   phone.storage.delete('settings');
@@ -79,7 +79,7 @@ test('6: an offline launch shows the cached events, with the banner and its time
   expect(phone.requests).toEqual([]);
 });
 
-test('7: a tick outlives a refresh that deletes other homework', async () => {
+test('a tick outlives a refresh that deletes other homework', async () => {
   await controls.addRecord('s-1', 'homework', homework(2, { text: 'Withdrawn' }));
   await startSynced(PARENT);
   await openTab('Agenda');
@@ -94,7 +94,7 @@ test('7: a tick outlives a refresh that deletes other homework', async () => {
   await find('checkbox', 'Homework of Giulia', { checked: true });
 });
 
-test('8: when only notes fail, the rest updates and Notes keeps its items with Retry', async () => {
+test('when only notes fail, the rest updates and Notes keeps its items with Retry', async () => {
   await startSynced(PARENT);
   await controls.fail('notes');
   await controls.editRecord('s-1', 'notes', 1, { text: 'Reworded' });
@@ -112,7 +112,7 @@ test('8: when only notes fail, the rest updates and Notes keeps its items with R
   await seeNo('Retry');
 });
 
-test('9: a changed password shows Sign in again over the cached data', async () => {
+test('a changed password shows Sign in again over the cached data', async () => {
   await startSynced(PARENT);
   await controls.changePassword('parent', 'changed');
   await press('Refresh');
@@ -125,7 +125,7 @@ test('9: a changed password shows Sign in again over the cached data', async () 
   await see('Subject of Giulia');
 });
 
-test('10: a removed account leaves nothing in the database or the secure store', async () => {
+test('a removed account leaves nothing in the database or the secure store', async () => {
   const traces = /Giulia|Marco|DEMO01|Liceo|%PDF/;
   await startSynced(PARENT);
   expect(everythingStored()).toMatch(traces);
@@ -158,7 +158,7 @@ const openedAddress = Platform.select({
   },
 });
 
-test('11: a report card opens online, and again offline after a relaunch', async () => {
+test('a report card opens online, and again offline after a relaunch', async () => {
   async function openDocument() {
     await openTab('More');
     await press('Report cards');

@@ -4,7 +4,15 @@ import { PATHS } from '../../../constants/routes';
 import { find, go, labelled, press, see, seeNo, startSynced } from '../harness/app';
 import { bytesAt } from '../harness/fileSystem';
 import { filesUnder, phone, setConnected } from '../harness/phone';
-import { controls, fillRegisters, grade, notice, serve, STUDENT, topic } from '../harness/register';
+import {
+  controls,
+  fillRegisters,
+  grade,
+  communication,
+  serve,
+  STUDENT,
+  topic,
+} from '../harness/register';
 import { eventually } from '../harness/waiting';
 
 const lastShared = () =>
@@ -100,9 +108,9 @@ test('a picked photo shows, and neither it nor the picker’s copy outlives its 
   await eventually(() => expect(filesUnder('documents').size + filesUnder('cache').size).toBe(0));
 });
 
-test('F2: a notice whose attachment answers 500 opens and is marked read', async () => {
+test('a communication whose attachment answers 500 opens and is marked read', async () => {
   const attachments = [{ name: 'Form.pdf', url: await controls.putDocument('s-1', 'form') }];
-  await serve('s-1', { communications: [notice(1, { body: 'Bring boots', attachments })] });
+  await serve('s-1', { communications: [communication(1, { body: 'Bring boots', attachments })] });
   await startSynced(STUDENT);
   await controls.fail('documents');
   go(PATHS.communications);
