@@ -1,5 +1,5 @@
 import { metaLine } from '../../constants/labels/common';
-import { FAMILY } from '../../constants/labels/profiles';
+import { FAMILY } from '../../constants/labels/family';
 import { STATUS } from '../../constants/labels/status';
 import { PATHS } from '../../constants/routes';
 import { useProfile } from '../../context/profile';

@@ -1,4 +1,4 @@
-import { FAMILY } from '../../constants/labels/profiles';
+import { FAMILY } from '../../constants/labels/family';
 import { useDiary } from '../../context/diary';
 import { showFailure } from '../../context/toasts';
 import { hasLargeText } from '../../theme/typography';

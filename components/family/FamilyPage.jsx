@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { COMMON } from '../../constants/labels/common';
-import { FAMILY } from '../../constants/labels/profiles';
+import { FAMILY } from '../../constants/labels/family';
 import { useDiary } from '../../context/diary';
 import { ProfileScope } from '../../context/profile';
 import { childDigest } from '../../data/reads/family';

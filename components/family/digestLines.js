@@ -3,7 +3,7 @@ import { ATTENDANCE } from '../../constants/labels/attendance';
 import { metaLine } from '../../constants/labels/common';
 import { shortDay } from '../../constants/labels/dates';
 import { COMMUNICATIONS, NOTES } from '../../constants/labels/messages';
-import { FAMILY } from '../../constants/labels/profiles';
+import { FAMILY } from '../../constants/labels/family';
 import { PATHS } from '../../constants/routes';
 import { subjectLook } from '../../theme/subjects';
 import { distinct } from '../../utils/lists';

@@ -1,8 +1,9 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ACCOUNTS } from '../../constants/labels/accounts';
 import { COMMON, SECTION_TITLES, accessibleName } from '../../constants/labels/common';
+import { FAMILY } from '../../constants/labels/family';
 import { MORE, SETTINGS } from '../../constants/labels/more';
-import { FAMILY, PROFILES } from '../../constants/labels/profiles';
+import { PROFILES } from '../../constants/labels/profiles';
 import { PATHS } from '../../constants/routes';
 import { openPage } from '../../hooks/navigation';
 import { useShownSection } from '../../hooks/useShownSection';

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { ACCOUNTS } from '../../constants/labels/accounts';
 import { COMMON, metaLine, SHELL, accessibleName } from '../../constants/labels/common';
+import { FAMILY } from '../../constants/labels/family';
 import { MORE } from '../../constants/labels/more';
-import { FAMILY, PROFILES } from '../../constants/labels/profiles';
+import { PROFILES } from '../../constants/labels/profiles';
 import { PATHS } from '../../constants/routes';
 import { ProfileScope, useProfile } from '../../context/profile';
 import { goBack, useChooseProfile } from '../../hooks/navigation';
