@@ -151,8 +151,9 @@ function AlsoDue({ items }) {
 
 /** What a day usually holds, with where each subject left off and what is due. */
 export function UsualDay({ lessons, alsoDue }) {
+  const styles = useStyles();
   return (
-    <View style={useStyles().frame}>
+    <View style={styles.frame}>
       <Row wraps gap="sm" style={styles.heading}>
         <Heading level={4} variant="strong" tone="primary">
           {TIMETABLE.usually}
