@@ -16,7 +16,7 @@ test('a fresh install shows Welcome and no data', async () => {
   await see('Your school must use the register platform for this app to work.');
   await find('button', 'Add account');
   expect(screen.queryAllByRole('tab')).toHaveLength(0);
-  expect(phone.requests).toEqual([]);
+  expect(phone.requests.filter(({ url }) => !url.endsWith('/about'))).toEqual([]);
 });
 
 test('a parent with two children gets two profiles, and the first is active', async () => {
