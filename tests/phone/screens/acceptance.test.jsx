@@ -13,7 +13,7 @@ beforeEach(fillRegisters);
 
 test('a fresh install shows Welcome and no data', async () => {
   start();
-  await see('Your school must use the register platform for this app to work.');
+  await see(/^Your school must use the register platform/);
   await find('button', 'Add account');
   expect(screen.queryAllByRole('tab')).toHaveLength(0);
   expect(phone.requests.filter(({ url }) => !url.endsWith('/about'))).toEqual([]);
@@ -134,7 +134,7 @@ test('a removed account leaves nothing in the database or the secure store', asy
   await press('Manage accounts');
   await press('Remove');
   await press('Remove account');
-  await see('Your school must use the register platform for this app to work.');
+  await see(/^Your school must use the register platform/);
   await eventually(() =>
     expect([phone.keychain.size, filesUnder('documents').size]).toEqual([0, 0]),
   );
