@@ -10,6 +10,7 @@ import { groupBy } from '../../utils/lists';
 import { monthOf } from '../../utils/months';
 import { SectionEmpty } from '../status/SectionEmpty';
 import { SectionNotices } from '../status/SectionNotices';
+import { UnreadNotice } from '../status/UnreadNotice';
 import { GroupHeading } from '../ui/GroupHeading';
 import { List, Spaced } from '../ui/List';
 import { Meta } from '../ui/Text';
@@ -53,6 +54,7 @@ export function AttendanceScreen() {
       header={
         <>
           <SectionNotices section="attendance" />
+          <UnreadNotice section="attendance" describe={ATTENDANCE.newCount} />
           {record?.events.length > 0 && (
             <Spaced>
               <AttendanceSummary totals={record.totals} share={record.share} />

@@ -27,7 +27,7 @@ import { AttendanceRow } from './AttendanceRow';
 import { EVENT_LOOKS, lengthOf, newsOf, statusOf } from './eventWords';
 import { StatusPills } from './StatusPills';
 
-function EventCard({ entry }) {
+function EntryDetails({ entry }) {
   const { onItemsInView, isShownAsNew } = useSeen('attendance');
   useEffect(() => {
     onItemsInView(entry.events);
@@ -85,7 +85,7 @@ export function EventPage({ recordKey }) {
     <StudentPage title={entry ? ATTENDANCE.types[entry.type] : EVENT.title} section="attendance">
       <Scroll refreshes>
         <SectionNotices isInline section="attendance" />
-        {entry && <EventCard entry={entry} />}
+        {entry && <EntryDetails entry={entry} />}
         {entry && <MissedLink date={entry.date} />}
         {others.length > 0 && <GroupHeading title={EVENT.sameDay} />}
         {others.map((other) => (

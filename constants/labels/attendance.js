@@ -15,6 +15,7 @@ export const ATTENDANCE = {
   days: (days) => daySpan(days[0], days.at(-1)),
   justified: 'Justified',
   toJustify: 'To justify',
+  newCount: (count) => counted(count, 'new or changed event'),
   isNew: 'New',
   isChanged: 'Changed',
   justification: ({ justifiedOn, justifiedBy, reason }) =>
@@ -43,7 +44,7 @@ export const ATTENDANCE_SUMMARY = {
   percent: (percent) => `${percent}%`,
   shareOf: ({ total, hasHours }) =>
     `of ${counted(total, hasHours ? 'recorded lesson hour' : 'recorded lesson')}`,
-  uncounted: (count) => `Not in the share: ${counted(count, 'event')} of unknown length`,
+  uncounted: (count) => `Not in the share: ${counted(count, 'event')} without hours or lessons`,
   daysAbsent: 'Days absent',
   lateEntries: 'Late entries',
   toJustify: 'Still to justify',
