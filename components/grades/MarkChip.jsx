@@ -14,25 +14,20 @@ const styles = StyleSheet.create({
 
 const VARIANTS = { small: 'strong', large: 'heading' };
 
-const textOf = ({ valueText, value }) =>
-  valueText === undefined ? averageText(value) : GRADES.markText(valueText);
-
-/** What a chip says to a screen reader, for the name of a control that holds one. */
-export const markName = (mark) => GRADES.withLevel(textOf(mark), levelOf(mark.value));
-
 /** A mark (`valueText` and `value`) or a rounded average (`value` alone), coloured by its value. */
 export function MarkChip({ valueText, value, size = 'small', style }) {
   const level = levelOf(value);
+  const text = valueText === undefined ? averageText(value) : GRADES.markText(valueText);
   return (
     <Text
       role="img"
-      aria-label={markName({ valueText, value })}
+      aria-label={GRADES.withLevel(text, level)}
       variant={VARIANTS[size]}
       tone={level}
       centred
       style={[styles.chip, styles[size], useTintFills()[level], style]}
     >
-      {textOf({ valueText, value })}
+      {text}
     </Text>
   );
 }

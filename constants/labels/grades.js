@@ -66,7 +66,6 @@ export const GRADES = {
   kinds: { written: 'Written', oral: 'Oral', practical: 'Practical', other: 'Other' },
   markText: (valueText) => valueText.trim() || '–',
   withLevel: (text, level) => (LEVELS[level] ? `${text}, ${LEVELS[level]}` : text),
-  blankMark: '–',
   countsAs: (value) => `Counts as ${decimal(value)}`,
   weight: (weight) => `Weight ${decimal(weight)}`,
   notAveraged: 'Not averaged',
