@@ -4,7 +4,7 @@ import { loadHousehold } from './accounts/household';
 import { createSessions } from './accounts/sessions';
 import { createStudents } from './accounts/students';
 import { createRegisterApi } from './api/register';
-import { clearCache } from './clearCache';
+import { clearConfirmed } from './cache';
 import { openDatabase } from './db/database';
 import { watchConnection } from './device/connection';
 import { createNotificationChannel } from './device/NotificationChannel';
@@ -57,7 +57,7 @@ export async function openDiary({ timing = TIMING } = {}) {
       ]);
     },
 
-    clearCache: (options) => clearCache(parts, options),
+    clearCache: (options) => clearConfirmed(parts, options),
 
     async close() {
       stopAutoSync?.();

@@ -1,5 +1,4 @@
 import { metaLine } from '../../constants/labels/common';
-import { momentText } from '../../constants/labels/dates';
 import { COMMUNICATIONS, DOCUMENTS } from '../../constants/labels/messages';
 import { oneCommunication } from '../../data/reads/messages';
 import { useRead } from '../../hooks/useRead';
@@ -25,7 +24,7 @@ function Letter({ communication }) {
         <Heading variant="title" selectable>
           {title || COMMUNICATIONS.untitled}
         </Heading>
-        <Meta>{metaLine(sender, momentText(date, useToday()))}</Meta>
+        <Meta>{metaLine(sender, COMMUNICATIONS.sentAt(date, useToday()))}</Meta>
         {isNew && changedAt && (
           <Row>
             <NewsPill record={communication} />

@@ -1,6 +1,7 @@
+import { parseISO } from 'date-fns/parseISO';
 import { MAX_AUTOMATIC_DOCUMENT_BYTES, MEGABYTE } from '../../contract/limits';
 import { counted } from './common';
-import { shortDay } from './dates';
+import { momentText, shortDay } from './dates';
 import { decimal } from './numbers';
 
 const megabytes = (bytes) => decimal(bytes / MEGABYTE, 1);
@@ -18,6 +19,9 @@ export const NOTES = {
 
 export const COMMUNICATIONS = {
   one: 'Communication',
+  // A register that gives only the day arrives as midnight.
+  sentAt: (at, today) =>
+    parseISO(at).toTimeString().startsWith('00:00:00') ? shortDay(at) : momentText(at, today),
   untitled: 'Untitled',
   unreadCount: (count) => counted(count, 'unread communication'),
   hasAttachments: 'Attachment',

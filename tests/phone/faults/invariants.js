@@ -38,12 +38,15 @@ function nothingIsLost({ before, after, step }) {
     const profile = after.profiles.get(earlier.id);
     ensure(profile || step.removes.has(earlier.id), 'A profile is lost', earlier);
     // On a full disk a removal deletes the files first, and may get no further.
-    if (step.removes.has(earlier.id) || (step.clears && !(earlier.isLetGo && profile.isLetGo))) continue;
+    if (step.removes.has(earlier.id) || (step.clears && !(earlier.isLetGo && profile.isLetGo)))
+      continue;
     const kept = filesOf(profile, after);
     for (const file of filesOf(earlier, before))
       ensure(kept.includes(file), 'A file is lost', file);
   }
-  const owners = [...after.profiles.values()].map(({ studentId }) => studentId);
+  const owners = [...after.profiles.values()]
+    .filter(({ id }) => !step.removes.has(id))
+    .map(({ studentId }) => studentId);
   for (const name of new Set([...before.deeds.keys(), ...after.deeds.keys(), step.deed?.name])) {
     if (!owners.some((owner) => name?.startsWith(owner))) continue;
     const old = before.deeds.get(name);

@@ -6,7 +6,7 @@ import { clearDownloads, readDownloadedSections } from './db/cache';
  * Deletes what the register confirms, in a sync made now, that it can send again. Gives the sections
  * that stayed for lack of that, which `evenUnconfirmed` deletes too. A year that is over always stays.
  */
-export async function clearCache(parts, { evenUnconfirmed = false } = {}) {
+export async function clearConfirmed(parts, { evenUnconfirmed = false } = {}) {
   const { db, household, sync, documents, fileStore } = parts;
 
   async function clearProfile({ id }) {
