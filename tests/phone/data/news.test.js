@@ -9,7 +9,7 @@ import { signedIn } from '../harness/diary';
 import { flag, keyOf, tick } from '../harness/records';
 import {
   absence,
-  notice as communication,
+  communication,
   controls,
   eachSection,
   grade,

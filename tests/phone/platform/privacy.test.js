@@ -53,7 +53,7 @@ async function startOtherHost() {
     received.push({ url, headers });
     if (url === '/moved') response.writeHead(302, { location: '/card.pdf' }).end();
     else if (url === '/locked') response.writeHead(401).end();
-    else response.writeHead(200, { 'content-type': 'application/pdf' }).end('%PDF elsewhere');
+    else response.writeHead(200, { 'content-type': 'application/pdf' }).end('%PDF-1.7 elsewhere');
   });
   await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
   afterThisTest(() => server.close().closeAllConnections());

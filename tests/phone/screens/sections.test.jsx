@@ -19,7 +19,7 @@ import {
   fillRegisters,
   grade,
   note,
-  notice as communication,
+  communication,
   reportCard,
 } from '../harness/register';
 import { requestsTo, serve, STUDENT } from '../harness/register';
