@@ -153,3 +153,19 @@ test('the study list starts at the last written test, and keeps ticks and range 
   expect((await list()).progress).toEqual({ revised: 1, total: 2 });
   expect(await titles('italian')).toEqual(['Dante']);
 });
+
+test('the work ahead is found through indexes, without going through the year', async () => {
+  await synced({ topics: [taught(2)], homework: [setOn(2, 'Page 4')] });
+  const steps = [];
+  await diary.db.read((sql) => {
+    const all = async (source, parameters) => {
+      steps.push(...(await sql.all(`EXPLAIN QUERY PLAN ${source}`, parameters)));
+      return sql.all(source, parameters);
+    };
+    const params = { today: march(3), from: march(3) };
+    return homeworkAhead.load({ all }, diary.household.active().id, params);
+  });
+  const onRecords = steps.filter(({ detail }) => /^(SCAN|SEARCH) (homework|topics) /.test(detail));
+  expect(onRecords.length).toBeGreaterThan(0);
+  expect(onRecords.filter(({ detail }) => !detail.includes('profileId=? AND'))).toEqual([]);
+});
