@@ -3,7 +3,7 @@ import { createContext, useContext } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { HomeHeader } from './HomeHeader';
 import { HomeTabBar, TABS } from './HomeTabBar';
-import { ProfileScreen } from './Stacks';
+import { KeyedByProfile } from './Stacks';
 
 const styles = StyleSheet.create({
   fills: { flex: 1 },
@@ -18,7 +18,7 @@ function TabFrame({ name, children }) {
   const isChosen = useContext(ChosenTab) === name;
   return (
     <View style={[styles.fills, !isChosen && styles.behind]}>
-      <ProfileScreen>{children}</ProfileScreen>
+      <KeyedByProfile>{children}</KeyedByProfile>
     </View>
   );
 }

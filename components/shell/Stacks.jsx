@@ -4,12 +4,12 @@ import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { CrashGuard } from './CrashGuard';
 
 /** Starts afresh for another profile, so no row, typed text or choice crosses to another child. */
-export function ProfileScreen({ children }) {
+export function KeyedByProfile({ children }) {
   return <CrashGuard key={useProfile().id}>{children}</CrashGuard>;
 }
 
 const guardScreen = ({ children }) => <CrashGuard>{children}</CrashGuard>;
-const keyScreenByProfile = ({ children }) => <ProfileScreen>{children}</ProfileScreen>;
+const keyScreenByProfile = ({ children }) => <KeyedByProfile>{children}</KeyedByProfile>;
 
 /** A stack of pages, each of which draws its own header. */
 export function Pages({ screenLayout = guardScreen, children }) {

@@ -8,11 +8,11 @@ import { phone, setConnected } from '../harness/phone';
 import { controls, fillRegisters, PARENT, TODAY } from '../harness/register';
 
 const NOT_DOWNLOADED = 'Nothing downloaded yet';
-const lesson = () => ({
-  key: phone.database.prepare(`SELECT key FROM topics WHERE topic LIKE '%Giulia'`).pluck().get(),
-});
-const eventKey = () =>
-  phone.database.prepare(`SELECT key FROM attendance WHERE reason LIKE '%Giulia'`).pluck().get();
+const keyIn = (table, column) =>
+  phone.database.prepare(`SELECT key FROM ${table} WHERE ${column} LIKE '%Giulia'`).pluck().get();
+const lesson = () => ({ key: keyIn('topics', 'topic') });
+const eventKey = () => keyIn('attendance', 'reason');
+const communicationPath = () => PATHS.communication(keyIn('communications', 'title'));
 const accountId = () => phone.database.prepare('SELECT id FROM accounts').pluck().get();
 
 // A route's file, its address, what it shows, and what it shows before the first sync.
@@ -28,7 +28,7 @@ const PAGES = () => [
   ['(student)/attendance-event', PATHS.attendanceEvent(eventKey()), 'Reason', NOT_DOWNLOADED],
   ['(student)/report-cards', PATHS.reportCards, 'Available offline', NOT_DOWNLOADED],
   ['(student)/communications', PATHS.communications, 'Notice of Giulia', NOT_DOWNLOADED],
-  ['(student)/communication', PATHS.communication('1#0'), 'Notice of Giulia', NOT_DOWNLOADED],
+  ['(student)/communication', communicationPath(), 'Notice of Giulia', NOT_DOWNLOADED],
   ['(student)/homework/entry', PATHS.homework('gone'), /no longer here$/, NOT_DOWNLOADED],
   ['(student)/homework/new', PATHS.homeworkNews, 'No new homework', NOT_DOWNLOADED],
   ['(student)/homework/tests', PATHS.tests, 'No test is announced', NOT_DOWNLOADED],
@@ -40,6 +40,7 @@ const PAGES = () => [
   ['(student)/lessons/missed', PATHS.missed(), 'Topic of Giulia', NOT_DOWNLOADED],
   ['(student)/lessons/timetable', PATHS.timetable, 'No usual timetable to show', NOT_DOWNLOADED],
   ['(student)/lessons/saved', PATHS.saved, 'Nothing saved yet', NOT_DOWNLOADED],
+  ['(student)/withdrawn', PATHS.withdrawn('grades'), 'Removed from the register'],
   ['(student)/profile', PATHS.profile, 'Mean of the subject averages'],
   ['(household)/family', PATHS.family, /Note of Marco/, NOT_DOWNLOADED],
   ['(sheets)/switcher', PATHS.switcher, 'Marco Conti'],
@@ -129,7 +130,7 @@ test('a crash in one screen shows a message, a way back and a way to try again',
 
 test('a detail page leaves the first child’s data when the child changes', async () => {
   await startSynced(PARENT);
-  go(PATHS.communication('1#0'));
+  go(communicationPath());
   await see('Notice of Giulia');
   go(PATHS.switcher);
   await press('Marco Conti');
