@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { metaLine, accessibleName } from '../../constants/labels/common';
-import { shortDay, weekdayOf } from '../../constants/labels/dates';
+import { shortDay, shortMonth, weekdayOf } from '../../constants/labels/dates';
 import { LESSONS } from '../../constants/labels/lessons';
 import { PATHS } from '../../constants/routes';
 import { openPage } from '../../hooks/navigation';
@@ -37,6 +37,7 @@ function Lead({ lesson: { date, hours, subjectKey }, leadsWithDate }) {
       <Text variant="tight">
         {leadsWithDate ? Number(date.slice(-2)) : LESSONS.hourSpan(hours)}
       </Text>
+      <Meta variant="compact">{leadsWithDate && shortMonth(date)}</Meta>
     </>
   );
 }
@@ -53,24 +54,17 @@ function LessonFace({ lesson, leadsWithDate, showsDate, showsNote, words, orphan
   const isStacked = hasLargeText();
   const hours = LESSONS.hours(lesson.hours);
   const day = shortDay(lesson.date);
+  const lead = leadsWithDate ? day : hours;
   const subject = !leadsWithDate && lesson.subject;
   const topic = lesson.topic ?? LESSONS.noTopic;
-  const teachers = lesson.teachers.join(', ');
-  const meta = metaLine(leadsWithDate && hours, showsDate && day, teachers);
+  const meta = metaLine(leadsWithDate ? hours : showsDate && day, lesson.teachers.join(', '));
   const note = showsNote && lesson.note && LESSONS.ownNote(excerptOf(lesson.note, words));
   const tags = [orphanTag, ...tagsOf(lesson, showsNote)].filter(Boolean);
   const fill = useInkFills()[subjectLook(lesson.subjectKey).accent];
   return (
     <Card
       row
-      label={accessibleName(
-        hours,
-        leadsWithDate ? day : subject,
-        topic,
-        metaLine(showsDate && !leadsWithDate && day, teachers),
-        note,
-        ...tags.map(([text]) => text),
-      )}
+      label={accessibleName(lead, subject, topic, meta, note, ...tags.map(([text]) => text))}
       onPress={() => openPage(PATHS.lesson(lesson))}
       style={styles.card}
     >
@@ -81,7 +75,7 @@ function LessonFace({ lesson, leadsWithDate, showsDate, showsNote, words, orphan
       )}
       <View style={[styles.bar, fill]} />
       <Column fills>
-        <Meta>{isStacked && (leadsWithDate ? day : hours)}</Meta>
+        <Meta>{isStacked && lead}</Meta>
         {subject ? (
           <Highlighted variant="heading" words={words}>
             {subject}

@@ -43,18 +43,25 @@ export function useCellLetters(dayCount) {
 
 function Cell({ day, lesson: { subjectKey, subject, hours }, freeHoursBefore, letters }) {
   const { icon, accent } = subjectLook(subjectKey);
+  const lines = shortName(subject, letters);
+  const shown = lines.join(' ');
   const size = {
     height: heightOf(hours.length || 1),
     marginTop: freeHoursBefore * (HOUR_HEIGHT + GAP),
   };
   return (
     <Tap
-      label={accessibleName(weekdayName(day), LESSONS.hours(hours), subject)}
+      label={accessibleName(
+        weekdayName(day),
+        LESSONS.hours(hours),
+        subject,
+        shown !== subject && shown,
+      )}
       onPress={() => openPage(PATHS.subjectYear(subjectKey))}
       style={[styles.cell, useTintFills()[accent], size]}
     >
       <Icon name={icon} size="small" tone={accent} />
-      {shortName(subject, letters).map((word, line) => (
+      {lines.map((word, line) => (
         <Text key={line} variant="control" tone={accent} numberOfLines={1} style={styles.word}>
           {word}
         </Text>

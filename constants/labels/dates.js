@@ -13,6 +13,7 @@ export const longDay = (day) => written(day, 'EEEE d MMMM');
 export const dayAndMonth = (day) => format(parseISO(day), 'd MMM');
 export const weekdayOf = (day) => format(parseISO(day), 'EEE');
 export const weekdayName = (day) => format(parseISO(day), 'EEEE');
+export const shortMonth = (day) => format(parseISO(day), 'MMM');
 export const monthName = (month) => format(parseISO(month), 'MMMM yyyy');
 
 export const daySpan = (first, last) =>

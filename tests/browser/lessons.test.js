@@ -179,7 +179,7 @@ appTest(
     await search('(', 'Growth of 100% (or more)');
     await search('of growth', 'Growth of crystals', 'Growth of 100% (or more)');
     await app.control('radio', 'Physics').click();
-    await finds('Growth of crystals');
+    await app.lists('button', /Growth/, ['Wed 18 Nov, Growth of crystals, Hour 1']);
     await search('strasse');
     await app.shows('No lesson or homework matches');
     await app.control('radio', 'All subjects').click();
