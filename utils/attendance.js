@@ -57,7 +57,10 @@ export function attendanceTotals(events) {
 }
 
 /** Whether no school day lies between an event and a later `day`. A weekend with lessons is one. */
-export const isDayAfter = (event, day) => day <= nextSchoolDay(event);
+export function isDayAfter(event, day) {
+  if (event.nextLessonDay && event.nextLessonDay < day) return false;
+  return day <= nextSchoolDay(event);
+}
 
 export function nextSchoolDay({ date, nextLessonDay }) {
   let next = shiftDay(date, 1);
