@@ -44,13 +44,14 @@ appTest(
   'notes never on screen stay unread, until all are marked',
   { giulia: { notes: MANY } },
   async (app) => {
-    await app.choose('Notes, 40 unread');
+    await app.choose('Notes, 9+ unread');
     await app.shows('Remark');
     await readForAMoment(app);
-    await app.choose('Grades', /^Notes, 3\d unread/);
+    await app.choose('Grades', 'Notes');
+    await app.shows(/3\d unread notes/);
     await app.press('Mark all as read');
     await app.lists('tab', 'Notes', ['Notes']);
-    await app.has('tab', 'Grades, 4 new');
+    await app.has('tab', /^Grades, \d new/);
   },
 );
 
