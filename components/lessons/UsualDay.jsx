@@ -40,7 +40,7 @@ const useStyles = themedStyles((palette) => ({
     padding: SPACE.sm,
     paddingLeft: SPACE.md,
     borderRadius: RADIUS.chip,
-    backgroundColor: palette.accents.warning.tint,
+    backgroundColor: palette.accents.orange.tint,
   },
 }));
 
@@ -68,14 +68,14 @@ function TestLink({ test, subject }) {
       style={[styles.test, !hasLargeText() && styles.indented]}
     >
       <Column fills>
-        <Text variant="label" tone="warning">
+        <Text variant="label" tone="orange">
           {kind}
         </Text>
         <Text variant="strong" numberOfLines={linesFor(3)}>
           {text}
         </Text>
       </Column>
-      <Icon name="chevron-right" size="medium" tone="warning" />
+      <Icon name="chevron-right" size="medium" tone="orange" />
     </Tap>
   );
 }

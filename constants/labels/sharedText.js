@@ -20,7 +20,7 @@ export const dayText = (day, lessons) =>
   block(
     longDay(day),
     lessons.map((lesson) =>
-      topicLine(metaLine(LESSONS.hours(lesson.hours), lesson.subject), lesson),
+      topicLine(metaLine(LESSONS.hours(lesson.hours), LESSONS.subjectName(lesson)), lesson),
     ),
   );
 
