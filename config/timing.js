@@ -9,5 +9,8 @@ export const TIMING = {
   resyncAfterMs: 15 * 60_000,
 };
 
+/** A section is fresh for this long after its last sync. Family's all-clear needs all to be. */
+export const FRESH_HOURS = 24;
+
 /** Work that the screen does not need waits this long, so that the screen is painted first. */
 export const AFTER_PAINT_MS = 100;

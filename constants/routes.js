@@ -22,6 +22,7 @@ export const PATHS = {
   years: '/years',
   profile: '/profile',
   family: '/family',
+  parent: '/parent',
   accounts: '/accounts',
   reportCards: '/report-cards',
   communications: '/communications',
@@ -45,6 +46,7 @@ export const PATHS = {
   missed: (date) => withParams('/lessons/missed', { date }),
   attendanceEvent: (recordKey) => withParams('/attendance-event', { recordKey }),
   communication: (recordKey) => withParams('/communication', { recordKey }),
+  attention: (kind, item) => withParams('/attention', { kind, item }),
   withdrawn: (section) => withParams('/withdrawn', { section }),
   signInAgain: (accountId) => withParams('/sign-in', { accountId }),
 };

@@ -1,6 +1,7 @@
 import { TIMING } from '../config/timing';
 import { createAccounts } from './accounts/accounts';
 import { loadHousehold } from './accounts/household';
+import { createParent } from './accounts/parent';
 import { createSessions } from './accounts/sessions';
 import { createStudents } from './accounts/students';
 import { createRegisterApi } from './api/register';
@@ -45,6 +46,7 @@ export async function openDiary({ timing = TIMING } = {}) {
     documents,
     sync,
     students: createStudents(parts),
+    parent: createParent(parts),
     notifications: createNotificationChannel(),
 
     async start() {

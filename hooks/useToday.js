@@ -26,11 +26,14 @@ function subscribe(listener) {
   };
 }
 
+/** A value that moves with the time. `read` must give a primitive. */
+export const useClock = (read) => useSyncExternalStore(subscribe, read);
+
 const currentDay = () => dayOf(new Date());
 
-export const useToday = () => useSyncExternalStore(subscribe, currentDay);
+export const useToday = () => useClock(currentDay);
 
 const currentFirstDayAhead = () => firstDayAhead(new Date());
 
 /** Today until school ends, and then tomorrow. */
-export const useFirstDayAhead = () => useSyncExternalStore(subscribe, currentFirstDayAhead);
+export const useFirstDayAhead = () => useClock(currentFirstDayAhead);

@@ -26,15 +26,27 @@ export const yearsOf = (profiles, { accountId, studentId }) =>
       ),
     );
 
-/** Each child once, through the account that works, and a parent's before the child's own. */
+export const isParentsView = (profile) => profile.account.role === 'parent';
+
+/**
+ * Each child once, in the user's order. A parent's view is kept even while it cannot sync, since a
+ * student's own account holds what the student wrote.
+ */
 export const familyOf = (profiles) =>
   [...groupBy(currentProfiles(profiles), (profile) => profile.studentId).values()].map(
-    (views) =>
-      views.sort(descending(canSync, isServed, (view) => view.account.role === 'parent'))[0],
+    (views) => views.sort(descending(isParentsView, canSync, isServed))[0],
   );
 
-export const hasFamily = (profiles) =>
-  profiles.some((profile) => profile.account.role === 'parent') || familyOf(profiles).length > 1;
+export const hasParent = (profiles) => profiles.some(isParentsView);
+
+export const hasFamily = (profiles) => hasParent(profiles) || familyOf(profiles).length > 1;
+
+/** Whether another account of the same role sees this student, so that only a code tells them apart. */
+export const hasLookalike = (profiles, { id, studentId, account }) =>
+  currentProfiles(profiles).some(
+    (other) =>
+      other.id !== id && other.studentId === studentId && other.account.role === account.role,
+  );
 
 export const activeProfileOf = (profiles, activeId) =>
   profiles.find((profile) => profile.id === activeId) ??

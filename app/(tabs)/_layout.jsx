@@ -1,1 +1,10 @@
-export { HomeTabs as default } from '../../components/shell/HomeTabs';
+import { StartPage } from '../../components/family/StartPage';
+import { HomeTabs } from '../../components/shell/HomeTabs';
+
+export default function Layout() {
+  return (
+    <StartPage>
+      <HomeTabs />
+    </StartPage>
+  );
+}

@@ -1,9 +1,12 @@
+import { useEffect } from 'react';
 import { metaLine } from '../../constants/labels/common';
 import { COMMUNICATIONS, DOCUMENTS } from '../../constants/labels/messages';
+import { setSeen } from '../../data/db/flags';
 import { oneCommunication } from '../../data/reads/messages';
 import { useRead } from '../../hooks/useRead';
 import { useSeenOnPage } from '../../hooks/useSeen';
 import { useToday } from '../../hooks/useToday';
+import { useWrite } from '../../hooks/useWrite';
 import { DocumentControls } from '../documents/DocumentControls';
 import { StudentPage } from '../shell/Page';
 import { NewsPill } from '../status/NewsPill';
@@ -15,9 +18,18 @@ import { Scroll } from '../ui/List';
 import { LinkedText } from '../ui/RichText';
 import { Heading, Meta, Text } from '../ui/Text';
 
+/** One that came with a first download was never unread, but a sibling's copy of it may be. */
+function useOpenedOnce({ key, revision }) {
+  const save = useWrite(setSeen);
+  useEffect(() => {
+    if (!revision) save({ section: 'communications', records: [{ key, revision }] });
+  }, [save, key, revision]);
+}
+
 function Letter({ communication }) {
   const { title, date, sender, body, attachments, changedAt } = communication;
   const isNew = useSeenOnPage('communications', communication);
+  useOpenedOnce(communication);
   return (
     <>
       <Column gap="xs">

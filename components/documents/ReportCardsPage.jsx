@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
   mark: { marginLeft: 'auto' },
 });
 
-function PeriodCard({ card, isNew }) {
+export function PeriodCard({ card, isNew }) {
   return (
     <Card>
       <Row top>

@@ -1,75 +1,144 @@
-import { metaLine } from '../../constants/labels/common';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { accessibleName } from '../../constants/labels/common';
 import { FAMILY } from '../../constants/labels/family';
-import { STATUS } from '../../constants/labels/status';
 import { PATHS } from '../../constants/routes';
 import { useProfile } from '../../context/profile';
-import { useSectionHealth } from '../../hooks/useSyncStatus';
+import { useChildOverview, useOpenChild } from '../../hooks/useFamily';
+import { useIsSyncing, useRefresh } from '../../hooks/useSyncStatus';
+import { RADIUS, SPACE } from '../../theme/metrics';
+import { isAllClear, isSerious } from '../../utils/family';
 import { displayName } from '../../utils/profiles';
-import { Avatar } from '../profiles/Avatar';
-import { StandingNotice, useAgeText } from '../status/Banners';
+import { StandingNotice } from '../status/Banners';
 import { useRetryAction } from '../status/StaleNotice';
+import { Pill, useTintFills } from '../ui/Accented';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Column } from '../ui/Layout';
+import { Icon } from '../ui/Icon';
+import { Column, Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
-import { Meta } from '../ui/Text';
+import { Tap } from '../ui/Tap';
+import { Text } from '../ui/Text';
+import { ChildHeading } from './ChildHeading';
 import { ChildLine } from './ChildLine';
-import { attentionLines } from './digestLines';
+import { concernLine } from './lines';
 
-/** "Nothing needs attention" is said only of a child whose every section is here. */
-function Completeness({ isQuiet }) {
-  const { account } = useProfile();
-  const sections = Object.values(useSectionHealth() ?? {});
-  const retry = useRetryAction();
-  if (!sections.length) return null;
-  if (sections.some((section) => section.errorCode) && !account.lastAuthError) {
-    return (
-      <Notice accent="bad" icon="error-outline" action={retry}>
-        {FAMILY.partlyStale}
-      </Notice>
-    );
-  }
-  const downloaded = sections.filter((section) => section.isDownloaded).length;
-  if (downloaded < sections.length) {
-    return (
-      <Notice icon="cloud-download">
-        {downloaded ? FAMILY.partlyDownloaded : STATUS.notDownloaded}
-      </Notice>
-    );
-  }
+const styles = StyleSheet.create({
+  card: {
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm + SPACE.hair,
+    gap: SPACE.xs + SPACE.hair,
+  },
+  belowSix: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.xs,
+    paddingVertical: SPACE.hair,
+    borderRadius: RADIUS.chip,
+  },
+  lines: { gap: 0 },
+  fills: { flex: 1 },
+  more: { alignItems: 'flex-end', justifyContent: 'center' },
+});
+
+function BelowSix({ subjects }) {
+  const child = useProfile();
+  const open = useOpenChild();
+  const text = FAMILY.belowSix(subjects.map(({ subject }) => subject));
+  const [{ subjectKey, standing }] = subjects;
+  const page =
+    subjects.length > 1 ? PATHS.attention('belowSix') : PATHS.subject(subjectKey, standing.period);
   return (
-    isQuiet && (
-      <Notice accent="good" icon="check-circle">
-        {FAMILY.allClear}
-      </Notice>
-    )
+    <Tap
+      label={accessibleName(text, displayName(child))}
+      onPress={() => open(child, page)}
+      style={[styles.belowSix, useTintFills().warning]}
+    >
+      <Text fills variant="strong" tone="warning">
+        {text}
+      </Text>
+      <Icon name="chevron-right" size="medium" tone="warning" />
+    </Tap>
   );
 }
 
-/** The child in scope, and what needs a parent's attention. */
-export function ChildCard({ digest }) {
-  const child = useProfile();
-  const lines = digest ? attentionLines(digest) : [];
-  const age = useAgeText();
-  const meta = metaLine(child.className, child.schoolName);
+/** Why the card may not tell everything, with what could mend that. */
+function GapNotice({ gap }) {
+  const retry = useRetryAction();
+  const update = { title: FAMILY.refresh, isBusy: useIsSyncing(), onPress: useRefresh() };
+  if (gap === 'standing') return <StandingNotice />;
+  const look = {
+    failed: { accent: 'bad', icon: 'error-outline', action: retry },
+    skipped: { accent: 'gold' },
+    old: { icon: 'history', action: update },
+  }[gap] ?? { icon: 'cloud-download', action: update };
   return (
-    <Card role="group" aria-label={displayName(child)}>
-      <ChildLine
-        isBare
-        child={child}
-        line={{ title: displayName(child), meta, page: PATHS.profile }}
-        label={metaLine(displayName(child), meta, age)}
-        titleVariant="heading"
-        leading={<Avatar profile={child} />}
-      >
-        <Meta>{age}</Meta>
-      </ChildLine>
-      <StandingNotice />
-      <Completeness isQuiet={Boolean(digest) && !lines.length} />
-      <Column>
-        {lines.map((line, index) => (
-          <ChildLine key={index} isBare child={child} line={line} />
-        ))}
-      </Column>
+    <Notice isPinned {...look}>
+      {FAMILY.gaps[gap]}
+    </Notice>
+  );
+}
+
+/** The first `room` of the concerns, with the rest behind a button that says how serious they are. */
+function Concerns({ concerns, room }) {
+  const child = useProfile();
+  const [isOpen, setOpen] = useState(false);
+  const shown = isOpen ? concerns : concerns.slice(0, room);
+  const hidden = concerns.slice(shown.length);
+  return (
+    <Column style={styles.lines}>
+      {shown.map((concern, place) => {
+        const hasMore = hidden.length > 0 && place === shown.length - 1;
+        return (
+          <Row key={`${concern.kind} ${concern.items[0].key}`} gap="xs">
+            <ChildLine
+              child={child}
+              line={concernLine(concern)}
+              trailing={hasMore ? false : undefined}
+              style={styles.fills}
+            />
+            {hasMore && (
+              <Tap
+                label={FAMILY.moreName(hidden.length, displayName(child))}
+                aria-expanded={false}
+                onPress={() => setOpen(true)}
+                style={styles.more}
+              >
+                <Pill accent={hidden.some(isSerious) ? 'bad' : 'violet'}>
+                  {FAMILY.more(hidden.length)}
+                </Pill>
+              </Tap>
+            )}
+          </Row>
+        );
+      })}
+      {shown.length > room && (
+        <Button variant="plain" title={FAMILY.less} onPress={() => setOpen(false)} />
+      )}
+    </Column>
+  );
+}
+
+/** The child in scope. It has `room` for so many rows under its heading, and shows at least one. */
+export function ChildCard({ room }) {
+  const child = useProfile();
+  const overview = useChildOverview();
+  const { gap, belowSix = [], concerns = [] } = overview ?? {};
+  const isClear = Boolean(overview) && isAllClear(overview);
+  const taken = [gap, belowSix.length, isClear].filter(Boolean).length;
+  return (
+    <Card role="group" aria-label={displayName(child)} style={styles.card}>
+      <ChildHeading overview={overview} />
+      {gap && <GapNotice gap={gap} />}
+      {isClear && (
+        <Notice isPinned accent="good" icon="check-circle">
+          {FAMILY.allClear}
+        </Notice>
+      )}
+      {concerns.length > 0 && <Concerns concerns={concerns} room={Math.max(1, room - taken)} />}
+      {belowSix.length > 0 && <BelowSix subjects={belowSix} />}
     </Card>
   );
 }

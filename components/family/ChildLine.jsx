@@ -1,24 +1,69 @@
+import { StyleSheet, View } from 'react-native';
 import { accessibleName } from '../../constants/labels/common';
-import { useDiary } from '../../context/diary';
-import { openPage, openTab } from '../../hooks/navigation';
+import { useOpenChild } from '../../hooks/useFamily';
+import { RADIUS, SPACE } from '../../theme/metrics';
+import { hasLargeText } from '../../theme/typography';
 import { displayName } from '../../utils/profiles';
-import { LinkRow } from '../ui/LinkRow';
+import { MarkChip, markName } from '../grades/MarkChip';
+import { useTintFills } from '../ui/Accented';
+import { Icon } from '../ui/Icon';
+import { Column } from '../ui/Layout';
+import { Tap } from '../ui/Tap';
+import { Text } from '../ui/Text';
 
-/** Opens a child at the place that the line is about. */
-export function ChildLine({ child, line: { tab, page, ...line }, ...props }) {
-  const { household } = useDiary();
-  const open = () => {
-    household.activate(child.id);
-    if (tab) openTab(tab);
-    else openPage(page);
-  };
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.hair },
+  stacked: { alignItems: 'stretch', paddingVertical: SPACE.xs },
+  square: {
+    width: 40,
+    height: 36,
+    borderRadius: RADIUS.chip,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  chip: { minWidth: 40, maxWidth: '40%', paddingVertical: SPACE.sm },
+  chipAbove: { alignSelf: 'flex-start' },
+  words: { gap: 0 },
+});
+
+function Sign({ line: { mark, icon, accent } }) {
+  const fills = useTintFills();
+  if (mark) {
+    const style = hasLargeText() ? styles.chipAbove : styles.chip;
+    return <MarkChip valueText={mark.valueText} value={mark.value} style={style} />;
+  }
+  if (hasLargeText()) return null;
   return (
-    <LinkRow
-      titleVariant="strong"
-      label={accessibleName(line.title, line.meta, displayName(child))}
-      onPress={open}
-      {...line}
-      {...props}
-    />
+    <View style={[styles.square, fills[accent]]}>
+      <Icon name={icon} size="medium" tone={accent} />
+    </View>
+  );
+}
+
+/** One of `lines`, which opens that page of the `child`. `whose` ends its accessible name. */
+export function ChildLine(props) {
+  const { child, line, whose = displayName(child), isBold = true, trailing, style } = props;
+  const open = useOpenChild();
+  const isStacked = hasLargeText();
+  return (
+    <Tap
+      label={accessibleName(line.mark && markName(line.mark), line.title, line.meta, whose)}
+      onPress={() => open(child, line.page)}
+      style={[isStacked ? styles.stacked : styles.line, style]}
+    >
+      <Sign line={line} />
+      <Column fills={!isStacked} style={styles.words}>
+        <Text variant={isBold ? 'strong' : 'body'} numberOfLines={isStacked ? 4 : 2}>
+          {line.title}
+        </Text>
+        {Boolean(line.meta) && (
+          <Text tone="secondary" numberOfLines={isStacked ? 4 : 2}>
+            {line.meta}
+          </Text>
+        )}
+        {props.children}
+      </Column>
+      {!isStacked && (trailing ?? <Icon name="chevron-right" size="medium" />)}
+    </Tap>
   );
 }

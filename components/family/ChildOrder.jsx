@@ -1,4 +1,4 @@
-import { FAMILY } from '../../constants/labels/family';
+import { PARENT } from '../../constants/labels/family';
 import { useDiary } from '../../context/diary';
 import { showFailure } from '../../context/toasts';
 import { hasLargeText } from '../../theme/typography';
@@ -26,13 +26,13 @@ export function ChildOrder({ family }) {
           </Text>
           <GlyphButton
             icon="arrow-upward"
-            label={FAMILY.moveUp(displayName(child))}
+            label={PARENT.moveUp(displayName(child))}
             disabled={place === 0}
             onPress={() => move(place, place - 1)}
           />
           <GlyphButton
             icon="arrow-downward"
-            label={FAMILY.moveDown(displayName(child))}
+            label={PARENT.moveDown(displayName(child))}
             disabled={place === family.length - 1}
             onPress={() => move(place, place + 1)}
           />

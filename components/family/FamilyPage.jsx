@@ -1,113 +1,84 @@
-import { useState } from 'react';
-import { COMMON } from '../../constants/labels/common';
+import { useMemo } from 'react';
 import { FAMILY } from '../../constants/labels/family';
 import { useDiary } from '../../context/diary';
 import { ProfileScope } from '../../context/profile';
 import { childDigest } from '../../data/reads/family';
+import { useFamily } from '../../hooks/useFamily';
 import { useReadOfEach } from '../../hooks/useRead';
-import { useHousehold, useIsOffline, useStore } from '../../hooks/useStore';
+import { useIsOffline, useStore } from '../../hooks/useStore';
 import { useRefresh } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
-import { descending } from '../../utils/lists';
-import { displayName, familyOf } from '../../utils/profiles';
+import { feedOf } from '../../utils/family';
 import { DayHeading, rowsByDay } from '../agenda/dayRows';
 import { Page } from '../shell/Page';
-import { Pill } from '../ui/Accented';
-import { Button } from '../ui/Button';
+import { GlyphButton } from '../ui/Button';
 import { GroupHeading } from '../ui/GroupHeading';
-import { Row } from '../ui/Layout';
-import { List, Spaced } from '../ui/List';
-import { Notice } from '../ui/Notice';
+import { List } from '../ui/List';
 import { Meta } from '../ui/Text';
 import { ChildCard } from './ChildCard';
-import { ChildLine } from './ChildLine';
-import { ChildOrder } from './ChildOrder';
-import { feedLine } from './digestLines';
+import { FeedRow } from './FeedRow';
+import { ParentHeading } from './ParentHeading';
 
-function familyRows(family, digests) {
-  const feed = family
-    .flatMap((child, index) =>
-      digests[index].feed.map((item) => ({
-        type: 'feed',
-        key: `${child.id} ${item.section} ${item.key}`,
-        child,
-        item,
-      })),
-    )
-    .sort(descending((row) => row.item.date));
+/** The rows that a card has room for, by the number of children, so that three cards fit a phone. */
+const roomOfCard = (childCount) => ({ 1: 9, 2: 4 })[childCount] ?? 3;
+
+/** A part with no rows has no heading, so the page never claims that nothing happened. */
+const feedPart = (key, title, rows) =>
+  rows.length ? [{ type: 'heading', key, title }, ...rowsByDay(rows, (row) => row.item.date)] : [];
+
+function feedRows(family, digests) {
+  const rows = feedOf(family, digests).map((row) => ({
+    ...row,
+    type: 'feed',
+    showsNames: family.length > 1,
+  }));
+  const isRecent = (row) => row.item.date >= digests[0].since;
+  const earlier = rows.filter((row) => !isRecent(row));
   return [
-    ...family.map((child, index) => ({
-      type: 'child',
-      key: child.id,
-      child,
-      digest: digests[index],
-    })),
-    { type: 'feedHeading', key: 'feed', isQuiet: !feed.length },
-    ...rowsByDay(feed, (row) => row.item.date),
+    ...feedPart('recent', FAMILY.feed, rows.filter(isRecent)),
+    ...feedPart('earlier', FAMILY.earlier, earlier),
   ];
 }
 
 const ROWS = {
-  child: ({ child, digest }) => (
-    <ProfileScope value={child}>
-      <ChildCard digest={digest} />
+  child: ({ child, room }) => (
+    <ProfileScope key={child.id} value={child}>
+      <ChildCard room={room} />
     </ProfileScope>
   ),
-  feedHeading: ({ isQuiet }) => (
-    <>
-      <Meta>{FAMILY.deviceNote}</Meta>
-      <Spaced>
-        <GroupHeading variant="title" title={FAMILY.feed} />
-        <Meta>{isQuiet && FAMILY.quietWeek}</Meta>
-      </Spaced>
-    </>
-  ),
+  footnote: () => <Meta>{FAMILY.footnote}</Meta>,
+  heading: ({ title }) => <GroupHeading variant="title" title={title} />,
   day: ({ day }) => <DayHeading day={day} />,
-  feed: ({ child, item }) => (
-    <ChildLine child={child} line={feedLine(item)}>
-      <Row>
-        <Pill accent={child.colour}>{displayName(child)}</Pill>
-      </Row>
-    </ChildLine>
-  ),
+  feed: (row) => <FeedRow row={row} showsNames={row.showsNames} />,
 };
 
 const renderRow = (row) => ROWS[row.type](row);
 
-function FamilyControls({ family }) {
-  const [isOrdering, setOrdering] = useState(false);
-  const refreshAll = useRefresh({ everyone: true });
-  const isSyncing = useStore(useDiary().sync.jobs, (jobs) => Object.values(jobs).some(Boolean));
-  return (
-    <Spaced>
-      {useIsOffline() && <Notice icon="cloud-off">{FAMILY.offline}</Notice>}
-      <Row wraps gap="sm">
-        <Button icon="refresh" title={FAMILY.refreshAll} isBusy={isSyncing} onPress={refreshAll} />
-        {family.length > 1 && (
-          <Button
-            variant="plain"
-            icon={isOrdering ? 'check' : 'swap-vert'}
-            title={isOrdering ? COMMON.done : FAMILY.reorder}
-            onPress={() => setOrdering(!isOrdering)}
-          />
-        )}
-      </Row>
-      {isOrdering && <ChildOrder family={family} />}
-    </Spaced>
-  );
+function RefreshAll() {
+  const refresh = useRefresh({ everyone: true });
+  const hasJobs = useStore(useDiary().sync.jobs, (jobs) => Object.values(jobs).some(Boolean));
+  const isBusy = !useIsOffline() && hasJobs;
+  return <GlyphButton icon="refresh" label={FAMILY.refreshAll} isBusy={isBusy} onPress={refresh} />;
 }
 
 export function FamilyPage() {
-  const family = familyOf(useHousehold().profiles);
+  const family = useFamily();
   const digests = useReadOfEach(childDigest, family, { today: useToday() });
+  const rows = useMemo(() => {
+    const room = roomOfCard(family.length);
+    return [
+      ...family.map((child) => ({ type: 'child', key: child.id, child, room })),
+      { type: 'footnote', key: 'footnote' },
+      ...(digests.every(Boolean) ? feedRows(family, digests) : []),
+    ];
+  }, [family, digests]);
   return (
-    <Page title={FAMILY.title}>
-      <List
-        isForEveryone
-        rows={digests.every(Boolean) ? familyRows(family, digests) : undefined}
-        renderRow={renderRow}
-        header={<FamilyControls family={family} />}
-      />
+    <Page
+      title={FAMILY.title}
+      subtitle={useIsOffline() && <Meta variant="compact">{FAMILY.offline}</Meta>}
+      actions={<RefreshAll />}
+    >
+      <List isForEveryone rows={rows} renderRow={renderRow} header={<ParentHeading />} />
     </Page>
   );
 }

@@ -7,6 +7,7 @@ import { appVersion } from '../../data/device/appVersion';
 import { openPage } from '../../hooks/navigation';
 import { useSetting } from '../../hooks/useStore';
 import { AVERAGE_METHODS } from '../../utils/averages';
+import { StartPageChoice } from '../family/StartPage';
 import { Page } from '../shell/Page';
 import { Card } from '../ui/Card';
 import { LinkRow } from '../ui/LinkRow';
@@ -39,6 +40,7 @@ export function SettingsPage() {
             onChange={(averageMethod) => change({ averageMethod })}
           />
         </Card>
+        <StartPageChoice />
         <ClearCacheCard />
         <Card variant="low">
           <LinkRow

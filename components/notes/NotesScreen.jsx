@@ -18,7 +18,7 @@ import { Meta } from '../ui/Text';
 
 const NOTES_PER_PAGE = 30;
 
-function NoteCard({ note, isUnread }) {
+export function NoteCard({ note, isUnread }) {
   return (
     <Card>
       <Row gap="sm">

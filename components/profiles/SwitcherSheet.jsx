@@ -11,8 +11,9 @@ import { FIRST_SCREEN_READS } from '../../hooks/opening';
 import { useReadAhead } from '../../hooks/useRead';
 import { useHousehold } from '../../hooks/useStore';
 import { useNewsCounts } from '../../hooks/useSyncStatus';
+import { hasLargeText } from '../../theme/typography';
 import { sumOf } from '../../utils/lists';
-import { hasFamily, profilesOfAccount } from '../../utils/profiles';
+import { currentProfiles, hasFamily, hasLookalike } from '../../utils/profiles';
 import { Pill } from '../ui/Accented';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -22,46 +23,49 @@ import { Sheet } from '../ui/Sheet';
 import { Meta } from '../ui/Text';
 import { Avatar } from './Avatar';
 
-function StudentChoice({ isActive }) {
+function StudentChoice({ isActive, needsUserCode }) {
   const profile = useProfile();
   useReadAhead(FIRST_SCREEN_READS);
   const newCount = sumOf(Object.values(useNewsCounts()), Number);
   const news = newCount > 0 && COMMON.newCount(newCount);
-  const { studentName, nickname, className, schoolName, isListed } = profile;
+  const { studentName, nickname, className, schoolName, isListed, account } = profile;
   const meta = metaLine(
     nickname && `“${nickname}”`,
     className,
     schoolName,
     !isListed && ACCOUNTS.unlisted,
   );
+  const seenThrough = metaLine(
+    ACCOUNTS.kinds[account.role],
+    needsUserCode && account.userCode,
+    account.lastAuthError && ACCOUNTS.signedOut,
+  );
+  const newsPill = news && <Pill accent={profile.colour}>{news}</Pill>;
   const choose = useChooseProfile(profile.id);
   return (
     <LinkRow
       isBare
-      titleVariant="heading"
+      titleVariant="tight"
       leading={<Avatar profile={profile} />}
       title={studentName}
       meta={meta}
-      label={accessibleName(
-        studentName,
-        meta,
-        news,
-        ACCOUNTS.describe(profile.account),
-        isActive && PROFILES.active,
-      )}
+      label={accessibleName(studentName, meta, seenThrough, news, isActive && PROFILES.active)}
       trailing={
         <Column centred>
           {isActive && <Icon name="check-circle" tone="primary" />}
-          {news && <Pill accent={profile.colour}>{news}</Pill>}
+          {!hasLargeText() && newsPill}
         </Column>
       }
       onPress={choose}
-    />
+    >
+      <Meta tone={account.lastAuthError ? 'bad' : 'secondary'}>{seenThrough}</Meta>
+      {hasLargeText() && <Row>{newsPill}</Row>}
+    </LinkRow>
   );
 }
 
 export function SwitcherSheet() {
-  const { accounts, profiles, activeId } = useHousehold();
+  const { profiles, activeId } = useHousehold();
   return (
     <Sheet title={SHELL.switchProfile} onClose={goBack}>
       {hasFamily(profiles) && (
@@ -72,22 +76,16 @@ export function SwitcherSheet() {
           onPress={() => router.replace(PATHS.family)}
         />
       )}
-      {accounts.map((account) => (
-        <Column key={account.id} gap="xs">
-          <Meta variant="label">
-            {metaLine(
-              ACCOUNTS.describe(account),
-              account.schoolCode,
-              account.lastAuthError && ACCOUNTS.signedOut,
-            )}
-          </Meta>
-          {profilesOfAccount(profiles, account).map((profile) => (
-            <ProfileScope key={profile.id} value={profile}>
-              <StudentChoice isActive={profile.id === activeId} />
-            </ProfileScope>
-          ))}
-        </Column>
-      ))}
+      <Column gap="xs">
+        {currentProfiles(profiles).map((profile) => (
+          <ProfileScope key={profile.id} value={profile}>
+            <StudentChoice
+              isActive={profile.id === activeId}
+              needsUserCode={hasLookalike(profiles, profile)}
+            />
+          </ProfileScope>
+        ))}
+      </Column>
       <Row wraps gap="sm">
         <Button
           icon="person-add"

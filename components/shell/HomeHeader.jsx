@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SHELL, accessibleName } from '../../constants/labels/common';
 import { PROFILES } from '../../constants/labels/profiles';
 import { PATHS } from '../../constants/routes';
@@ -7,8 +7,9 @@ import { shownSection } from '../../context/shownSection';
 import { openPage } from '../../hooks/navigation';
 import { useStore } from '../../hooks/useStore';
 import { useIsSyncing, useRefresh } from '../../hooks/useSyncStatus';
-import { RADIUS, SPACE } from '../../theme/metrics';
-import { displayName } from '../../utils/profiles';
+import { RADIUS, ROOMY_WIDTH, SPACE } from '../../theme/metrics';
+import { displayName, isParentsView } from '../../utils/profiles';
+import { FamilyButton } from '../family/FamilyButton';
 import { Avatar } from '../profiles/Avatar';
 import { Banners, useAgeText } from '../status/Banners';
 import { useTintFills } from '../ui/Accented';
@@ -43,13 +44,15 @@ function StudentButton({ section }) {
   const profile = useProfile();
   const name = displayName(profile);
   const age = useAgeText(section);
+  // A parent's header has one more button, and the name matters more than the avatar.
+  const isCrowded = useWindowDimensions().width < ROOMY_WIDTH && isParentsView(profile);
   return (
     <Tap
       label={accessibleName(SHELL.switchProfile, name, age)}
       onPress={() => openPage(PATHS.switcher)}
       style={styles.student}
     >
-      <Avatar profile={profile} />
+      {!isCrowded && <Avatar profile={profile} />}
       <Column fills>
         <Row gap="hair">
           <Text variant="tight" numberOfLines={1} style={styles.name}>
@@ -82,11 +85,13 @@ function YearButton() {
 
 export function HomeHeader() {
   const section = useStore(shownSection);
+  const profile = useProfile();
   return (
     <>
-      <HeaderBar colour={useProfile().colour}>
+      <HeaderBar colour={profile.colour}>
         <StudentButton section={section} />
         <YearButton />
+        {isParentsView(profile) && <FamilyButton />}
         <RefreshButton />
       </HeaderBar>
       <Banners section={section} />

@@ -9,6 +9,7 @@ import { SETTINGS } from '../../constants/labels/more';
 import { showToast } from '../../context/toasts';
 import { keepAppOffline } from '../../data/device/offlineShell';
 import { useHousehold } from '../../hooks/useStore';
+import { useEndOfLaunch } from '../family/StartPage';
 import { Pages } from './Stacks';
 
 const SHEET_OPTIONS = {
@@ -38,6 +39,7 @@ function useDiaryServices() {
 /** A route in one of the groups needs a profile. One outside them is open to everyone. */
 export function Navigator() {
   useDiaryServices();
+  useEndOfLaunch();
   const profile = useHousehold(useDiary().household.active);
   const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const theme = { ...base, colors: { ...base.colors, background: usePalette().page } };

@@ -1,4 +1,5 @@
 // Flags lie apart from the rows, so they are still there when a record goes and comes back.
+import { shareReadCirculars } from './circulars';
 import { inList, isNew } from './fragments';
 
 /** The sections whose records are new until they are seen. */
@@ -19,6 +20,11 @@ async function change(sql, source, parameters) {
   if (await sql.run(source, parameters)) sql.changed(parameters.profileId, 'flags');
 }
 
+async function changeSeen(sql, source, parameters) {
+  await change(sql, source, parameters);
+  if (parameters.section === 'communications') await shareReadCirculars(sql, parameters.profileId);
+}
+
 /** Sets or clears a flag: `done`, `test` or `notTest` on homework, `caughtUp` or `revised` on lessons. */
 export function setFlags(sql, profileId, { section, kind, keys, isOn = true }) {
   const ofKeys = `profileId = $profileId AND section = $section AND ${inList('key', 'keys')}`;
@@ -31,7 +37,7 @@ export function setFlags(sql, profileId, { section, kind, keys, isOn = true }) {
 
 /** Each of `records` gives the `revision` that was on screen, so a change since then stays new. */
 export const setSeen = (sql, profileId, { section, records }) =>
-  change(
+  changeSeen(
     sql,
     `${ADD_FLAGS} SELECT $profileId, $section, value ->> 0, 'seen', value ->> 1
      FROM json_each($seen) WHERE true ${KEEP_LATEST}`,
@@ -40,7 +46,7 @@ export const setSeen = (sql, profileId, { section, records }) =>
 
 export function setAllSeen(sql, profileId, { section }) {
   const table = NEWS_SECTIONS.find((name) => name === section);
-  return change(
+  return changeSeen(
     sql,
     `${ADD_FLAGS} SELECT profileId, $section, key, 'seen', revision FROM ${table}
      WHERE profileId = $profileId AND ${isNew(table)} ${KEEP_LATEST}`,

@@ -50,7 +50,9 @@ export async function applyRemoval(sql, removal) {
   });
   await sql.run('DELETE FROM accounts WHERE id = $accountId', { accountId });
   await sql.run('DELETE FROM students WHERE id NOT IN (SELECT studentId FROM profiles)');
-  await sql.run('DELETE FROM parent WHERE NOT EXISTS (SELECT 1 FROM accounts)');
+  await sql.run(
+    `DELETE FROM parent WHERE NOT EXISTS (SELECT 1 FROM accounts WHERE role = 'parent')`,
+  );
 }
 
 /** The profile's row, if replies may still be stored under it. */

@@ -3,7 +3,7 @@ import { createStore } from '../../utils/store';
 
 const SETTINGS_KEY = 'settings';
 const ACTIVE_PROFILE_KEY = 'activeProfile';
-const DEFAULT_SETTINGS = { autoSync: true, averageMethod: 'weighted' };
+const DEFAULT_SETTINGS = { autoSync: true, averageMethod: 'weighted', opensOnFamily: false };
 
 export async function loadPreferences() {
   const [stored, activeId] = await Promise.all(

@@ -1,45 +1,56 @@
 import { parseISO } from 'date-fns/parseISO';
-import { FEED_DAYS, RECENT_DAYS } from '../../config/limits';
-import { eventsToJustify } from '../../utils/attendance';
+import { FEED_DAYS } from '../../config/limits';
 import { dayOf, shiftDay } from '../../utils/days';
+import { CIRCULAR_PRINT } from '../db/circulars';
 import { isNew, withSubjectName } from '../db/fragments';
 import { ATTENDANCE_TABLES, selectEvents } from './attendance';
-import { homeworkAhead } from './homework';
-import { newsCounts } from './status';
 
-/** What a parent should look at for one child, and the child's last days. It marks nothing. */
+/** A section's rows that are new, whatever their date, or are dated from `$start` on. */
+function newOrRecent(table, fields, { from = table, date = 'date', start = '$since' } = {}) {
+  const keysWhere = (condition) =>
+    `SELECT key FROM ${table} WHERE profileId = $profileId AND ${condition}`;
+  const pairs = Object.entries(fields).map(([name, value]) => `'${name}', ${value}`);
+  return `SELECT '${table}' AS section, key, ${date} AS date, changedAt,
+      ${isNew(table)} AS isNew, json_object(${pairs}) AS fields
+    FROM ${from} WHERE profileId = $profileId
+      AND key IN (${keysWhere(isNew(table))} UNION ALL ${keysWhere(`${date} >= ${start}`)})`;
+}
+
+const columns = (...names) => Object.fromEntries(names.map((name) => [name, name]));
+
+// One statement for four sections, since each statement is a round trip for each child.
+const LATEST_RECORDS = `${[
+  newOrRecent('grades', columns('subject', 'valueText', 'value', 'previousValueText'), {
+    from: withSubjectName('grades'),
+  }),
+  newOrRecent('notes', columns('text', 'kind')),
+  newOrRecent('reportCards', columns('period'), { date: 'publishedOn' }),
+  newOrRecent('communications', { title: 'title', print: CIRCULAR_PRINT }, { start: '$instant' }),
+].join(' UNION ALL ')} ORDER BY date DESC, key DESC`;
+
+/** A child's new and recent `records`, newest first, and the year's attendance `events`. */
 export const childDigest = {
-  tables: [...newsCounts.tables, ...homeworkAhead.tables, ...ATTENDANCE_TABLES],
+  tables: [
+    ...ATTENDANCE_TABLES,
+    ...['grades', 'subjects', 'notes', 'reportCards', 'communications', 'records'],
+  ],
   async load(sql, profileId, { today }) {
-    const since = shiftDay(today, 1 - RECENT_DAYS);
-    const feedStart = shiftDay(today, 1 - FEED_DAYS);
-    const recent = (table, columns, { from = table, start = since } = {}) =>
-      sql.all(
-        `SELECT '${table}' AS section, key, date, ${columns}, ${isNew(table)} AS isUnread
-         FROM ${from} WHERE profileId = $profileId AND date >= $start ORDER BY date DESC, key DESC`,
-        { profileId, start },
-      );
-    const [marks, notes, notices, events, homework] = await Promise.all([
-      recent('grades', 'subjectKey, subject, valueText', { from: withSubjectName('grades') }),
-      recent('notes', 'text, kind'),
-      recent('communications', 'title', { start: parseISO(since).toISOString() }),
+    const since = shiftDay(today, 1 - FEED_DAYS);
+    const [rows, events] = await Promise.all([
+      sql.all(LATEST_RECORDS, { profileId, since, instant: parseISO(since).toISOString() }),
       selectEvents(sql, profileId),
-      homeworkAhead.load(sql, profileId, { today, from: shiftDay(today, 1) }),
     ]);
-    const communications = notices.map((each) => ({ ...each, date: dayOf(parseISO(each.date)) }));
-    const unread = (items) => items.filter((item) => item.isUnread);
-    return {
-      toJustify: eventsToJustify(events),
-      newMarks: unread(marks),
-      unreadNotes: unread(notes),
-      unreadCommunications: unread(communications),
-      nextHomework: homework.items.filter((item) => item.dueOn && item.dueOn === homework.day),
-      feed: [
-        ...events.map((event) => ({ ...event, section: 'attendance' })),
-        ...notes,
-        ...marks,
-        ...communications,
-      ].filter((item) => item.date >= feedStart && item.date <= today),
-    };
+    const records = rows.map(({ fields, date, ...row }) => ({
+      ...row,
+      ...JSON.parse(fields),
+      date: row.section === 'communications' ? dayOf(parseISO(date)) : date,
+    }));
+    return { since, records, events };
   },
+};
+
+export const parentDetails = {
+  tables: ['parent'],
+  load: async (sql) =>
+    (await sql.first('SELECT name, photoPath FROM parent')) ?? { name: null, photoPath: null },
 };

@@ -1,3 +1,4 @@
+import { shareReadCirculars } from '../db/circulars';
 import { readRecords, STANDING, storeRecords, updateRecords } from '../db/records';
 import { storeRows } from '../db/rows';
 import { readSyncState, updateSyncState } from '../db/syncStates';
@@ -12,6 +13,7 @@ async function storeChanges(sql, profileId, section, reply, state) {
   await storeRecords(sql, profileId, name, listed);
   await updateRecords(sql, profileId, name, STANDING, unlisted);
   await storeRows(sql, profileId, section, listed);
+  if (name === 'communications') await shareReadCirculars(sql, profileId);
   const firstSyncedAt = state?.firstSyncedAt ?? now.toISOString();
   return { lastKey, firstSyncedAt, skippedCount: unreadable.length, skippedField };
 }

@@ -1,0 +1,1 @@
+export { ParentPage as default } from '../../components/family/ParentPage';

@@ -1,0 +1,60 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { AFTER_PAINT_MS } from '../../config/timing';
+import { accessibleName } from '../../constants/labels/common';
+import { FAMILY } from '../../constants/labels/family';
+import { PATHS } from '../../constants/routes';
+import { useProfile } from '../../context/profile';
+import { childDigest } from '../../data/reads/family';
+import { openPage } from '../../hooks/navigation';
+import { useFamily } from '../../hooks/useFamily';
+import { useReadOfEach } from '../../hooks/useRead';
+import { useToday } from '../../hooks/useToday';
+import { concernsOf, isSerious } from '../../utils/family';
+import { displayName } from '../../utils/profiles';
+import { CountBadge } from '../ui/Accented';
+import { Icon } from '../ui/Icon';
+import { Tap } from '../ui/Tap';
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center' },
+  badge: { position: 'absolute', top: -2, right: -4 },
+});
+
+function useHasPainted() {
+  const [hasPainted, setPainted] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(setPainted, AFTER_PAINT_MS, true);
+    return () => clearTimeout(timer);
+  }, []);
+  return hasPainted;
+}
+
+/** The other children with a serious concern, or whose account has stopped updating unnoticed. */
+function useOthersInNeed() {
+  const { studentId, accountId } = useProfile();
+  const today = useToday();
+  const hasPainted = useHasPainted();
+  const others = useFamily().filter((child) => hasPainted && child.studentId !== studentId);
+  const digests = useReadOfEach(childDigest, others, { today });
+  return others.filter(
+    (child, index) =>
+      (child.account.lastAuthError && child.accountId !== accountId) ||
+      (digests[index] && concernsOf(digests[index], { today }).some(isSerious)),
+  );
+}
+
+/** Opens Family from a parent's header, and counts the other children who need attention. */
+export function FamilyButton() {
+  const names = useOthersInNeed().map(displayName);
+  return (
+    <Tap
+      label={accessibleName(FAMILY.myChildren, names.length > 0 && FAMILY.needAttention(names))}
+      onPress={() => openPage(PATHS.family)}
+      style={styles.button}
+    >
+      <Icon name="family-restroom" tone="text" />
+      <CountBadge count={names.length} style={styles.badge} />
+    </Tap>
+  );
+}

@@ -1,0 +1,44 @@
+import { accessibleName, COMMON } from '../../constants/labels/common';
+import { FAMILY } from '../../constants/labels/family';
+import { themedStyles } from '../../context/appearance';
+import { RADIUS, SPACE } from '../../theme/metrics';
+import { displayName } from '../../utils/profiles';
+import { Pill, UnreadDot } from '../ui/Accented';
+import { Row } from '../ui/Layout';
+import { ChildLine } from './ChildLine';
+import { recordLine } from './lines';
+
+const useStyles = themedStyles((palette) => ({
+  card: {
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.md,
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.cardLow,
+  },
+  names: { paddingTop: SPACE.xs },
+}));
+
+/** A row of `feedOf`. A parent of one needs no name on it. */
+export function FeedRow({ row: { child, item, children }, showsNames }) {
+  const styles = useStyles();
+  return (
+    <ChildLine
+      child={child}
+      line={recordLine(item)}
+      whose={accessibleName(FAMILY.names(children.map(displayName)), item.isNew && COMMON.unread)}
+      isBold={item.isNew}
+      trailing={item.isNew ? <UnreadDot /> : undefined}
+      style={styles.card}
+    >
+      {showsNames && (
+        <Row wraps gap="xs" style={styles.names}>
+          {children.map((each) => (
+            <Pill key={each.id} accent={each.colour}>
+              {displayName(each)}
+            </Pill>
+          ))}
+        </Row>
+      )}
+    </ChildLine>
+  );
+}
