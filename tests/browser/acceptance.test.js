@@ -24,8 +24,8 @@ appTest('2. a parent gets two profiles, the first active', { accounts: [PARENT] 
   await app
     .within('dialog')
     .lists('button', /Conti/, [
-      'Giulia Conti, 3A · Liceo Demo, 6 new, Parent account “parent”, Showing now',
-      'Marco Conti, 1C · Liceo Demo, 2 new, Parent account “parent”',
+      'Giulia Conti, 3A · Liceo Demo, Parent account, 6 new, Showing now',
+      'Marco Conti, 1C · Liceo Demo, Parent account, 2 new',
     ]);
 });
 

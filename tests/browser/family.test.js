@@ -1,71 +1,136 @@
+import assert from 'node:assert/strict';
 import { OTHER_SCHOOL, PARENT } from './support/App.js';
-import { GIULIA, mark, MARCO } from './support/records.js';
+import { PHONE } from './support/launch.js';
+import { communication, event, homework, mark, note, reportCard } from './support/records.js';
+import { GIULIA, MARCO, SOFIA, TODAY } from './support/records.js';
 import { appTest } from './support/suite.js';
 
 const AS_PARENT = { accounts: [PARENT] };
-const TALL = { width: 390, height: 2400 };
+const OF_THREE = { accounts: [PARENT, OTHER_SCHOOL] };
+const QUIET = { grades: [], homework: [], attendance: [], notes: [], communications: [] };
+
+async function refreshEveryone(app) {
+  await app.press('My children', 'Refresh all');
+  await app.waitForSync();
+}
 
 appTest(
-  'offline, a parent of three in two schools goes from an absence to a new mark',
-  { accounts: [PARENT, OTHER_SCHOOL] },
+  'offline, a parent of three goes from launch to each child’s one problem and back in seven taps',
+  { ...OF_THREE, giulia: QUIET, marco: QUIET, sofia: QUIET },
   async (app) => {
+    await app.controls.addRecord(GIULIA, 'attendance', event('absence', '2026-11-10'));
+    await app.controls.addRecord(MARCO, 'notes', note('2026-10-01', 'Left the room'));
+    await app.controls.addRecord(SOFIA, 'grades', mark('Latin', '2026-10-02', '3'));
+    await refreshEveryone(app);
+    await app.shows('1 absence to justify', '1 unread note', 'New mark · Fri 2 Oct');
+    await app.waitUntilInstalled();
     await app.setOffline(true);
-    await app.press('Switch profile', 'Family');
-    await app.lists('group', /Conti/, ['Giulia Conti', 'Marco Conti', 'Sofia Conti']);
-    await app.within('group', 'Giulia Conti').press('1 unjustified absence, Tue 10 Nov');
-    await app.has('button', 'Switch profile, Giulia Conti');
-    await app.has('tab', 'Attendance', { selected: true });
-    await app.shows('Offline – showing data from', 'Absence Tue 10 Nov · Whole day To justify');
-
-    await app.openFromMore('Family');
-    await app.within('group', 'Sofia Conti').press('New mark: 7½ in English');
-    await app.shows('English Sofia Conti', '7½ Written New Fri 13 Nov');
-    await app.back();
-    await app.within('group', 'Sofia Conti').lacks('New mark');
-    await app.within('group', 'Marco Conti').press('1 homework item for Fri 20 Nov');
-    await app.shows('Marco Conti', 'Learn the irregular verbs', 'Ticks are kept on this device');
-  },
-);
-
-appTest(
-  'Family lists what is recent, and marks nothing read',
-  { ...AS_PARENT, viewport: TALL },
-  async (app) => {
-    await app.openFromMore('Family');
-    await app
-      .within('group', 'Giulia Conti')
-      .lists('button', /, Giulia Conti$/, [
-        '1 unjustified absence, Tue 10 Nov, Giulia Conti',
-        '1 unread note, For this student, Giulia Conti',
-        'New mark: good in Maths, Mon 16 Nov, Giulia Conti',
-        '1 unread communication, Trip to Turin, Giulia Conti',
-        '1 homework item for Thu 19 Nov, Maths, Giulia Conti',
-      ]);
-    await app.shows(
-      'Tuesday 17 November Trip to Turin Communication Giulia Conti 9 in Spanish Marco Conti',
-      /Monday 16 November .*Late entry 1 hour · Justified Marco Conti.* Friday 13 November/,
-    );
-    await app.lacks('Tuesday 10 November');
-    await app.has('button', 'Giulia Conti · 3A · Liceo Demo · Last updated today');
-
-    await app.controls.addRecord(GIULIA, 'grades', mark('Latin', '2026-11-18', '4'));
-    await app.controls.addRecord(MARCO, 'grades', mark('French', '2026-11-18', '8'));
-    await app.press('Refresh all');
-    await app.shows('New mark: 4 in Latin', 'New mark: 8 in French');
-    await app.back();
-    await app.lists('tab', /\d/, ['Grades, 5 new', 'Notes, 1 unread', 'More, 1 unread']);
-  },
-);
-
-appTest(
-  'a new order holds in Family and the switcher, after a relaunch too',
-  AS_PARENT,
-  async (app) => {
-    await app.openFromMore('Family');
-    await app.press('Reorder', 'Move Marco Conti up');
-    await app.lists('group', /Conti/, ['Marco Conti', 'Giulia Conti']);
     await app.open();
-    await app.press('Switch profile, Giulia Conti');
-    await app.within('dialog').shows(/Marco Conti .* Giulia Conti/);
+    await app.page.evaluate(() => {
+      window.taps = 0;
+      document.addEventListener('pointerdown', () => window.taps++, true);
+    });
+
+    await app.press('My children, Giulia Conti and Marco Conti need attention');
+    await app.lists('group', /Conti/, ['Giulia Conti', 'Marco Conti', 'Sofia Conti']);
+    for (const [child, line, shown] of [
+      ['Giulia Conti', '1 absence to justify', 'Tuesday 10 November Whole day To justify'],
+      ['Marco Conti', '1 unread note', 'For this student Left the room'],
+      ['Sofia Conti', '3, well below 6, Latin', '3 Written New Fri 2 Oct'],
+    ]) {
+      await app.within('group', child).press(line);
+      await app.shows(`${child} · Last updated`, 'Offline – showing data from', shown);
+      await app.page.clock.runFor(1000);
+      await app.back();
+      await app.has('heading', 'Family');
+    }
+    assert.equal(await app.page.evaluate(() => window.taps), 7);
+    await app.within('group', 'Marco Conti').shows('Nothing needs attention');
+    await app.within('group', 'Sofia Conti').lacks('New mark', 'Nothing needs attention');
+    await app.within('group', 'Sofia Conti').shows('Below 6: Latin');
   },
 );
+
+appTest('three cards of a full year are in view', { ...OF_THREE, demoYear: true }, async (app) => {
+  await app.press('My children');
+  for (const child of ['Giulia Conti', 'Marco Conti', 'Sofia Conti']) {
+    await app.within('group', child).has('button', /more for/);
+  }
+  const { y, height } = await app.control('group', 'Sofia Conti').boundingBox();
+  assert.ok(y + height <= PHONE.height, `The third card ends at ${y + height}`);
+});
+
+appTest(
+  'each line opens its own item, whatever the period, and the browser’s Back returns',
+  { ...AS_PARENT, marco: QUIET },
+  async (app) => {
+    await app.choose('Second term');
+    const add = (section, record) => app.controls.addRecord(GIULIA, section, record);
+    await add('attendance', event('absence', TODAY, { justified: true }));
+    await add('grades', mark('Latin', '2026-09-21', '4', { comment: 'Unfinished' }));
+    await add('reportCards', reportCard('Resits', null, { publishedOn: '2026-09-01' }));
+    await add('homework', homework('Latin', '2026-11-23', 'Written test on Caesar'));
+    await refreshEveryone(app);
+    await app.shows('Absent today');
+    await app.press(/more for Giulia/);
+    const card = app.within('group', 'Giulia Conti');
+    for (const [line, shown, other] of [
+      ['Absent today', 'Wednesday 18 November', '10 November'],
+      ['1 absence to justify', 'Tuesday 10 November', '18 November'],
+      ['4, well below 6, Latin', 'Unfinished', 'Maths'],
+      ['New report card, Resits', 'Resits', 'First term'],
+      ['Latin test', 'Written test on Caesar', 'Exercises'],
+      ['1 unread communication', 'We leave at seven.', 'Search'],
+      ['1 homework item for Thu 19 Nov', 'Exercises 4 to 9', 'Read chapter'],
+      ['Below 6: History, Latin', /History .* 5\.00 Latin .* 4\.00/, 'Maths'],
+    ]) {
+      await card.press(line);
+      await app.shows('Giulia Conti · Last updated', shown);
+      await app.lacks(other);
+      await app.page.goBack();
+      await app.has('heading', 'Family');
+    }
+  },
+);
+
+const circular = (url) =>
+  communication('2026-11-17', 'Strike on Friday', { attachments: [{ name: 'Notice.pdf', url }] });
+
+appTest(
+  'a circular sent to two siblings is one row, and is read once',
+  {
+    ...AS_PARENT,
+    giulia: { ...QUIET, communications: [circular('/students/s-1/documents/a')] },
+    marco: { ...QUIET, communications: [circular('/students/s-2/documents/b')] },
+  },
+  async (app) => {
+    await app.press('My children');
+    const row = 'Strike on Friday, Communication, Giulia Conti and Marco Conti';
+    await app.lists('button', 'Strike', [`${row}, Unread`]);
+    await app.press(row);
+    await app.shows('Notice.pdf');
+    await app.back();
+    await app.lists('button', 'Strike', [row]);
+    await app.within('group', 'Marco Conti').shows('Nothing needs attention');
+  },
+);
+
+appTest('a parent’s name, order and first screen hold after a relaunch', OF_THREE, async (app) => {
+  await app.press('My children', 'My profile');
+  await app.field('My name').fill(' Elena Conti ');
+  await app.control('switch', 'Open on Family').click();
+  await app.press('Move Sofia Conti up');
+  await app.shows(/Giulia Conti Sofia Conti Marco Conti/);
+
+  await app.open();
+  await app.has('button', 'Elena Conti, Parent of 3 children');
+  await app.lists('group', /Conti/, ['Giulia Conti', 'Sofia Conti', 'Marco Conti']);
+  await app.back();
+  await app.has('tab', 'Grades', { selected: true });
+  await app.press('Switch profile');
+  await app.within('dialog').shows(/Giulia Conti .* Sofia Conti .* Marco Conti/);
+  await app.within('dialog').lacks('DEMO0');
+
+  await app.open('/notes');
+  await app.has('tab', 'Notes', { selected: true });
+});

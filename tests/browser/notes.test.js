@@ -12,7 +12,7 @@ appTest(
   },
   async (app) => {
     await app.openFromMore('Family');
-    await app.has('button', '1 unread note, For the whole class, Giulia Conti');
+    await app.has('button', '1 unread note, For the whole class · Tue 17 Nov, Giulia Conti');
     await app.press('Too noisy, Note · For the whole class, Giulia Conti');
     await app.shows('For the whole class Too noisy Tue 17 Nov · Anna Ricci');
   },

@@ -75,7 +75,7 @@ appTest(
     await app.refresh();
     await app.press('Switch profile');
     await app.has('button', 'Giulia Conti, 3C');
-    await app.has('button', /^Chiara Conti, 1B.*, \d+ new,/);
+    await app.has('button', /^Chiara Conti, 1B.*, \d+ new$/);
     await app.press('Marco Conti, 1C · Liceo Demo · No longer listed');
     await app.shows('No longer listed on the register', /Spanish .* 9\.00/);
 

@@ -83,10 +83,10 @@ appTest('a switch during a sync, and Back after it, mix nothing', AS_PARENT, asy
   await app.lacks('Latin');
 
   await app.openFromMore('Family');
-  await app.press('New mark: 9 in Latin');
+  await app.press('9, Latin, New mark, Giulia Conti');
   await app.shows(/Latin Giulia Conti .* 9\.00/);
   await app.back();
-  await app.press('New mark: 9 in Spanish');
+  await app.press('9, Spanish, New mark, Marco Conti');
   await app.shows(/Spanish Marco Conti .* 9\.00/);
   await app.lacks('Latin', 'Giulia');
 });
@@ -131,8 +131,8 @@ appTest('one student id at two schools is two children', { accounts: [STUDENT] }
   await app
     .within('dialog')
     .shows(
-      /Student account “student” · DEMO01 Giulia Conti 3A · Liceo Demo/,
-      /Parent account “parent” · DEMO02 Sofia Conti 3E · Liceo Ada Negri/,
+      'Giulia Conti 3A · Liceo Demo Student account',
+      'Sofia Conti 3E · Liceo Ada Negri Parent account',
     );
   await app.press('Family');
   await app.lists('group', /Conti/, ['Giulia Conti', 'Sofia Conti']);
@@ -144,8 +144,8 @@ appTest('one student through two accounts is two profiles and one child', async 
   await app.lacks('Family');
   await app.addAccount(PARENT);
   await app.press('Switch profile');
-  await app.has('button', /^Giulia Conti.*Student account “student”$/);
-  await app.has('button', /^Giulia Conti.*Parent account “parent”.*Showing now$/);
+  await app.has('button', /^Giulia Conti.*Student account, \d+ new$/);
+  await app.has('button', /^Giulia Conti.*Parent account.*Showing now$/);
   await app.press('Family');
   await app.lists('group', /Conti/, ['Giulia Conti', 'Marco Conti']);
 });

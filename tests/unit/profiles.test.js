@@ -14,7 +14,7 @@ const profile = (
   account: { role, lastAuthError },
 });
 
-test("a child is in the family once, through a parent's account if that works", () => {
+test("a child is in the family once, through a parent's account even if that is signed out", () => {
   const [own, past] = [
     profile('own', 'ada', { role: 'student' }),
     profile('past', 'ada', { isPast: true }),
@@ -23,7 +23,7 @@ test("a child is in the family once, through a parent's account if that works", 
     familyOf([past, own, parents, profile('brother', 'leo')]).map(({ id }) => id);
   assert.deepEqual(ids(profile('parents', 'ada')), ['parents', 'brother']);
   assert.deepEqual(ids(profile('parents', 'ada', { lastAuthError: 'rejected' })), [
-    'own',
+    'parents',
     'brother',
   ]);
 });

@@ -169,7 +169,11 @@ export async function walkEveryScreen(app, inspect) {
   await visit('Profile', 'How fresh this is');
   await glance('Personalise', 'Nickname');
   await visit('Family', 'Marco Conti');
-  await glance('Reorder', 'Done');
+  await visit(/more for Maria/, 'Show less');
+  await glance('Below 6', 'What I need');
+  await glance('2 attendance events to justify', 'Early exit');
+  await glance('My profile', 'Order of the children');
+  await app.back();
   await glance('Report cards', 'Available offline');
   await visit('Communications', 'Circular 112');
   await glance('Circular 112', 'Attachments');

@@ -43,6 +43,8 @@ const PAGES = () => [
   ['(student)/withdrawn', PATHS.withdrawn('grades'), 'Removed from the register'],
   ['(student)/profile', PATHS.profile, 'Mean of the subject averages'],
   ['(household)/family', PATHS.family, /Note of Marco/, NOT_DOWNLOADED],
+  ['(household)/parent', PATHS.parent, 'My name'],
+  ['(student)/attention', PATHS.attention('belowSix'), /nothing here now$/, NOT_DOWNLOADED],
   ['(sheets)/switcher', PATHS.switcher, 'Marco Conti'],
   ['(sheets)/years', PATHS.years, /^When the school starts a new year/],
   ['(household)/accounts', PATHS.accounts, 'Signed in'],
