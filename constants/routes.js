@@ -21,6 +21,8 @@ export const PATHS = {
   switcher: '/switcher',
   years: '/years',
   profile: '/profile',
+  personalise: '/personalise',
+  evening: '/parents-evening',
   family: '/family',
   parent: '/parent',
   accounts: '/accounts',

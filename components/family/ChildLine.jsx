@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { accessibleName } from '../../constants/labels/common';
+import { GRADES } from '../../constants/labels/grades';
 import { useOpenChild } from '../../hooks/useFamily';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { hasLargeText } from '../../theme/typography';
+import { levelOf } from '../../utils/marks';
 import { displayName } from '../../utils/profiles';
-import { MarkChip, markName } from '../grades/MarkChip';
+import { MarkChip } from '../grades/MarkChip';
 import { useTintFills } from '../ui/Accented';
 import { Icon } from '../ui/Icon';
 import { Column } from '../ui/Layout';
@@ -40,6 +42,11 @@ function Sign({ line: { mark, icon, accent } }) {
   );
 }
 
+function nameOf({ mark, title, meta }, whose) {
+  const name = accessibleName(mark && GRADES.markText(mark.valueText), title, meta, whose);
+  return mark ? GRADES.withLevel(name, levelOf(mark.value)) : name;
+}
+
 /** One of `lines`, which opens that page of the `child`. `whose` ends its accessible name. */
 export function ChildLine(props) {
   const { child, line, whose = displayName(child), isBold = true, trailing, style } = props;
@@ -47,7 +54,7 @@ export function ChildLine(props) {
   const isStacked = hasLargeText();
   return (
     <Tap
-      label={accessibleName(line.mark && markName(line.mark), line.title, line.meta, whose)}
+      label={nameOf(line, whose)}
       onPress={() => open(child, line.page)}
       style={[isStacked ? styles.stacked : styles.line, style]}
     >

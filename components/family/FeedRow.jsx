@@ -1,5 +1,4 @@
 import { accessibleName, COMMON } from '../../constants/labels/common';
-import { FAMILY } from '../../constants/labels/family';
 import { themedStyles } from '../../context/appearance';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { displayName } from '../../utils/profiles';
@@ -25,7 +24,7 @@ export function FeedRow({ row: { child, item, children }, showsNames }) {
     <ChildLine
       child={child}
       line={recordLine(item)}
-      whose={accessibleName(FAMILY.names(children.map(displayName)), item.isNew && COMMON.unread)}
+      whose={accessibleName(...children.map(displayName), item.isNew && COMMON.unread)}
       isBold={item.isNew}
       trailing={item.isNew ? <UnreadDot /> : undefined}
       style={styles.card}

@@ -13,7 +13,6 @@ export const FAMILY = {
   myChildren: 'My children',
   needAttention: (names) =>
     `${namesText(names)} ${names.length === 1 ? 'needs' : 'need'} attention`,
-  names: namesText,
   offline: 'Offline – showing each child’s last update',
   refreshAll: 'Refresh all',
   footnote:

@@ -36,7 +36,7 @@ appTest(
     for (const [child, line, shown] of [
       ['Giulia Conti', '1 absence to justify', 'Tuesday 10 November Whole day To justify'],
       ['Marco Conti', '1 unread note', 'For this student Left the room'],
-      ['Sofia Conti', '3, well below 6, Latin', '3 Written New Fri 2 Oct'],
+      ['Sofia Conti', '3, Latin', '3 Written New Fri 2 Oct'],
     ]) {
       await app.within('group', child).press(line);
       await app.shows(`${child} · Last updated`, 'Offline – showing data from', shown);
@@ -77,7 +77,7 @@ appTest(
     for (const [line, shown, other] of [
       ['Absent today', 'Wednesday 18 November', '10 November'],
       ['1 absence to justify', 'Tuesday 10 November', '18 November'],
-      ['4, well below 6, Latin', 'Unfinished', 'Maths'],
+      ['4, Latin', 'Unfinished', 'Maths'],
       ['New report card, Resits', 'Resits', 'First term'],
       ['Latin test', 'Written test on Caesar', 'Exercises'],
       ['1 unread communication', 'We leave at seven.', 'Search'],
@@ -105,7 +105,7 @@ appTest(
   },
   async (app) => {
     await app.press('My children');
-    const row = 'Strike on Friday, Communication, Giulia Conti and Marco Conti';
+    const row = 'Strike on Friday, Communication, Giulia Conti, Marco Conti';
     await app.lists('button', 'Strike', [`${row}, Unread`]);
     await app.press(row);
     await app.shows('Notice.pdf');
