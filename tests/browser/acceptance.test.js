@@ -11,7 +11,8 @@ const WELCOME = 'Your school must use the register platform';
 
 appTest('1. a fresh install shows Welcome and no data', { accounts: [] }, async (app) => {
   await app.shows(WELCOME);
-  assert.deepEqual(await app.names('button'), ['Add account']);
+  await app.lists('tab', /./, []);
+  await app.lacks('Switch profile', 'Last updated');
   await app.open('/attendance');
   await app.shows(WELCOME);
   assert.deepEqual(await app.names('tab'), []);
@@ -24,7 +25,7 @@ appTest('2. a parent gets two profiles, the first active', { accounts: [PARENT] 
   await app
     .within('dialog')
     .lists('button', /Conti/, [
-      'Giulia Conti, 3A · Liceo Demo, Parent account, 6 new, Showing now',
+      'Giulia Conti, 3A · Liceo Demo, Parent account, 3 new, Showing now',
       'Marco Conti, 1C · Liceo Demo, Parent account, 2 new',
     ]);
 });
@@ -153,7 +154,7 @@ appTest(
 
     await app.openFromMore('Manage accounts');
     await app.press('Remove');
-    await app.within('dialog').shows('Giulia Conti, Marco Conti', 'your own notes');
+    await app.within('dialog').shows('your own ticks', 'Giulia Conti', 'Marco Conti');
     await app.press('Remove account');
     await app.shows(WELCOME);
     await eventually(async () => assert.deepEqual(await left(), { text: [], local: 0, files: 0 }));

@@ -14,7 +14,7 @@ describe.each(['showPortal', 'cutOff'])('%s', (fault) => {
     await diary.refresh();
     expect(await content()).toEqual(before);
     const failures = (await diary.rows('syncStates')).filter(({ errorCode }) => errorCode);
-    const failedFiles = Object.values(diary.documents.transfers.get()).filter(Boolean);
+    const failedFiles = Object.values(diary.documents.transfers.states.get()).filter(Boolean);
     expect([failures.length, failedFiles.length]).toEqual(target === 'sections' ? [7, 0] : [0, 1]);
   });
 });

@@ -1,14 +1,12 @@
-import * as Sharing from 'expo-sharing';
 import { shareFile } from '../../../data/device/sharing';
+import { files } from '../../../data/device/files';
+import { phone } from '../harness/phone';
 
-test('a second tap on Share, while the sheet is open, is no error', async () => {
-  let close;
-  const sheet = jest
-    .spyOn(Sharing, 'shareAsync')
-    .mockImplementationOnce(() => new Promise((resolve) => (close = resolve)))
-    .mockRejectedValue(new Error('Another share request is being processed now.'));
-  const taps = [1, 2].map(() => shareFile({ path: 'owner/folder/a.pdf' }));
-  close();
-  await Promise.all(taps);
-  expect(sheet).toHaveBeenCalledTimes(1);
+test('a second tap on Share, while the sheet is open, joins the first', async () => {
+  const path = 'owner/folder/a.pdf';
+  await files.write(path, (append) => append(new Uint8Array([1])));
+  await Promise.all([shareFile({ path }), shareFile({ path })]);
+  expect(phone.shared).toHaveLength(1);
+  await shareFile({ path });
+  expect(phone.shared).toHaveLength(2);
 });

@@ -134,7 +134,9 @@ if (Platform.OS === 'android') {
     await see(/^No app on this device opens/);
     phone.hasViewer = true;
     await press('Open document');
+    await eventually(() => expect(phone.intents).toHaveLength(1));
     await press('Open document');
+    await find('button', 'Open document', { busy: false });
     await press('Share');
     await lastShared();
     expect(phone.intents).toHaveLength(1);
