@@ -21,9 +21,9 @@ export function useRead(read, params, { keepsPrevious = false, ...options } = {}
 
 const dataOfEach = (results) => results.map((result) => result.data);
 
-export function useReadOfEach(read, profiles, params) {
+export function useReadOfEach(read, profiles, params, options) {
   const { db } = useDiary();
-  const queries = profiles.map(({ id }) => queryOf(db, read, id, params));
+  const queries = profiles.map(({ id }) => ({ ...queryOf(db, read, id, params), ...options }));
   return useQueries({ queries, combine: dataOfEach });
 }
 

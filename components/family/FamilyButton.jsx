@@ -36,7 +36,8 @@ function useOthersInNeed() {
   const today = useToday();
   const hasPainted = useHasPainted();
   const others = useFamily().filter((child) => hasPainted && child.studentId !== studentId);
-  const digests = useReadOfEach(childDigest, others, { today });
+  // A sibling's read that fails must not take down the frame around this child's screens.
+  const digests = useReadOfEach(childDigest, others, { today }, { throwOnError: false });
   return others.filter(
     (child, index) =>
       (child.account.lastAuthError && child.accountId !== accountId) ||
