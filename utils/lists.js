@@ -42,3 +42,11 @@ export function runsOf(items, continues) {
   });
   return runs;
 }
+
+/** At most `count` of the items, evenly spread, with the first and the last among them. */
+export const evenlyPicked = (items, count) =>
+  items.length <= count
+    ? items
+    : range(0, count - 1).map(
+        (step) => items[Math.round((step * (items.length - 1)) / (count - 1))],
+      );

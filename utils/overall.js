@@ -1,7 +1,7 @@
 // The overall average is the mean of the unrounded subject averages. Marks come newest first.
 import { averageOf, exclusionOf, meanOfAverages, roundAverage, withMark } from './averages.js';
 import { shiftDay } from './days.js';
-import { groupBy } from './lists.js';
+import { evenlyPicked, groupBy } from './lists.js';
 import { bySubject } from './subjects.js';
 
 const TREND_DAYS = 30;
@@ -25,14 +25,20 @@ export function overallTrend(marks, method) {
   return { since, change: Math.round(change * 100) / 100 };
 }
 
-/** The overall `average` at the end of each `date` with a mark that counts, oldest first. */
-export function overallCourse(marks, method) {
+/**
+ * The overall `average` at the end of each `date` with a mark that counts, oldest first, or of an
+ * even spread of `mostDays` of them.
+ */
+export function overallCourse(marks, method, mostDays = Infinity) {
   const counted = marks.filter((mark) => !exclusionOf(mark, method));
   const averages = new Map();
-  return [...groupBy(counted.reverse(), (mark) => mark.date)].map(([date, ofDay]) => {
+  const days = [...groupBy(counted.reverse(), (mark) => mark.date)];
+  const picked = new Set(evenlyPicked(days, mostDays).map(([date]) => date));
+  return days.flatMap(([date, ofDay]) => {
     for (const mark of ofDay) {
       averages.set(mark.subjectKey, withMark(averages.get(mark.subjectKey), mark, method));
     }
+    if (!picked.has(date)) return [];
     return { date, average: roundAverage(meanOfAverages([...averages.values()])) };
   });
 }

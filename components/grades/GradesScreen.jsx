@@ -4,6 +4,7 @@ import { useChosenPeriod } from '../../hooks/useChosenPeriod';
 import { useGradeSummary } from '../../hooks/useGrades';
 import { useReadAhead } from '../../hooks/useRead';
 import { useShownSection } from '../../hooks/useShownSection';
+import { LastYear } from '../profiles/Years';
 import { SectionNotices } from '../status/SectionNotices';
 import { UnreadNotice } from '../status/UnreadNotice';
 import { GroupHeading } from '../ui/GroupHeading';
@@ -21,7 +22,7 @@ function Overview({ summary, onChoosePeriod }) {
     <>
       <Spaced>
         <PeriodFilter yearMarks={yearMarks} value={period} onChange={onChoosePeriod} />
-        {hasMarks && <OverallCard summary={summary} />}
+        {hasMarks ? <OverallCard summary={summary} /> : <LastYear />}
         <SectionNotices isInline section="grades" />
         <OutsidePeriod marks={yearMarks} period={period} onChange={onChoosePeriod} />
       </Spaced>

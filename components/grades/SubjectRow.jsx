@@ -11,7 +11,7 @@ import { agreesWithStanding } from '../../utils/subjects';
 import { IconSquare, Pill } from '../ui/Accented';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
-import { Meta, Text } from '../ui/Text';
+import { Text } from '../ui/Text';
 import { AverageBar } from './AverageBar';
 import { MarkChip } from './MarkChip';
 
@@ -27,8 +27,8 @@ export function standingText({ average, standing }) {
   return standing.isBelowSix && GRADES.belowSix;
 }
 
-/** A subject from `summariseSubjects`, with its last marks. `details` are lines of small print. */
-export function SubjectRow({ summary, period, details = [] }) {
+/** A subject from `summariseSubjects`, with its last marks. */
+export function SubjectRow({ summary, period }) {
   const { subjectKey, subject, average, standing, markCount, newCount, lastMarks } = summary;
   const news = newCount > 0 && COMMON.newCount(newCount);
   const status = standingText(summary);
@@ -43,7 +43,6 @@ export function SubjectRow({ summary, period, details = [] }) {
         news,
         GRADES.markCount(markCount),
         markCount > 0 && GRADES.lastMarks(lastMarks.map((mark) => GRADES.markText(mark.valueText))),
-        ...details,
       )}
       onPress={() => openPage(PATHS.subject(subjectKey, period))}
       style={[styles.card, isStacked && styles.stacked]}
@@ -63,9 +62,6 @@ export function SubjectRow({ summary, period, details = [] }) {
             {status}
           </Text>
         )}
-        {details.map((line, place) => (
-          <Meta key={place}>{line}</Meta>
-        ))}
       </Column>
       <Column gap="xs" style={styles.figure}>
         <Text variant="title" tone={levelOf(average)}>

@@ -1,53 +1,49 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { ACCOUNTS, ROLE_NAMES } from '../../constants/labels/accounts';
-import { COMMON } from '../../constants/labels/common';
+import { ROLE_NAMES } from '../../constants/labels/accounts';
+import { metaLine } from '../../constants/labels/common';
 import { PROFILES } from '../../constants/labels/profiles';
+import { PATHS } from '../../constants/routes';
 import { useProfile } from '../../context/profile';
+import { openPage } from '../../hooks/navigation';
 import { SPACE } from '../../theme/metrics';
+import { hasLargeText } from '../../theme/typography';
 import { Pill } from '../ui/Accented';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
-import { Heading, Meta, Text } from '../ui/Text';
+import { Heading, Text } from '../ui/Text';
 import { Avatar } from './Avatar';
-import { Personalise } from './Personalise';
+
+/** A longer name is set smaller, so that it leaves the figures in view. */
+const SHORT_NAME_LENGTH = 24;
 
 const styles = StyleSheet.create({
-  portrait: { paddingTop: SPACE.md },
-  detail: { flexGrow: 1, flexBasis: '40%' },
+  actions: { rowGap: 0, paddingTop: SPACE.xs },
+  flush: { paddingHorizontal: 0 },
 });
 
 export function Identity() {
   const profile = useProfile();
-  const [isEditing, setEditing] = useState(false);
-  const values = { ...profile, account: ACCOUNTS.describe(profile.account) };
+  const { studentName, className, schoolYear, schoolName, colour, account } = profile;
+  const isStacked = hasLargeText();
+  const Portrait = isStacked ? Column : Row;
   return (
-    <>
-      <Column centred gap="sm" style={styles.portrait}>
-        <Avatar profile={profile} size="large" />
-        <Heading variant="title" centred>
-          {profile.studentName}
+    <Portrait gap="gutter">
+      <Avatar profile={profile} size="large" />
+      <Column fills={!isStacked}>
+        <Heading variant={studentName.length > SHORT_NAME_LENGTH ? 'heading' : 'title'}>
+          {studentName}
         </Heading>
-        <Pill accent={profile.colour}>{PROFILES.view(ROLE_NAMES[profile.account.role])}</Pill>
-        <Button
-          variant="plain"
-          icon={isEditing ? 'check' : 'palette'}
-          title={isEditing ? COMMON.done : PROFILES.personalise}
-          onPress={() => setEditing(!isEditing)}
-        />
-      </Column>
-      {isEditing && <Personalise />}
-      <Card>
-        <Row wraps top>
-          {Object.entries(PROFILES.details).map(([field, label]) => (
-            <Column key={field} style={styles.detail}>
-              <Meta>{label}</Meta>
-              <Text variant="strong">{values[field] ?? PROFILES.unknown}</Text>
-            </Column>
-          ))}
+        <Text tone="secondary">{metaLine(className, schoolYear, schoolName)}</Text>
+        <Row wraps style={styles.actions}>
+          <Pill accent={colour}>{PROFILES.view(ROLE_NAMES[account.role])}</Pill>
+          <Button
+            variant="plain"
+            style={styles.flush}
+            title={PROFILES.personalise}
+            onPress={() => openPage(PATHS.personalise)}
+          />
         </Row>
-      </Card>
-    </>
+      </Column>
+    </Portrait>
   );
 }

@@ -1,77 +1,98 @@
-import { ATTENDANCE } from '../../constants/labels/attendance';
-import { GRADES } from '../../constants/labels/grades';
+import { useDeferredValue } from 'react';
+import { EVENING } from '../../constants/labels/evening';
 import { PROFILES } from '../../constants/labels/profiles';
-import { studentFigures, subjectOverview } from '../../data/reads/overview';
-import { useGradeSummary } from '../../hooks/useGrades';
-import { useRead } from '../../hooks/useRead';
-import { useSectionHealth } from '../../hooks/useSyncStatus';
-import { useToday } from '../../hooks/useToday';
-import { SubjectRow } from '../grades/SubjectRow';
+import { PATHS } from '../../constants/routes';
+import { useProfile } from '../../context/profile';
+import { openPage } from '../../hooks/navigation';
+import { useProgress } from '../../hooks/useOverview';
+import { NoMarks } from '../grades/NoMarks';
+import { OverallCard } from '../grades/OverallCard';
 import { StudentPage } from '../shell/Page';
-import { SectionEmpty } from '../status/SectionEmpty';
-import { GroupHeading } from '../ui/GroupHeading';
-import { Scroll } from '../ui/List';
-import { Meta } from '../ui/Text';
+import { SectionNotices } from '../status/SectionNotices';
+import { LinkRow } from '../ui/LinkRow';
+import { List, Spaced } from '../ui/List';
+import { AttendanceTiles } from './AttendanceTiles';
+import { CourseChart } from './CourseChart';
+import { Freshness } from './Freshness';
+import { Highlights } from './Highlights';
 import { Identity } from './Identity';
-import { OverviewTiles } from './OverviewTiles';
-import { SectionAges } from './SectionAges';
+import { SubjectTable } from './SubjectTable';
+import { TermTiles } from './TermTiles';
+import { WorkTiles } from './WorkTiles';
+import { LastYear, useYears, YearTiles } from './Years';
 
-const NO_MARKS = {
-  average: null,
-  markCount: 0,
-  newCount: 0,
-  lastMarks: [],
-  standing: { isBelowSix: false },
-};
+/** As many as show under the opening. The others follow once the page is up. */
+const FIRST_PARTS = 1;
 
-/** The page to take to a parents' evening. */
-function SubjectRows({ summaries, knowsAbsences }) {
-  const subjects = useRead(subjectOverview);
-  if (!subjects) return null;
-  if (!subjects.length) {
-    return (
-      <SectionEmpty section="grades" icon="grade" title={GRADES.empty} hint={GRADES.emptyHint} />
-    );
-  }
-  const summaryOf = ({ subjectKey }) => summaries.find((each) => each.subjectKey === subjectKey);
+function YearCard({ progress }) {
+  const { colour } = useProfile();
+  const { yearMarks, method, trend } = progress;
+  return (
+    <OverallCard summary={progress} accent={colour}>
+      {trend && <CourseChart marks={yearMarks} method={method} accent={colour} />}
+    </OverallCard>
+  );
+}
+
+function Opening({ progress }) {
+  const { colour } = useProfile();
+  const hasMarks = progress.yearMarks.length > 0;
   return (
     <>
-      {subjects.map((each) => (
-        <SubjectRow
-          key={each.subjectKey}
-          summary={summaryOf(each) ?? { ...each, ...NO_MARKS }}
-          details={[
-            each.teachers.join(', '),
-            knowsAbsences && ATTENDANCE.missedOfSubject(each.missed),
-          ]}
-        />
-      ))}
-      <Meta>{PROFILES.hoursMissedNote}</Meta>
+      {hasMarks ? <YearCard progress={progress} /> : <LastYear />}
+      <SectionNotices isInline section="grades" />
+      {!hasMarks && <NoMarks />}
+      <LinkRow
+        icon="forum"
+        accent={colour}
+        title={EVENING.title}
+        meta={EVENING.hint}
+        onPress={() => openPage(PATHS.evening)}
+      />
     </>
   );
 }
 
+/** The parts under the opening. Each is a row of the list, so it reads only once it is near. */
+function useParts(progress) {
+  const { isPast } = useProfile();
+  const years = useYears();
+  const shownCount = useDeferredValue(Infinity, FIRST_PARTS);
+  if (!progress) return undefined;
+  const { terms, highlights, subjects } = progress;
+  const highlighted = (kind) =>
+    highlights[kind].length > 0 && <Highlights kind={kind} subjects={highlights[kind]} />;
+  const parts = {
+    belowSix: highlighted('belowSix'),
+    terms: terms.length > 1 && <TermTiles terms={terms} />,
+    slipping: highlighted('slipping'),
+    strongest: highlighted('strongest'),
+    attendance: <AttendanceTiles />,
+    work: !isPast && <WorkTiles />,
+    subjects: <SubjectTable subjects={subjects} terms={terms} />,
+    years: years.length > 1 && <YearTiles years={years} />,
+    freshness: <Freshness />,
+  };
+  return Object.entries(parts)
+    .filter(([, view]) => view)
+    .slice(0, shownCount)
+    .map(([key, view]) => ({ key, type: key, view }));
+}
+
 export function StudentProfilePage() {
-  const grades = useGradeSummary();
-  const health = useSectionHealth();
-  const overview = useRead(studentFigures, { today: useToday() });
+  const progress = useProgress();
   return (
     <StudentPage title={PROFILES.title}>
-      <Scroll refreshes>
-        <Identity />
-        {overview && grades && health && (
-          <>
-            <OverviewTiles overview={overview} mean={grades.average} health={health} />
-            <GroupHeading title={PROFILES.subjects} />
-            <SubjectRows
-              summaries={grades.subjects}
-              knowsAbsences={health.attendance.isDownloaded && health.topics.isDownloaded}
-            />
-            <GroupHeading title={PROFILES.dataAge} />
-            <SectionAges health={health} />
-          </>
-        )}
-      </Scroll>
+      <List
+        rows={useParts(progress)}
+        renderRow={(part) => part.view}
+        header={
+          <Spaced>
+            <Identity />
+            {progress && <Opening progress={progress} />}
+          </Spaced>
+        }
+      />
     </StudentPage>
   );
 }

@@ -13,7 +13,7 @@ import { SPACE } from '../../theme/metrics';
 import { yearsOf } from '../../utils/profiles';
 import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
-import { Meta, Text } from '../ui/Text';
+import { Text } from '../ui/Text';
 
 const useStyles = themedStyles(({ accents }) => ({
   offline: {
@@ -38,10 +38,6 @@ export function useAgeText(section, describe = STATUS.lastUpdated) {
   const syncedAt = useLastSynced(section);
   const today = useToday();
   return syncedAt === undefined ? '' : describe(syncedAt, today);
-}
-
-export function DataAge({ section }) {
-  return <Meta>{useAgeText(section)}</Meta>;
 }
 
 /** One line from edge to edge, so that a small screen keeps its room. */

@@ -1,4 +1,7 @@
 import { RECENT_DAYS } from '../../config/limits';
+import { counted } from './common';
+import { dayAndMonth, momentText } from './dates';
+import { averageText, GRADES } from './grades';
 
 export const PROFILES = {
   title: 'Profile',
@@ -11,23 +14,7 @@ export const PROFILES = {
   deleteYear: (year) => `Delete ${year}`,
   deleteYearTitle: (year) => `Delete the school year ${year}?`,
 
-  details: {
-    className: 'Class',
-    schoolName: 'School',
-    schoolYear: 'Year',
-    account: 'Seen through',
-  },
   view: (role) => `${role}’s view`,
-  unknown: '—',
-  mean: 'Mean of the subject averages',
-  homeworkDue: 'Homework due',
-  done: (count) => `${count} done`,
-  daysAbsent: 'Days absent',
-  toJustify: (count) => `${count} to justify`,
-  missedLately: `Lessons missed in the last ${RECENT_DAYS} days`,
-  subjects: 'Subject by subject',
-  hoursMissedNote: 'Hours missed leave out events whose hours the register does not give.',
-  dataAge: 'How fresh this is',
 
   personalise: 'Personalise',
   personaliseHint: 'Kept on this device, and sent nowhere.',
@@ -45,4 +32,46 @@ export const PROFILES = {
   },
   choosePhoto: 'Choose photo',
   removePhoto: 'Remove photo',
+};
+
+const FROM_TERM = { T1: 'from the first term', T2: 'from the second term' };
+
+/** The student's profile: a year at a glance. */
+export const OVERVIEW = {
+  unknown: '—',
+  courseName: (points) =>
+    `Chart of the overall average, ${points
+      .map(({ date, average }) => `${averageText(average)} on ${dayAndMonth(date)}`)
+      .join(', ')}`,
+
+  terms: 'Term against term',
+  belowSix: 'Below 6',
+  slipping: 'Slipping',
+  strongest: 'Strongest',
+  move({ change, fromPeriod, since }) {
+    const from = fromPeriod ? FROM_TERM[fromPeriod] : GRADES.trendSince(since);
+    return `${GRADES.trendFigure(change)} ${from}`;
+  },
+
+  attendance: 'Attendance',
+  earlyExits: 'Early exits',
+  now: 'Work in hand',
+  homeworkDue: 'Homework due',
+  done: (count) => `${count} done`,
+  missedLately: `Lessons missed in the last ${RECENT_DAYS} days`,
+
+  subjects: 'Subject by subject',
+  reportCard: 'Report card',
+  shownReportCard: 'Report card to compare',
+  /** One figure with its label, for a control's name and for shared text. */
+  figure: (label, figure) => `${label}: ${figure}`,
+
+  years: 'Year by year',
+  subjectsBelowSix: 'Subjects below 6',
+  lastYear: 'Last school year',
+  openLastYear: (year) => (year ? `Open ${year}` : 'Open last year'),
+
+  allUpdated: (at, today) => `Everything updated ${momentText(at, today)}`,
+  notUpToDate: 'Not up to date',
+  skipped: (count) => `${counted(count, 'record')} could not be read.`,
 };

@@ -1,34 +1,36 @@
 import { RECENT_DAYS } from '../../config/limits';
-import { attendanceTotals, daysWithEvents } from '../../utils/attendance';
+import { daysWithEvents } from '../../utils/attendance';
 import { shiftDay } from '../../utils/days';
-import { ascending, groupBy } from '../../utils/lists';
-import { selectEvents, subjectsMissed } from './attendance';
+import { groupBy } from '../../utils/lists';
+import { subjectsMissed } from './attendance';
 import { HOMEWORK_TABLES, loadHomework } from './homework';
 import { LESSON_TABLES, loadLessonDays } from './lessonDays';
 import { taughtSubjects, teacherList } from './subjectLessons';
 
-/** The figures on a profile's tiles, but for the mean. */
-export const studentFigures = {
+/** The homework still due, and the lessons missed lately. */
+export const workInHand = {
   tables: [...LESSON_TABLES, ...HOMEWORK_TABLES],
   async load(sql, profileId, { today }) {
     const [events, due] = await Promise.all([
-      selectEvents(sql, profileId),
+      sql.all('SELECT date FROM attendance WHERE profileId = $profileId AND date >= $since', {
+        profileId,
+        since: shiftDay(today, 1 - RECENT_DAYS),
+      }),
       loadHomework(sql, profileId, { today, due: [today, null] }),
     ]);
-    const since = shiftDay(today, 1 - RECENT_DAYS);
-    const recentDays = daysWithEvents(events).filter((day) => day >= since);
-    const { lessons } = await loadLessonDays(sql, profileId, recentDays);
-    const missedLately = lessons.filter((lesson) => lesson.away).length;
+    const { lessons } = await loadLessonDays(sql, profileId, daysWithEvents(events));
     return {
-      ...attendanceTotals(events),
       homeworkDue: due.length,
       homeworkTicked: due.filter((item) => item.isDone).length,
-      missedLately,
+      missedLately: lessons.filter((lesson) => lesson.away).length,
     };
   },
 };
 
-/** Every subject with a lesson or a mark, with its teachers and what it missed. */
+/**
+ * Every subject with a lesson or a mark, with its teachers. What it `missed` is null if none of its
+ * lessons is recorded.
+ */
 export const subjectOverview = {
   tables: [...subjectsMissed.tables, 'grades', 'subjects'],
   async load(sql, profileId) {
@@ -41,14 +43,35 @@ export const subjectOverview = {
       ),
       subjectsMissed.load(sql, profileId),
     ]);
+    const missedOf = (subjectKey) =>
+      taught.some((each) => each.subjectKey === subjectKey)
+        ? (missed.get(subjectKey) ?? { hours: 0, lessons: 0 })
+        : null;
     return [...groupBy([...taught, ...markers], (each) => each.subjectKey)]
       .filter(([subjectKey]) => subjectKey)
       .map(([subjectKey, mentions]) => ({
         subjectKey,
         subject: mentions[0].subject,
         teachers: teacherList(mentions.flatMap((each) => each.teachers ?? [each.teacher])),
-        missed: missed.get(subjectKey) ?? { hours: 0, lessons: 0 },
-      }))
-      .sort(ascending((each) => each.subjectKey));
+        missed: missedOf(subjectKey),
+      }));
   },
+};
+
+export const allNotes = {
+  tables: ['notes'],
+  load: (sql, profileId) =>
+    sql.all(
+      `SELECT key, date, text, kind, teacher FROM notes WHERE profileId = $profileId
+       ORDER BY date DESC, key DESC`,
+      { profileId },
+    ),
+};
+
+export const allQuestions = {
+  tables: ['questions'],
+  load: (sql, profileId) =>
+    sql.all('SELECT subjectKey, text AS question FROM questions WHERE profileId = $profileId', {
+      profileId,
+    }),
 };

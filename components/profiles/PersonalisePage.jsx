@@ -7,14 +7,17 @@ import { useDiary } from '../../context/diary';
 import { useProfile } from '../../context/profile';
 import { showFailure } from '../../context/toasts';
 import { RADIUS } from '../../theme/metrics';
+import { Page } from '../shell/Page';
 import { useInkFills } from '../ui/Accented';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Field, Labelled } from '../ui/Field';
+import { FormScroll } from '../ui/FormScroll';
 import { Icon } from '../ui/Icon';
-import { Row } from '../ui/Layout';
+import { Column, Row } from '../ui/Layout';
 import { Tap } from '../ui/Tap';
 import { Meta } from '../ui/Text';
+import { Avatar } from './Avatar';
 
 const styles = StyleSheet.create({
   // Four to a row.
@@ -49,7 +52,7 @@ function ColourChoice({ value, onChange }) {
   );
 }
 
-export function Personalise() {
+function PersonaliseForm() {
   const { students } = useDiary();
   const { studentId, studentName, nickname, colour, photoPath } = useProfile();
   const [typed, setTyped] = useState(nickname ?? '');
@@ -86,5 +89,23 @@ export function Personalise() {
         )}
       </Row>
     </Card>
+  );
+}
+
+export function PersonalisePage() {
+  const profile = useProfile();
+  return (
+    <Page
+      title={PROFILES.personalise}
+      subtitle={<Meta variant="compact">{profile.studentName}</Meta>}
+      colour={profile.colour}
+    >
+      <FormScroll>
+        <Column centred>
+          <Avatar profile={profile} size="large" />
+        </Column>
+        <PersonaliseForm />
+      </FormScroll>
+    </Page>
   );
 }

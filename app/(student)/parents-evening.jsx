@@ -1,0 +1,1 @@
+export { EveningPage as default } from '../../components/evening/EveningPage';

@@ -1,0 +1,1 @@
+export { PersonalisePage as default } from '../../components/profiles/PersonalisePage';

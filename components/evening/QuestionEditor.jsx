@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { MAX_NOTE_LENGTH } from '../../config/limits';
+import { accessibleName } from '../../constants/labels/common';
+import { EVENING } from '../../constants/labels/evening';
+import { useProfile } from '../../context/profile';
+import { saveQuestion } from '../../data/db/questions';
+import { useWrite } from '../../hooks/useWrite';
+import { Button } from '../ui/Button';
+import { SavingField } from '../ui/SavingField';
+
+/** A button until there is a question, since a dozen empty fields would bury the marks. */
+export function QuestionEditor({ subjectKey, subject, question }) {
+  const { isPast } = useProfile();
+  const save = useWrite(saveQuestion);
+  // Once there, the field stays, also while it is emptied to be typed anew.
+  const [openedBy, setOpenedBy] = useState(null);
+  if (question && !openedBy) setOpenedBy('question');
+  if (!openedBy) {
+    return (
+      !isPast && (
+        <Button
+          variant="plain"
+          icon="edit-note"
+          title={EVENING.addQuestion}
+          label={accessibleName(EVENING.addQuestion, subject)}
+          onPress={() => setOpenedBy('tap')}
+        />
+      )
+    );
+  }
+  return (
+    <SavingField
+      owner={subjectKey}
+      stored={question}
+      onSave={(text) => save({ subjectKey, text })}
+      limit={MAX_NOTE_LENGTH}
+      tooLong={EVENING.questionTooLong(MAX_NOTE_LENGTH)}
+      leaveQuestion={EVENING.leaveQuestion()}
+      label={EVENING.question}
+      aria-label={accessibleName(EVENING.question, subject)}
+      placeholder={EVENING.questionPlaceholder}
+      hint={!isPast && EVENING.questionHint}
+      readOnly={isPast}
+      autoFocus={openedBy === 'tap'}
+    />
+  );
+}

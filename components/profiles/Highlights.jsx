@@ -1,0 +1,49 @@
+import { StyleSheet } from 'react-native';
+import { accessibleName, metaLine } from '../../constants/labels/common';
+import { averageText, GRADES } from '../../constants/labels/grades';
+import { OVERVIEW } from '../../constants/labels/profiles';
+import { PATHS } from '../../constants/routes';
+import { openPage } from '../../hooks/navigation';
+import { SPACE } from '../../theme/metrics';
+import { subjectLook } from '../../theme/subjects';
+import { isSlipping } from '../../utils/progress';
+import { WHOLE_YEAR } from '../../utils/subjects';
+import { MarkChip } from '../grades/MarkChip';
+import { Card } from '../ui/Card';
+import { LinkRow } from '../ui/LinkRow';
+import { Group } from './Group';
+
+const styles = StyleSheet.create({ card: { padding: SPACE.md, gap: SPACE.xs } });
+
+function Highlight({ summary, goesByYear }) {
+  const { subjectKey, subject, standing, move } = summary;
+  const { period, average } = goesByYear ? { ...summary, period: WHOLE_YEAR } : standing;
+  const meta = metaLine(
+    GRADES.periods[period],
+    !goesByYear && isSlipping(summary) && OVERVIEW.move(move),
+  );
+  return (
+    <LinkRow
+      isBare
+      {...subjectLook(subjectKey)}
+      title={subject}
+      meta={meta}
+      label={accessibleName(subject, averageText(average), meta)}
+      trailing={<MarkChip value={average} />}
+      onPress={() => openPage(PATHS.subject(subjectKey, period))}
+    />
+  );
+}
+
+/** One of the lists of `highlightsOf`. Each shows the average by which it was chosen. */
+export function Highlights({ kind, subjects }) {
+  return (
+    <Group title={OVERVIEW[kind]}>
+      <Card style={styles.card}>
+        {subjects.map((summary) => (
+          <Highlight key={summary.subjectKey} summary={summary} goesByYear={kind === 'strongest'} />
+        ))}
+      </Card>
+    </Group>
+  );
+}

@@ -1,0 +1,31 @@
+import { averageText, GRADES } from '../../constants/labels/grades';
+import { OVERVIEW } from '../../constants/labels/profiles';
+import { PATHS } from '../../constants/routes';
+import { openPage } from '../../hooks/navigation';
+import { levelOf } from '../../utils/marks';
+import { FigureTile, TileGrid } from '../ui/Tiles';
+import { Group } from './Group';
+
+const accentOf = (change) => ({ 1: 'good', '-1': 'warning' })[Math.sign(change)] ?? 'neutral';
+
+/** The overall average of each of `termAverages`, and how far it moved from the term before. */
+export function TermTiles({ terms }) {
+  return (
+    <Group title={OVERVIEW.terms}>
+      <TileGrid>
+        {terms.map(({ period, average, change }) => (
+          <FigureTile
+            key={period}
+            columns={terms.length}
+            title={GRADES.periods[period]}
+            figure={averageText(average)}
+            tone={levelOf(average)}
+            detail={change !== null && GRADES.trendFigure(change)}
+            detailAccent={accentOf(change)}
+            onPress={() => openPage(PATHS.marks(period))}
+          />
+        ))}
+      </TileGrid>
+    </Group>
+  );
+}

@@ -1,0 +1,56 @@
+import { useMemo } from 'react';
+import { attendanceRecord } from '../data/reads/attendance';
+import { allNotes, allQuestions, subjectOverview } from '../data/reads/overview';
+import { eveningOf } from '../utils/evening';
+import { highlightsOf, termAverages, withProgress } from '../utils/progress';
+import { useGradeSummary } from './useGrades';
+import { useRead } from './useRead';
+import { useSectionHealth } from './useSyncStatus';
+
+/** Whether a count of nothing in these sections would be true. Undefined until that is read. */
+export function useIsKnown(...sections) {
+  const health = useSectionHealth();
+  const isKnown = ({ isDownloaded, isUnused, wasUsed }) => isDownloaded && (!isUnused || wasUsed);
+  return health && sections.every((section) => isKnown(health[section]));
+}
+
+/** The year's grade summary, with its `terms`, each subject's progress, and the `highlights`. */
+export function useProgress() {
+  const summary = useGradeSummary();
+  return useMemo(() => {
+    if (!summary) return undefined;
+    const subjects = withProgress(summary);
+    const terms = termAverages(summary.yearMarks, summary.method);
+    return { ...summary, subjects, terms, highlights: highlightsOf(subjects) };
+  }, [summary]);
+}
+
+/** The few figures that stand for a year. Each is null where the app does not know it. */
+export function useYearFigures() {
+  const grades = useGradeSummary();
+  const attendance = useRead(attendanceRecord);
+  const knowsAttendance = useIsKnown('attendance');
+  if (!grades || !attendance || knowsAttendance === undefined) return undefined;
+  return {
+    average: grades.average,
+    belowSixCount: grades.average === null ? null : grades.belowSix.length,
+    daysAbsent: knowsAttendance ? attendance.totals.daysAbsent : null,
+    percentAttended: (knowsAttendance ? attendance.share?.percent : null) ?? null,
+  };
+}
+
+/** `eveningOf` for the profile in scope, with the year's `average`. Undefined until all is read. */
+export function useEvening() {
+  const progress = useProgress();
+  const overview = useRead(subjectOverview);
+  const notes = useRead(allNotes);
+  const questions = useRead(allQuestions);
+  const knowsAttendance = useIsKnown('attendance');
+  return useMemo(() => {
+    if ([progress, overview, notes, questions, knowsAttendance].includes(undefined))
+      return undefined;
+    const taught = knowsAttendance ? overview : overview.map((each) => ({ ...each, missed: null }));
+    const evening = eveningOf({ marked: progress.subjects, taught, questions, notes });
+    return { ...evening, average: progress.average };
+  }, [progress, overview, notes, questions, knowsAttendance]);
+}
