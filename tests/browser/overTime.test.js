@@ -13,7 +13,7 @@ appTest('"Sign in again" waits for a password, and keeps everything', async (app
   await app.openFromMore('Profile');
   await app.press('Personalise');
   await app.field('Nickname').fill('Giuly');
-  await app.back();
+  await app.back(2);
 
   await app.controls.changePassword('student', 'changed');
   await app.controls.addRecord(GIULIA, 'grades', mark('Latin', '2026-11-18', '9'));

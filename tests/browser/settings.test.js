@@ -13,7 +13,7 @@ appTest('the average method applies at once everywhere, and is kept', async (app
   await app.field('Average method').selectOption({ label: 'Simple' });
   await app.back();
   await app.press('Profile');
-  await app.has('button', 'Mean of the subject averages: 6.06');
+  await app.shows('Overall average 6.06');
   await app.back();
   await app.choose('Grades');
   await app.press('Maths, average 7.13');

@@ -117,7 +117,8 @@ appTest('a child who never synced says so on every screen', { accounts: [] }, as
     await app.choose('More');
   }
   await app.press('Profile');
-  await app.has('button', 'Days absent: —');
+  await app.has('button', 'Homework due: —');
+  await app.shows('Attendance: not downloaded yet.');
 });
 
 appTest('one student id at two schools is two children', { accounts: [STUDENT] }, async (app) => {

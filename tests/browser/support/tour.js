@@ -166,8 +166,14 @@ export async function walkEveryScreen(app, inspect) {
 
   await app.choose('More');
   await at('More', 'Report cards');
-  await visit('Profile', 'How fresh this is');
+  await app.press('Profile');
+  await app.field(/^Chart of the overall average/).waitFor();
+  await at('Profile', 'Term against term', 'Subject by subject');
   await glance('Personalise', 'Nickname');
+  await app.press("Parents' evening", 'Add a question, Italian');
+  await app.field('My question, Italian').fill(TEXT);
+  await at("Parents' evening", 'Notes from this teacher', 'Other notes');
+  await app.back(2);
   await visit('Family', 'Marco Conti');
   await visit(/more for Maria/, 'Show less');
   await glance('Below 6', 'What I need');
@@ -192,7 +198,11 @@ export async function walkEveryScreen(app, inspect) {
   await app.controls.startNewYear(GIULIA);
   await app.controls.removeStudent('parent', MARCO);
   await app.refresh();
-  await at('An empty year', '2027/28', 'No grades recorded yet');
+  await at('An empty year', '2027/28', 'Last school year', 'No grades recorded yet');
+  await app.openFromMore('Profile');
+  await at('An empty year’s profile', 'Last school year', 'Year by year');
+  await app.back();
+  await app.choose('Grades');
   await app.controls.changePassword('parent', 'changed');
   await app.refresh();
   await glance('Sign in again', 'Enter the current password');
