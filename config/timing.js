@@ -7,6 +7,8 @@ export const TIMING = {
   documentCheckMs: 2_000,
   /** A return to the app syncs when the last sync is this old. */
   resyncAfterMs: 15 * 60_000,
+  /** How long a shared backup is kept on Android, for the app that receives it. */
+  sharedBackupMs: 10 * 60_000,
 };
 
 /** A section is fresh for this long after its last sync. Family's all-clear needs all to be. */

@@ -5,8 +5,10 @@ import { createParent } from './accounts/parent';
 import { createSessions } from './accounts/sessions';
 import { createStudents } from './accounts/students';
 import { createRegisterApi } from './api/register';
+import { createBackup } from './backup/backup';
 import { clearConfirmed } from './cache';
 import { openDatabase } from './db/database';
+import { discardPickedBackups } from './device/backupPicker';
 import { watchConnection } from './device/connection';
 import { createNotificationChannel } from './device/NotificationChannel';
 import { discardPickersCopies } from './device/photos';
@@ -35,6 +37,7 @@ export async function openDiary({ timing = TIMING } = {}) {
   parts.sync = createSync(parts);
   const { household, connection, fileStore, sessions, documents, sync } = parts;
   const accounts = createAccounts(parts);
+  const backup = createBackup(parts);
   let stopAutoSync;
 
   return {
@@ -43,6 +46,7 @@ export async function openDiary({ timing = TIMING } = {}) {
     household,
     connection,
     accounts,
+    backup,
     documents,
     sync,
     students: createStudents(parts),
@@ -56,6 +60,7 @@ export async function openDiary({ timing = TIMING } = {}) {
         accounts.tidyUp(),
         db.write(settleEveryYear, { isBackground: true }).finally(fileStore.sweep),
         discardPickersCopies(),
+        discardPickedBackups(),
       ]);
     },
 
@@ -65,6 +70,7 @@ export async function openDiary({ timing = TIMING } = {}) {
       stopAutoSync?.();
       connection.stop();
       sessions.close();
+      await backup.close();
       await Promise.all(Object.values(sync.jobs.get()).map((job) => job?.done));
       await db.close();
     },

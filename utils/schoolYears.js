@@ -13,6 +13,9 @@ export const isSameYear = (label, other) => yearKey(label) === yearKey(other);
 
 const labelOf = (startYear) => `${startYear}/${`${startYear + 1}`.slice(-2)}`;
 
+/** The label of the school year that a day is in. One starts on 1 August. */
+export const labelOfDay = (day) => labelOf(Number(day.slice(0, 4)) - (day.slice(5) < '08-01'));
+
 /**
  * What a register's `label` means for a student's current profile: null if the year goes on, or
  * `{ schoolYear }`, the label under which the profile becomes a past year. A profile without a

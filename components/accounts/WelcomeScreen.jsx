@@ -7,6 +7,7 @@ import { themedStyles } from '../../context/appearance';
 import { openPage } from '../../hooks/navigation';
 import { useAbout } from '../../hooks/useAbout';
 import { RADIUS } from '../../theme/metrics';
+import { RestoreButton } from '../backup/RestoreButton';
 import { Centred } from '../shell/Centred';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -43,6 +44,7 @@ export function WelcomeScreen() {
       <Notice accent="violet">{ACCOUNTS.platformNote(platform)}</Notice>
       <Column gap="sm">
         <Button variant="filled" title={ACCOUNTS.add} onPress={() => openPage(PATHS.addAccount)} />
+        <RestoreButton />
         <Button variant="plain" title={PRIVACY.title} onPress={() => openPage(PATHS.privacy)} />
       </Column>
     </Centred>

@@ -7,6 +7,7 @@ import { appVersion } from '../../data/device/appVersion';
 import { openPage } from '../../hooks/navigation';
 import { useSetting } from '../../hooks/useStore';
 import { AVERAGE_METHODS } from '../../utils/averages';
+import { BackupCard } from '../backup/BackupCard';
 import { StartPageChoice } from '../family/StartPage';
 import { Page } from '../shell/Page';
 import { Card } from '../ui/Card';
@@ -41,6 +42,7 @@ export function SettingsPage() {
           />
         </Card>
         <StartPageChoice />
+        <BackupCard />
         <ClearCacheCard />
         <Card variant="low">
           <LinkRow

@@ -36,7 +36,15 @@ const useStyles = themedStyles((palette) => ({
  * Asks before something that cannot be undone, and stays until `onConfirm` has done it or says why
  * it failed. `Alert` does nothing in a browser.
  */
-export function Confirmation({ title, message, confirmTitle, onConfirm, onClose, children }) {
+export function Confirmation({
+  title,
+  message,
+  confirmTitle,
+  confirmVariant = 'danger',
+  onConfirm,
+  onClose,
+  children,
+}) {
   const styles = useStyles();
   const [{ isBusy, failure }, setProgress] = useState({});
   const cancel = () => isBusy || onClose();
@@ -66,7 +74,12 @@ export function Confirmation({ title, message, confirmTitle, onConfirm, onClose,
           )}
           <Row wraps gap="sm" style={styles.actions}>
             <Button variant="plain" title={COMMON.cancel} disabled={isBusy} onPress={cancel} />
-            <Button variant="danger" title={confirmTitle} isBusy={isBusy} onPress={confirm} />
+            <Button
+              variant={confirmVariant}
+              title={confirmTitle}
+              isBusy={isBusy}
+              onPress={confirm}
+            />
           </Row>
         </View>
       </View>

@@ -1,4 +1,4 @@
-import { MAX_PHOTO_BYTES } from '../../config/limits';
+import { MAX_BACKUP_BYTES, MAX_PHOTO_BYTES } from '../../config/limits';
 import { MAX_REPLY_BYTES, MAX_REPLY_RECORDS, MEGABYTE } from '../../contract/limits';
 
 const megabytes = (bytes) => `${bytes / MEGABYTE} MB`;
@@ -29,6 +29,12 @@ export const FAILURES = {
   noViewer: 'No app on this device opens this kind of file. Use Share instead.',
   photoTooLarge: `Choose a photo under ${megabytes(MAX_PHOTO_BYTES)}.`,
   notAPhoto: 'That file is not a picture that can be shown.',
+  notABackup: 'That file is not a backup saved by this app. Nothing has changed.',
+  damagedBackup:
+    'That backup is cut short or damaged. Nothing has changed. Try another copy of it.',
+  newerBackup: 'That backup is from a newer version of the app. Update the app, then restore it.',
+  backupTooLarge: `That file is over ${megabytes(MAX_BACKUP_BYTES)}, which no backup is. Nothing has changed.`,
+  tooMuchToBackUp: `The backup would be over ${megabytes(MAX_BACKUP_BYTES)}. Clear the cache, which removes documents that can be downloaded again, then try again.`,
   clipboard: 'The browser did not allow copying to the clipboard.',
 };
 

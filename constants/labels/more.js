@@ -7,7 +7,7 @@ export const MORE = {
     reportCards: 'Final marks and documents',
     communications: 'Notices from the school',
     accounts: 'Add, sign in or remove',
-    settings: 'Sync, averages and storage',
+    settings: 'Sync, averages and backup',
   },
 };
 

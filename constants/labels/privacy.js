@@ -16,11 +16,11 @@ export const PRIVACY = {
     },
     copied: {
       title: 'Copies',
-      text: 'You choose who gets a document, a text or a backup file that you share. A backup holds school records and what you added, but no password, so keep it somewhere private. An iPhone’s own backups also include the diary, without passwords.',
+      text: 'You choose who gets a document, a text or a backup file that you share. A backup holds school records and what you added, but no password. It is not encrypted, so keep it somewhere private. An iPhone’s own backups also include the diary, without passwords.',
     },
     erased: {
       title: 'Erasing',
-      text: 'Removing an account erases its password and records from this device. Do that before you delete the app, since an iPhone can keep passwords afterwards. For what the register itself holds, ask your school.',
+      text: 'Removing an account erases its password and records from this device, but not from backups that you have saved. Do that before you delete the app, since an iPhone can keep passwords afterwards. For what the register itself holds, ask your school.',
     },
   },
 };

@@ -23,7 +23,7 @@ export async function addStudent(sql, { schoolCode, remoteStudentId }) {
 }
 
 /** The median day of a profile's records, withdrawn and cleared ones too. */
-async function readMiddleDay(sql, profileId) {
+export async function readMiddleDay(sql, profileId) {
   const days = await sql.column(
     'SELECT day FROM records WHERE profileId = $profileId AND day IS NOT NULL ORDER BY day',
     { profileId },

@@ -20,6 +20,7 @@ export const files = {
       handle.close();
     }
   },
+  read: (path) => fileAt(path).bytes(),
   exists: async (path) => fileAt(path).exists,
   uriOf: async (path) => fileAt(path).uri,
   listFolders: async () =>

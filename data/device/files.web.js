@@ -14,6 +14,7 @@ export const files = {
     await fill((bytes) => chunks.push(bytes));
     await (await openCache()).put(addressOf(path), new Response(new Blob(chunks)));
   },
+  read: async (path) => new Uint8Array(await (await find(path)).arrayBuffer()),
   exists: async (path) => Boolean(await find(path)),
   async uriOf(path) {
     if (!objectUrls.has(path)) objectUrls.set(path, URL.createObjectURL(await blobAt(path)));

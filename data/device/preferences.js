@@ -9,14 +9,22 @@ export async function loadPreferences() {
   const [stored, activeId] = await Promise.all(
     [SETTINGS_KEY, ACTIVE_PROFILE_KEY].map((key) => AsyncStorage.getItem(key)),
   );
-  const settings = createStore({ ...DEFAULT_SETTINGS, ...JSON.parse(stored) });
+  /** Only what the user has set is stored, so that a backup can fill in the rest. */
+  let chosen = { ...JSON.parse(stored) };
+  const settings = createStore({ ...DEFAULT_SETTINGS, ...chosen });
+
+  function choose(all) {
+    chosen = all;
+    settings.set({ ...DEFAULT_SETTINGS, ...chosen });
+    return AsyncStorage.setItem(SETTINGS_KEY, JSON.stringify(chosen));
+  }
+
   return {
     settings,
     activeId,
-    changeSettings(change) {
-      settings.set({ ...settings.get(), ...change });
-      return AsyncStorage.setItem(SETTINGS_KEY, JSON.stringify(settings.get()));
-    },
+    chosenSettings: () => chosen,
+    changeSettings: (change) => choose({ ...chosen, ...change }),
+    adoptSettings: (others) => choose({ ...others, ...chosen }),
     saveActiveId: async (id) =>
       id
         ? AsyncStorage.setItem(ACTIVE_PROFILE_KEY, id)

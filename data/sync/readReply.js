@@ -4,11 +4,9 @@ import { groupBy } from '../../utils/lists';
 import { parseReply } from '../api/register';
 import { Failure } from '../Failure';
 import { readSent } from '../records/readSent';
+import { forEachInSlices, pause } from '../slices';
 
-const SLICE_MS = 8;
 const LONG_TEXT = 200_000;
-
-const pause = () => new Promise((resolve) => setTimeout(resolve));
 
 /** Work on a whole reply cannot be sliced, so for a long one it gets a turn of its own. */
 async function inOwnTurn(text, work) {
@@ -21,17 +19,6 @@ async function inOwnTurn(text, work) {
 
 export const hashOf = (text) =>
   inOwnTurn(text, (whole) => digestStringAsync(CryptoDigestAlgorithm.SHA256, whole));
-
-/** Pauses every few milliseconds, so that a large section does not hold up a scroll or a tap. */
-async function forEachInSlices(items, visit) {
-  let sliceEnd = performance.now() + SLICE_MS;
-  for (const item of items) {
-    visit(item);
-    if (performance.now() < sliceEnd) continue;
-    await pause();
-    sliceEnd = performance.now() + SLICE_MS;
-  }
-}
 
 function commonestField(unreadable) {
   const groups = [...groupBy(unreadable, ({ field }) => field).values()];

@@ -31,6 +31,10 @@ class FileSystemFile extends Entry {
     return this.uri.replace('file://', 'content://diary');
   }
 
+  get size() {
+    return this.exists ? fs.statSync(this.path).size : 0;
+  }
+
   create({ intermediates = false } = {}) {
     nativeCall({ writes: true });
     if (intermediates) fs.mkdirSync(dirname(this.path), { recursive: true });

@@ -33,6 +33,7 @@ export function newPhone() {
     dialogs: [],
     hasViewer: true,
     photoToPick: null,
+    documentToPick: null,
     consoleLines: [],
     /** Gets the SQL of each statement that only reads, and may throw. */
     beforeRead() {},

@@ -87,3 +87,23 @@ export const imagePicker = {
     return { canceled: false, assets: [{ uri: uriOf(path), mimeType: 'image/jpeg' }] };
   },
 };
+
+let isPickingDocument = false;
+
+/** It hands over a copy in the cache. Android rejects a second call while the first is open. */
+export const documentPicker = {
+  async getDocumentAsync({ copyToCacheDirectory = true }) {
+    if (isPickingDocument) throw new Error('Different document picking in progress');
+    if (!copyToCacheDirectory) throw new Error('The app may not read the original');
+    isPickingDocument = true;
+    await new Promise(setImmediate);
+    isPickingDocument = false;
+    if (!phone.documentToPick) return { canceled: true, assets: null };
+    const folder = join(phone.folder, 'cache', 'DocumentPicker');
+    const path = join(folder, `${randomUUID()}.zip`);
+    mkdirSync(folder, { recursive: true });
+    nativeCall({ writes: true });
+    writeFileSync(path, phone.documentToPick);
+    return { canceled: false, assets: [{ uri: uriOf(path), name: 'picked.zip' }] };
+  },
+};

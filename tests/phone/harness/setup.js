@@ -16,6 +16,7 @@ core.requireNativeModule = (name) => NATIVE_MODULES[name] ?? requireNativeModule
 jest.mock('@react-native-async-storage/async-storage', () => require('./services').asyncStorage);
 jest.mock('@react-native-community/netinfo', () => require('./services').netInfo);
 jest.mock('expo-crypto', () => require('./services').crypto);
+jest.mock('expo-document-picker', () => require('./services').documentPicker);
 jest.mock('expo-image-picker', () => require('./services').imagePicker);
 jest.mock('expo-intent-launcher', () => require('./services').intentLauncher);
 jest.mock('expo-sharing', () => require('./services').sharing);

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { BACKUP } from '../../constants/labels/backup';
+import { useDiary } from '../../context/diary';
+import { failureMessage, showToast } from '../../context/toasts';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+
+/** Picks a backup and restores it. A refusal stays under the button, to be read in full. */
+export function RestoreButton() {
+  const { backup, preferences, sync } = useDiary();
+  const [{ isBusy = false, isRestoring, failure }, setProgress] = useState({});
+
+  async function restore() {
+    const outcome = await backup.restore(() => setProgress({ isBusy: true, isRestoring: true }));
+    if (!outcome) return;
+    showToast(BACKUP.restored(outcome.savedAt));
+    if (preferences.settings.get().autoSync) sync.syncEveryone({ asksForStudents: true });
+  }
+
+  function start() {
+    setProgress({ isBusy: true });
+    restore().then(
+      () => setProgress({}),
+      (error) => setProgress({ failure: failureMessage(error) }),
+    );
+  }
+
+  return (
+    <>
+      <Button
+        icon="settings-backup-restore"
+        title={BACKUP.restore}
+        isBusy={isBusy}
+        disabled={isBusy}
+        onPress={start}
+      />
+      {isRestoring && (
+        <Notice icon="hourglass-empty" isNews>
+          {BACKUP.restoring}
+        </Notice>
+      )}
+      {failure && (
+        <Notice accent="bad" icon="error-outline">
+          {failure}
+        </Notice>
+      )}
+    </>
+  );
+}
