@@ -12,6 +12,7 @@ export async function finishRemovals(db) {
   if (!removals.length) return;
   try {
     for (const removal of removals) await db.write((sql) => applyRemoval(sql, removal));
+    await db.compact();
   } finally {
     // One that fails again stays on screen, where the user may go on using it.
     await pendingRemovals.save([]);
