@@ -216,7 +216,7 @@ export async function walkEveryScreen(app, inspect) {
   await at('A past year’s lessons', '9–10');
   await visit('Switch profile', 'No longer listed');
   await visit('Manage accounts', 'Delete profile');
-  await ask('Remove', 'Remove this account?');
+  await ask('Remove', 'Remove the parent account');
   await app.setOffline(false);
   await breakQueries(app, 'FROM grades');
   await at('A crashed screen', 'ran into a problem');
