@@ -1,16 +1,8 @@
 import assert from 'node:assert/strict';
-import { openDocument, saveDocument, signInAgain, tick } from './support/actions.js';
+import { openDocument, restoreBackup, saveDocument, signInAgain, tick } from './support/actions.js';
 import { PARENT } from './support/App.js';
 import { documentAt, GIULIA, homework, mark, reportCard, TODAY } from './support/records.js';
 import { appTest } from './support/suite.js';
-
-async function restore(app, buffer) {
-  const [chooser] = await Promise.all([
-    app.page.waitForEvent('filechooser'),
-    app.press('Restore a backup'),
-  ]);
-  await chooser.setFiles({ name: 'backup.zip', mimeType: 'application/zip', buffer });
-}
 
 appTest(
   'a backup saved in Settings is restored on Welcome in a fresh browser, offline',
@@ -36,9 +28,9 @@ appTest(
     await app.open();
     await app.has('button', 'Add account');
     await app.setOffline(true);
-    await restore(app, bytes.subarray(0, -100));
+    await restoreBackup(app, bytes.subarray(0, -100));
     await app.shows('cut short or damaged');
-    await restore(app, bytes);
+    await restoreBackup(app, bytes);
     await app.shows('is restored', 'Giulia', '7.50', 'Sign in again');
     await app.choose('Agenda');
     await app.has('checkbox', 'Essay', { checked: true });

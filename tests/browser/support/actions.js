@@ -21,6 +21,14 @@ export async function saveDocument(app, button) {
   return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }
 
+export async function restoreBackup(app, buffer) {
+  const [chooser] = await Promise.all([
+    app.page.waitForEvent('filechooser'),
+    app.press('Restore a backup'),
+  ]);
+  await chooser.setFiles({ name: 'backup.zip', mimeType: 'application/zip', buffer });
+}
+
 /** Presses a share button, and gives what it put on the clipboard. */
 export async function share(app, name) {
   await app.page.evaluate(() => navigator.clipboard.writeText(''));

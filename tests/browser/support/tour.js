@@ -1,5 +1,5 @@
 // A walk through every screen, sheet and dialog, on a register full of long names.
-import { tick } from './actions.js';
+import { restoreBackup, tick } from './actions.js';
 import { PARENT } from './App.js';
 import {
   documentAt,
@@ -96,6 +96,8 @@ export async function walkEveryScreen(app, inspect) {
   };
 
   await at('Welcome', 'Your school must use');
+  await restoreBackup(app, Buffer.from('A holiday photo'));
+  await at('A refused backup', 'is not a backup');
   await app.press('Add account');
   await visit('Add account', 'Enter the password');
   await app.fillCredentials(PARENT);
@@ -185,6 +187,7 @@ export async function walkEveryScreen(app, inspect) {
   await glance('Circular 112', 'Attachments');
   await app.back();
   await visit('Settings', 'App version');
+  await ask('Save a backup', 'contains school records');
   await ask('Clear cache', 'Clear downloaded data?');
   await visit('Privacy', 'What is sent');
   await app.back();
