@@ -44,13 +44,15 @@ export function useEvening() {
   const progress = useProgress();
   const overview = useRead(subjectOverview);
   const notes = useRead(allNotes);
-  const questions = useRead(allQuestions);
+  // Without their texts, so that typing one does not draw the whole page again.
+  const select = (questions) => questions.map((question) => question.subjectKey);
+  const askedAbout = useRead(allQuestions, undefined, { select });
   const knowsAttendance = useIsKnown('attendance');
   return useMemo(() => {
-    if ([progress, overview, notes, questions, knowsAttendance].includes(undefined))
+    if ([progress, overview, notes, askedAbout, knowsAttendance].includes(undefined))
       return undefined;
     const taught = knowsAttendance ? overview : overview.map((each) => ({ ...each, missed: null }));
-    const evening = eveningOf({ marked: progress.subjects, taught, questions, notes });
+    const evening = eveningOf({ marked: progress.subjects, taught, askedAbout, notes });
     return { ...evening, average: progress.average };
-  }, [progress, overview, notes, questions, knowsAttendance]);
+  }, [progress, overview, notes, askedAbout, knowsAttendance]);
 }

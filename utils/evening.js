@@ -15,6 +15,9 @@ function fewOf(notes) {
   return { shown: ordered.slice(0, MOST_NOTES), moreCount: Math.max(0, notes.length - MOST_NOTES) };
 }
 
+export const questionOf = (questions, subjectKey) =>
+  questions.find((question) => question.subjectKey === subjectKey)?.text ?? '';
+
 const unmarked = (subjectKey) => ({
   subject: ordinaryName(subjectKey.toUpperCase()),
   average: null,
@@ -24,20 +27,20 @@ const unmarked = (subjectKey) => ({
   lastMarks: [],
   teachers: [],
   missed: null,
-  question: '',
 });
 
 /**
  * What to bring to a parents' evening: a brief for each subject, weakest first, and the notes that
- * none of their teachers signed. `marked` comes from `withProgress`. A question keeps its subject
- * listed even when the register no longer does.
+ * none of their teachers signed. `marked` comes from `withProgress`. A subject that the user has
+ * `askedAbout` stays listed even when the register drops it.
  */
-export function eveningOf({ marked, taught, questions, notes }) {
+export function eveningOf({ marked, taught, askedAbout, notes }) {
   const isByOneOf = (teachers) => {
     const keys = new Set(teachers.map(teacherKey));
     return (note) => Boolean(note.teacher) && keys.has(teacherKey(note.teacher));
   };
-  const briefs = [...groupBy([...questions, ...taught, ...marked], (each) => each.subjectKey)]
+  const asked = askedAbout.map((subjectKey) => ({ subjectKey }));
+  const briefs = [...groupBy([...asked, ...taught, ...marked], (each) => each.subjectKey)]
     .map(([subjectKey, parts]) => Object.assign(unmarked(subjectKey), ...parts))
     .map((brief) => ({ ...brief, notes: fewOf(notes.filter(isByOneOf(brief.teachers))) }))
     .sort(weakestFirst);

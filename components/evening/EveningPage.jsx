@@ -2,7 +2,9 @@ import { useDeferredValue } from 'react';
 import { EVENING, eveningText } from '../../constants/labels/evening';
 import { STATUS } from '../../constants/labels/status';
 import { useProfile } from '../../context/profile';
+import { allQuestions } from '../../data/reads/overview';
 import { useEvening, useIsKnown } from '../../hooks/useOverview';
+import { useRead } from '../../hooks/useRead';
 import { useSectionHealth } from '../../hooks/useSyncStatus';
 import { ShareButton } from '../lessons/ShareButton';
 import { StudentPage } from '../shell/Page';
@@ -55,6 +57,7 @@ function Briefs({ briefs, otherNotes }) {
 function ShareEvening({ evening }) {
   const profile = useProfile();
   const health = useSectionHealth();
+  const questions = useRead(allQuestions);
   const age = useAgeText();
   function gapsOf(section) {
     const { isDownloaded, skippedCount, skippedField } = health[section];
@@ -62,7 +65,7 @@ function ShareEvening({ evening }) {
     return skippedCount > 0 && STATUS.skipped(section, skippedCount, skippedField);
   }
   const caveats = () => [age, ...['grades', ...ALSO_NEEDED].map(gapsOf)];
-  return <ShareButton compose={() => eveningText(profile, evening, caveats())} />;
+  return <ShareButton compose={() => eveningText(profile, { ...evening, questions }, caveats())} />;
 }
 
 export function EveningPage() {

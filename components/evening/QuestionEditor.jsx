@@ -4,13 +4,18 @@ import { accessibleName } from '../../constants/labels/common';
 import { EVENING } from '../../constants/labels/evening';
 import { useProfile } from '../../context/profile';
 import { saveQuestion } from '../../data/db/questions';
+import { allQuestions } from '../../data/reads/overview';
+import { useRead } from '../../hooks/useRead';
 import { useWrite } from '../../hooks/useWrite';
+import { questionOf } from '../../utils/evening';
 import { Button } from '../ui/Button';
 import { SavingField } from '../ui/SavingField';
 
 /** A button until there is a question, since a dozen empty fields would bury the marks. */
-export function QuestionEditor({ subjectKey, subject, question }) {
+export function QuestionEditor({ subjectKey, subject }) {
   const { isPast } = useProfile();
+  const select = (questions) => questionOf(questions, subjectKey);
+  const question = useRead(allQuestions, undefined, { select });
   const save = useWrite(saveQuestion);
   // Once there, the field stays, also while it is emptied to be typed anew.
   const [openedBy, setOpenedBy] = useState(null);

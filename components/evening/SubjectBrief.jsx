@@ -101,7 +101,7 @@ export function SubjectBrief({ brief, knowsMarks }) {
         <Text variant="strong">{EVENING.teacherNotes(teachers.length)}</Text>
       )}
       <NoteLines notes={notes} />
-      <QuestionEditor subjectKey={subjectKey} subject={subject} question={brief.question} />
+      <QuestionEditor subjectKey={subjectKey} subject={subject} />
     </Card>
   );
 }

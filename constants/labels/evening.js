@@ -1,3 +1,4 @@
+import { questionOf } from '../../utils/evening';
 import { ATTENDANCE } from './attendance';
 import { counted, metaLine } from './common';
 import { shortDay } from './dates';
@@ -53,7 +54,7 @@ const noteLines = (heading, { shown, moreCount }) =>
     moreCount > 0 && EVENING.moreNotes(moreCount),
   );
 
-function briefText({ subject, teachers, standing, terms, average, ...brief }) {
+function briefText({ subject, teachers, standing, terms, average, ...brief }, question) {
   const averages = [...terms, ...(average === null ? [] : [{ period: 'year', average }])];
   return lines(
     metaLine(subject, EVENING.teachers(teachers)),
@@ -66,18 +67,18 @@ function briefText({ subject, teachers, standing, terms, average, ...brief }) {
     brief.missed && ATTENDANCE.missedOfSubject(brief.missed),
     brief.lastMarks.map(markLine),
     noteLines(EVENING.teacherNotes(teachers.length), brief.notes),
-    brief.question && OVERVIEW.figure(EVENING.question, brief.question),
+    question && OVERVIEW.figure(EVENING.question, question),
   );
 }
 
 /** The page as plain text. `caveats` are lines that say how old or incomplete its records are. */
-export const eveningText = (profile, { average, briefs, otherNotes }, caveats) =>
+export const eveningText = (profile, { average, briefs, otherNotes, questions }, caveats) =>
   blocks(
     lines(
       metaLine(EVENING.title, profile.studentName, profile.className, profile.schoolYear),
       average !== null && OVERVIEW.figure(GRADES.overall, averageText(average)),
       caveats,
     ),
-    briefs.map(briefText),
+    briefs.map((brief) => briefText(brief, questionOf(questions, brief.subjectKey))),
     noteLines(EVENING.otherNotes, otherNotes),
   );

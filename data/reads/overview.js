@@ -68,10 +68,14 @@ export const allNotes = {
     ),
 };
 
+/** The user's questions, each as `{ subjectKey, text }`. */
 export const allQuestions = {
   tables: ['questions'],
   load: (sql, profileId) =>
-    sql.all('SELECT subjectKey, text AS question FROM questions WHERE profileId = $profileId', {
-      profileId,
-    }),
+    sql.all(
+      'SELECT subjectKey, text FROM questions WHERE profileId = $profileId ORDER BY subjectKey',
+      {
+        profileId,
+      },
+    ),
 };

@@ -104,6 +104,11 @@ appTest(
 
 appTest('a new year points to the last one, and the profile compares them', async (app) => {
   const summary = 'Overall average 6.25 Subjects below 6 1 Attended 67% Days absent 1';
+  await app.openFromMore('Profile');
+  await app.press("Parents' evening", 'Add a question, History');
+  await app.field('My question, History').fill('Summer reading?');
+  await app.back(2);
+  await app.choose('Grades');
   await app.controls.startNewYear(GIULIA);
   await app.refresh();
   await app.shows(`Last school year 2026/27 · 3A ${summary}`, 'No grades recorded yet');
@@ -122,6 +127,10 @@ appTest('a new year points to the last one, and the profile compares them', asyn
   await years.press('2026/27');
   await app.shows('Past school year 2026/27', 'Term against term');
   await app.lacks('Homework due');
+  await app.press("Parents' evening");
+  assert.equal(await app.field('My question, History').inputValue(), 'Summer reading?');
+  assert.equal(await app.field('My question, History').isEditable(), false);
+  await app.lacks('Add a question');
 });
 
 async function choosePhoto(app, buffer) {
