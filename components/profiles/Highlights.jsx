@@ -28,7 +28,7 @@ function Highlight({ summary, goesByYear }) {
       {...subjectLook(subjectKey)}
       title={subject}
       meta={meta}
-      label={accessibleName(subject, averageText(average), meta)}
+      label={accessibleName(subject, meta, averageText(average))}
       trailing={<MarkChip value={average} />}
       onPress={() => openPage(PATHS.subject(subjectKey, period))}
     />

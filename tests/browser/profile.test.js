@@ -14,8 +14,8 @@ appTest('the profile’s figures are right, and each leads to its place', async 
     .waitFor();
   await app.has('button', 'Second term: 5.00, −2.50');
   await app.has('button', 'Maths, First term: 7.50, Whole year: 7.50, Report card: 7');
-  await app.within('group', 'Strongest').has('button', 'Maths, 7.50');
-  await app.within('group', 'Below 6').press('History, 5.00');
+  await app.within('group', 'Strongest').has('button', 'Maths, Whole year, 7.50');
+  await app.within('group', 'Below 6').press('History, Second term, 5.00');
   await app.has('heading', 'History');
   await app.back(2);
 

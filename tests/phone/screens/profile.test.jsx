@@ -34,7 +34,7 @@ test('a subject that passes over the year is below 6 by its latest term, and not
   await find('button', 'Italian, average 6.13, Below 6: 5.36 in the second term');
   const seenBefore = seen();
   go(PATHS.profile);
-  await within(await labelled('Below 6')).findByLabelText(/^Italian, 5.36, Second term/);
+  await within(await labelled('Below 6')).findByLabelText(/^Italian, Second term.*, 5.36$/);
   await press("Parents' evening");
   await see('Note of Giulia');
   const [weakest] = screen.getAllByLabelText(/^(Italian|Art)$/);
