@@ -60,8 +60,7 @@ export function ChildHeading({ overview }) {
         displayName(child),
         meta,
         age,
-        overview && FAMILY.average(average),
-        trend && FAMILY.trend(trend),
+        overview && FAMILY.figures(average, trend),
       )}
       onPress={() => open(child, PATHS.profile)}
       style={isStacked ? styles.stacked : styles.heading}

@@ -1,6 +1,4 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { AFTER_PAINT_MS } from '../../config/timing';
 import { accessibleName } from '../../constants/labels/common';
 import { FAMILY } from '../../constants/labels/family';
 import { PATHS } from '../../constants/routes';
@@ -8,6 +6,7 @@ import { useProfile } from '../../context/profile';
 import { childDigest } from '../../data/reads/family';
 import { openPage } from '../../hooks/navigation';
 import { useFamily } from '../../hooks/useFamily';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { useReadOfEach } from '../../hooks/useRead';
 import { useToday } from '../../hooks/useToday';
 import { concernsOf, isSerious } from '../../utils/family';
@@ -20,15 +19,6 @@ const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center' },
   badge: { position: 'absolute', top: -2, right: -4 },
 });
-
-function useHasPainted() {
-  const [hasPainted, setPainted] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(setPainted, AFTER_PAINT_MS, true);
-    return () => clearTimeout(timer);
-  }, []);
-  return hasPainted;
-}
 
 /** The other children with a serious concern, or whose account has stopped updating unnoticed. */
 function useOthersInNeed() {

@@ -4,6 +4,7 @@ import { useDiary } from '../../context/diary';
 import { ProfileScope } from '../../context/profile';
 import { childDigest } from '../../data/reads/family';
 import { useFamily } from '../../hooks/useFamily';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { useReadOfEach } from '../../hooks/useRead';
 import { useIsOffline, useStore } from '../../hooks/useStore';
 import { useRefresh } from '../../hooks/useSyncStatus';
@@ -18,6 +19,8 @@ import { Meta } from '../ui/Text';
 import { ChildCard } from './ChildCard';
 import { FeedRow } from './FeedRow';
 import { ParentHeading } from './ParentHeading';
+
+const CARDS_IN_VIEW = 3;
 
 /** The rows that a card has room for, by the number of children, so that three cards fit a phone. */
 const roomOfCard = (childCount) => ({ 1: 9, 2: 4 })[childCount] ?? 3;
@@ -64,14 +67,17 @@ function RefreshAll() {
 export function FamilyPage() {
   const family = useFamily();
   const digests = useReadOfEach(childDigest, family, { today: useToday() });
+  const hasPainted = useHasPainted();
   const rows = useMemo(() => {
     const room = roomOfCard(family.length);
+    const cards = family.map((child) => ({ type: 'child', key: child.id, child, room }));
+    if (!hasPainted) return cards.slice(0, CARDS_IN_VIEW);
     return [
-      ...family.map((child) => ({ type: 'child', key: child.id, child, room })),
+      ...cards,
       { type: 'footnote', key: 'footnote' },
       ...(digests.every(Boolean) ? feedRows(family, digests) : []),
     ];
-  }, [family, digests]);
+  }, [family, digests, hasPainted]);
   return (
     <Page
       title={FAMILY.title}

@@ -18,8 +18,11 @@ export const FAMILY = {
   footnote:
     'Averages are of the whole year. “New” and “unread” mean not yet seen on this device, whatever the date.',
 
-  average: (average) => `overall average ${averageText(average)}`,
-  trend: ({ change, since }) => `${GRADES.trendFigure(change)} ${GRADES.trendSince(since)}`,
+  // The figures come first, as on screen, so that a voice command can name them.
+  figures: (average, trend) =>
+    trend
+      ? `${averageText(average)}, ${GRADES.trendFigure(trend.change)}: the overall average, and its change ${GRADES.trendSince(trend.since)}`
+      : `${averageText(average)}: the overall average`,
   belowSix: (subjects) => `Below 6: ${subjects.join(', ')}`,
   more: (count) => `+${count}`,
   moreName: (count, name) => `+${count} more for ${name}`,

@@ -211,7 +211,7 @@ async function figuresOnCard(name) {
   if (more) await press(more.props['aria-label'] ?? more.props.accessibilityLabel);
   if (more) await cardSays(name, 'Show less');
   const text = namesIn(card, 'button');
-  const [, average, trend] = /overall average ([\d.—]+)(?:, (\S+) since)?/.exec(text);
+  const [, average, trend] = /\d\d:\d\d, ([\d.—]+)(?:, (\S+))?: the overall/.exec(text);
   return {
     average,
     trend,
