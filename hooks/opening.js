@@ -5,11 +5,12 @@ import { openDiary } from '../data/diary';
 import { failureCode } from '../data/Failure';
 import { allMarks } from '../data/reads/grades';
 import { sectionStates, newsCounts } from '../data/reads/status';
+import { withdrawals } from '../data/reads/withdrawn';
 import { createStore } from '../utils/store';
 import { createQueryCache, queryOf } from './queryCache';
 
 /** What the Grades tab and the frame around it show. */
-export const FIRST_SCREEN_READS = [allMarks, sectionStates, newsCounts];
+export const FIRST_SCREEN_READS = [allMarks, sectionStates, newsCounts, withdrawals];
 
 // One connection at a time: a new opening waits until the one before has closed.
 let previousClosed = Promise.resolve();

@@ -1,6 +1,7 @@
 import { useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { useDiary } from '../context/diary';
+import { useIsDrawnAhead } from '../context/drawnAhead';
 import { useProfile } from '../context/profile';
 import { queryOf } from './queryCache';
 
@@ -12,11 +13,15 @@ export function useRead(read, params, { keepsPrevious = false, ...options } = {}
   const { db } = useDiary();
   const { id } = useProfile();
   const placeholderData = (previous, query) => (query?.queryKey[0] === id ? previous : undefined);
-  return useQuery({
+  const { data } = useQuery({
     ...queryOf(db, read, id, params),
     ...options,
     ...(keepsPrevious && { placeholderData }),
-  }).data;
+  });
+  // An answer is drawn at once, which in a tab that nobody sees yet would hold up a touch.
+  const isAhead = useIsDrawnAhead();
+  const unhurried = useDeferredValue(isAhead ? data : undefined);
+  return isAhead ? unhurried : data;
 }
 
 const dataOfEach = (results) => results.map((result) => result.data);

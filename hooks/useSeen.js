@@ -1,4 +1,4 @@
-import { useFocusEffect, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { setSeen } from '../data/db/flags';
 import { useWrite } from './useWrite';
@@ -13,7 +13,7 @@ const NONE = new Set();
 export function useSeen(section) {
   const save = useWrite(setSeen);
   const [seenNow, setSeenNow] = useState(NONE);
-  useFocusEffect(useCallback(() => () => setSeenNow(NONE), []));
+  if (!useIsFocused() && seenNow !== NONE) setSeenNow(NONE);
 
   const onItemsInView = useCallback(
     (rows) => {

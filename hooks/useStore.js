@@ -1,8 +1,10 @@
 import { useSyncExternalStore } from 'react';
 import { useDiary } from '../context/diary';
 
+const whole = (value) => value;
+
 /** A store's value. `select` must give a primitive or a part of the value, never a new object. */
-export function useStore(store, select = (value) => value) {
+export function useStore(store, select = whole) {
   return useSyncExternalStore(store.subscribe, () => select(store.get()));
 }
 

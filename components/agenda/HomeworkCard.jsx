@@ -55,7 +55,7 @@ function DetailsButton({ homework: { key, text, isOwn } }) {
  */
 export function HomeworkCard(props) {
   const { homework, showsDueDay, remark, words, isSought, isOnOwnPage, children } = props;
-  const { isNew = homework.isNew } = props;
+  const isNew = props.isNew ?? homework.isNew;
   const { key, subject, subjectKey, text, assignedOn, isOwn, isTest, isInferred } = homework;
   const styles = useStyles();
   const { isPast } = useProfile();

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 import { Circle } from 'react-native-svg';
@@ -6,6 +6,7 @@ import { dayAndMonth } from '../../constants/labels/dates';
 import { GRADES } from '../../constants/labels/grades';
 import { decimal } from '../../constants/labels/numbers';
 import { themedStyles, usePalette } from '../../context/appearance';
+import { useIsPageUp } from '../../hooks/useIsPageUp';
 import { useSetting } from '../../hooks/useStore';
 import { COLUMN_WIDTH, SPACE } from '../../theme/metrics';
 import { TYPEFACE } from '../../theme/typography';
@@ -82,7 +83,7 @@ function Plot({ marks }) {
 export const TrendChart = memo(function TrendChart({ marks }) {
   const styles = useStyles();
   // The plot is the dearest part of the page, so it follows once the rest is up.
-  const isPageUp = useDeferredValue(true, false);
+  const isPageUp = useIsPageUp();
   const numeric = marks.filter((mark) => mark.value !== null).reverse();
   if (!numeric.length) return null;
   return (

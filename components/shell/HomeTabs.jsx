@@ -1,9 +1,14 @@
 import { Tabs } from 'expo-router/js-tabs';
-import { createContext, useContext } from 'react';
+import { createContext, startTransition, useContext, useEffect, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { DrawnAhead } from '../../context/drawnAhead';
 import { HomeHeader } from './HomeHeader';
 import { HomeTabBar, TABS } from './HomeTabBar';
 import { KeyedByProfile } from './Stacks';
+
+const TAB_NAMES = Object.keys(TABS);
+/** The tabs behind the chosen one are drawn this far apart, after as long a wait. */
+const TURN_MS = 200;
 
 const styles = StyleSheet.create({
   fills: { flex: 1 },
@@ -14,11 +19,28 @@ const styles = StyleSheet.create({
 // The router's own hooks name the chosen tab one render late, which would show it blank first.
 const ChosenTab = createContext(null);
 
+/** Draws a tab when it is chosen or, so that the first visit is quick, when its turn comes. */
+function InTurn({ turn, isChosen, children }) {
+  const [wasChosen, setWasChosen] = useState(isChosen);
+  if (isChosen && !wasChosen) setWasChosen(true);
+  const [hasTurnCome, setTurnCome] = useState(false);
+  useEffect(() => {
+    // A transition gives way to a touch.
+    const timer = setTimeout(startTransition, turn * TURN_MS, () => setTurnCome(true));
+    return () => clearTimeout(timer);
+  }, [turn]);
+  return <DrawnAhead value={!wasChosen}>{(wasChosen || hasTurnCome) && children}</DrawnAhead>;
+}
+
 function TabFrame({ name, children }) {
   const isChosen = useContext(ChosenTab) === name;
   return (
     <View style={[styles.fills, !isChosen && styles.behind]}>
-      <KeyedByProfile>{children}</KeyedByProfile>
+      <KeyedByProfile>
+        <InTurn turn={TAB_NAMES.indexOf(name) + 1} isChosen={isChosen}>
+          {children}
+        </InTurn>
+      </KeyedByProfile>
     </View>
   );
 }
@@ -28,7 +50,7 @@ const nameChosenTab = ({ state, children }) => (
 );
 const frameTab = ({ route, children }) => <TabFrame name={route.name}>{children}</TabFrame>;
 const drawTabBar = (props) => <HomeTabBar {...props} />;
-const TAB_OPTIONS = { headerShown: false };
+const TAB_OPTIONS = { headerShown: false, lazy: false };
 
 export function HomeTabs() {
   return (
@@ -40,7 +62,7 @@ export function HomeTabs() {
         screenLayout={frameTab}
         tabBar={drawTabBar}
       >
-        {Object.keys(TABS).map((name) => (
+        {TAB_NAMES.map((name) => (
           <Tabs.Screen key={name} name={name} />
         ))}
       </Tabs>

@@ -27,10 +27,10 @@ export function Notice({
   accent = 'neutral',
   action,
   isPinned,
-  isNews = accent === 'bad',
+  isNews,
   children,
 }) {
-  useScreenReaderMessage(isNews && children);
+  useScreenReaderMessage((isNews ?? accent === 'bad') && children);
   return (
     <Row wraps gap="xs" style={[styles.notice, useTintFills()[accent]]}>
       <Row

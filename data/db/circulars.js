@@ -29,5 +29,5 @@ export async function shareReadCirculars(sql, profileId) {
      RETURNING profileId`,
     { profileId },
   );
-  for (const id of new Set(profileIds)) sql.changed(id, 'flags');
+  for (const id of new Set(profileIds)) sql.changed(id, 'communications');
 }

@@ -16,8 +16,9 @@ const ADD_FLAGS = 'INSERT INTO flags (profileId, section, key, kind, revision)';
 const KEEP_LATEST = `ON CONFLICT DO UPDATE SET revision = excluded.revision
   WHERE excluded.revision > revision`;
 
+/** A flag is read with its section's rows, so only that section's reads need to run again. */
 async function change(sql, source, parameters) {
-  if (await sql.run(source, parameters)) sql.changed(parameters.profileId, 'flags');
+  if (await sql.run(source, parameters)) sql.changed(parameters.profileId, parameters.section);
 }
 
 async function changeSeen(sql, source, parameters) {
