@@ -69,12 +69,12 @@ test('no row is in view under another page, or while the app is in the backgroun
   await openList({ rows: rowsOf('Row', 3) });
   await hasInView(keys('Row', 3));
   for (const [name, [hide, show]] of Object.entries(hidings)) {
-    await hide();
+    hide();
     reports = [];
     change({ rows: rowsOf(name, 3) });
     await pause(LONGER_THAN_SETTLING_MS);
     expect(reports).toEqual([]);
-    await show();
+    show();
     await hasInView(keys(name, 3));
   }
 });

@@ -21,7 +21,7 @@ const lastShared = () =>
 beforeEach(fillRegisters);
 
 test('pull to refresh syncs and spins until it is done, and offline only says so', async () => {
-  const control = () => screen.UNSAFE_getByType(RefreshControl).props;
+  const control = () => screen.UNSAFE_getAllByType(RefreshControl)[0].props;
   await startSynced(STUDENT);
   await see('Subject of Giulia');
   await controls.addRecord('s-1', 'grades', grade(2, { subject: 'Physics' }));
