@@ -35,6 +35,8 @@ export const attachmentDocuments = ({ key, attachments }) =>
  * - `identify` gives what the matcher knows a row by, when its content has changed.
  * - `newsOf` gives what makes a row new again when it changes.
  * - `newAtFirst` says which rows of a first download are new: `all`, the `recent` ones or `none`.
+ * - `documentsOf` gives a row's files. Unless the section `fetchesUnasked`, only a tap requests one:
+ *   a register may record the request as the user's reading.
  */
 const STORAGE = {
   grades: {
@@ -120,6 +122,7 @@ const STORAGE = {
     // An address may be signed anew in each reply.
     newsOf: (row) => [row.period, row.publishedOn, row.marks, row.documentUrl !== null],
     newAtFirst: 'recent',
+    fetchesUnasked: true,
     documentsOf: (row) => (row.documentUrl ? [reportCardDocument(row)] : []),
   },
   communications: {

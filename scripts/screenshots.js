@@ -1,4 +1,4 @@
-// Takes the README's pictures from the web build, at phone size, on the demo account.
+// Takes the README's pictures from the web build, at phone size, after a first sign-in.
 import { mkdir } from 'node:fs/promises';
 import { startApp } from '../tests/browser/support/launch.js';
 import { inProject, runScript } from './lib/commands.js';
@@ -23,19 +23,14 @@ await runScript(async () => {
     await app.open();
     await app.addAccount();
     await app.waitForFamilySync();
-    await app.press('Switch profile', 'Family');
+    await app.press('My children');
     await take('family', 'dark');
     await app.back();
-    await app.press('Mark all as read');
-    await app.openFromMore('Communications');
-    await app.press('Mark all as read');
-    await app.back();
-    await app.choose('Grades');
     await take('grades', 'light');
-    await app.choose('Agenda', 'Lesson topics');
+    await app.choose('Agenda');
+    await take('homework', 'dark');
+    await app.choose('Lesson topics');
     await take('lessons', 'light');
-    await app.press('What I missed');
-    await take('missed', 'dark');
   } finally {
     await app.close();
   }

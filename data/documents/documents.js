@@ -2,7 +2,7 @@ import { MAX_AUTOMATIC_DOCUMENT_BYTES } from '../../contract/limits';
 import { isServed } from '../../utils/profiles';
 import { findDocument, readDocuments, sourceOf, storeDocument } from '../db/documents';
 import { Failure } from '../Failure';
-import { SECTIONS } from '../sections';
+import { sectionNamed, SECTIONS } from '../sections';
 import { createTransfers } from './transfers';
 
 /** Report cards' documents and communications' attachments, downloaded and kept for offline use. */
@@ -50,7 +50,7 @@ export function createDocuments(parts) {
   async function afterSync(profileId, section) {
     await fileStore.sweep();
     const profile = household.find(profileId);
-    if (section.name !== 'reportCards' || !profile) return;
+    if (!section.fetchesUnasked || !profile) return;
     const listed = await db.read((sql) => readDocuments(sql, profileId, section));
     // A closed year's files are its last copies, whatever their addresses lead to now.
     const wanted = listed.filter(({ path }) => !path || !profile.isClosed);
@@ -100,8 +100,9 @@ export function createDocuments(parts) {
     return (await db.read(read)).flat().filter(({ path }) => path);
   }
 
-  /** Whether the register could send a document again. */
-  const isAvailable = (profileId, document) =>
+  /** Whether the register could send a listed document again, as far as it may be asked. */
+  const isAvailable = async (profileId, document) =>
+    !sectionNamed(document.section).fetchesUnasked ||
     transfers.describe(household.find(profileId), document).then(
       () => true,
       () => false,

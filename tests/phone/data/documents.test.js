@@ -192,6 +192,13 @@ describe('attachments', () => {
     expect([sizes(), await downloads()]).toEqual([[7000], 2]);
   });
 
+  test('Clear cache removes one without asking for it, which a register may record', async () => {
+    await open(attachments[0]);
+    await controls.clearRequests();
+    await diary.clearCache();
+    expect([sizes(), await requestsTo('documents')]).toEqual([[], []]);
+  });
+
   test('a stored one opens when the register hangs', async () => {
     const { path } = await open(attachments[0]);
     await controls.hold('documents');
