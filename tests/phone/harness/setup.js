@@ -38,6 +38,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 jest.mock('../../../data/readFiles', () => ({
   readFiles: require('expo-router/build/testing-library/mock-config').getMockContext('data/reads'),
 }));
+jest.mock('../../../constants/labels/languageFiles', () => ({
+  languageFiles: require('expo-router/build/testing-library/require-context-ponyfill').default(
+    require('node:path').resolve('constants/labels'),
+    true,
+    /\/(index\.js|language\.json)$/,
+  ),
+}));
 // In development, expo-sqlite would look for the bundler's debugger.
 jest.mock('expo/devtools', () => ({ getDevToolsPluginClientAsync: async () => null }));
 

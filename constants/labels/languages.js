@@ -1,0 +1,14 @@
+import { languageFiles } from './languageFiles';
+
+export const FALLBACK_LANGUAGE = 'en';
+
+/** The folders' names, which are language codes. */
+export const LANGUAGES = languageFiles
+  .keys()
+  .filter((path) => path.endsWith('/index.js'))
+  .map((path) => path.split('/')[1]);
+
+export const labelsOf = (language) => languageFiles(`./${language}/index.js`);
+
+/** A language's name in that language. */
+export const ownNameOf = (language) => languageFiles(`./${language}/language.json`).name;
