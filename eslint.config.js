@@ -69,6 +69,59 @@ const oneWayImports = {
   },
 };
 
+const WORDED_PROP =
+  /^(aria-label|accessibility(Label|Hint)|caption|detail|error|hint|label|message|meta|placeholder|remark|subtitle|\w*[tT]itle)$/;
+const JOINERS = ['accessibleName', 'metaLine'];
+
+/** Whether a string's value ends up between tags, or in a prop that is read out or shown. */
+function isShown(node) {
+  const { parent } = node;
+  switch (parent.type) {
+    case 'JSXAttribute':
+      return WORDED_PROP.test(parent.name.name);
+    case 'JSXExpressionContainer':
+      return parent.parent.type !== 'JSXAttribute' || isShown(parent);
+    case 'CallExpression':
+      return JOINERS.includes(parent.callee.name);
+    case 'ConditionalExpression':
+      return parent.test !== node && isShown(parent);
+    case 'BinaryExpression':
+      return parent.operator === '+' && isShown(parent);
+    case 'LogicalExpression':
+    case 'TemplateLiteral':
+      return isShown(parent);
+    default:
+      return false;
+  }
+}
+
+/** A capitalised word that is not compared with anything, as a key's name is, or thrown. */
+const readsAsSentence = ({ parent }, text) =>
+  /^\p{Lu}\p{Ll}+(?![\p{L}\d])/u.test(text) &&
+  !/^[!=]==$/.test(parent.operator) &&
+  parent.type !== 'NewExpression';
+
+const wordsInLabels = {
+  create(context) {
+    const report = (node) =>
+      context.report({ node, message: 'Words belong in constants/labels/, in every language.' });
+    const hasLetters = (text) => /\p{L}/u.test(text);
+    function check(node, text) {
+      if (hasLetters(text) && (isShown(node) || readsAsSentence(node, text))) report(node);
+    }
+    return {
+      JSXText: (node) => hasLetters(node.value) && report(node),
+      Literal: (node) => typeof node.value === 'string' && check(node, node.value),
+      TemplateLiteral: (node) => check(node, node.quasis.map(({ value }) => value.raw).join(' ')),
+    };
+  },
+};
+
+const ONE_LANGUAGE = {
+  regex: 'constants/labels/[^/]+/',
+  message: 'Take labels from useLabels(), which follows the language.',
+};
+
 export default [
   { ignores: ['.build/', '.expo/', 'android/', 'dist/', 'ios/'] },
   js.configs.recommended,
@@ -89,6 +142,14 @@ export default [
     files: filesIn(Object.keys(MAY_IMPORT)),
     plugins: { layout: { rules: { 'one-way-imports': oneWayImports } } },
     rules: { 'layout/one-way-imports': 'error' },
+  },
+  {
+    files: filesIn(['app', 'components', ...STATE]),
+    plugins: { wording: { rules: { 'words-in-labels': wordsInLabels } } },
+    rules: {
+      'wording/words-in-labels': 'error',
+      'no-restricted-imports': ['error', { patterns: [ONE_LANGUAGE] }],
+    },
   },
   {
     files: APP_FILES,

@@ -26,5 +26,5 @@ export function safeFileName(name, type) {
     .slice(0, MAX_STEM_LENGTH)
     .join('')
     .replace(/[.\s]+$/, '');
-  return `${shortStem || 'document'}${extension ? `.${extension}` : ''}`;
+  return `${shortStem || 'file'}${extension ? `.${extension}` : ''}`;
 }

@@ -1,12 +1,10 @@
+import { distinct } from '../../utils/lists';
 import { languageFiles } from './languageFiles';
 
 export const FALLBACK_LANGUAGE = 'en';
 
 /** The folders' names, which are language codes. */
-export const LANGUAGES = languageFiles
-  .keys()
-  .filter((path) => path.endsWith('/index.js'))
-  .map((path) => path.split('/')[1]);
+export const LANGUAGES = distinct([...languageFiles.keys()].map((path) => path.split('/')[1]));
 
 export const labelsOf = (language) => languageFiles(`./${language}/index.js`);
 

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 const SOURCES = `
   app assets components config constants context contract data hooks public theme utils
-  app.json babel.config.cjs index.js metro.config.cjs package-lock.json
+  app.config.cjs app.json babel.config.cjs index.js metro.config.cjs package-lock.json
   .env .env.local .env.production .env.production.local
   scripts/lib/webBuild.js
 `

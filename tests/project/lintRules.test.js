@@ -35,3 +35,32 @@ test('code that runs on phones may not use what Hermes lacks', async () => {
   }
   assert.equal(await findings('utils/a.js', 'Object.values({}).map(String)'), '');
 });
+
+test('a component holds no words of its own', async () => {
+  const inComponent = (jsx) =>
+    findings(
+      'components/A.jsx',
+      `export const A = ({ a, B, metaLine }) => [a, B, metaLine, ${jsx}];`,
+    );
+  const worded = [
+    '<B>no marks</B>',
+    '<B title="saved" />',
+    '<B aria-label={`${a} left`} />',
+    "<B>{a ? a + ' days' : null}</B>",
+    "<B hint={a ?? 'none'} />",
+    "metaLine(a, 'late')",
+    "{ done: 'All done' }",
+  ];
+  for (const jsx of worded) assert.match(await inComponent(jsx), /^Words belong in/, jsx);
+  const wordless = [
+    '<B icon="menu-book" variant="plain" key={`usual ${a}`} />',
+    "<B title={a === 'Enter' ? a.one : `${a.two} · 6`} />",
+    "new Error('Say which one')",
+  ];
+  for (const jsx of wordless) assert.equal(await inComponent(jsx), '', jsx);
+});
+
+test('a component imports no single language', async () => {
+  const code = "export { COMMON } from '../constants/labels/en/common';";
+  assert.match(await findings('components/a.js', code), /useLabels/);
+});

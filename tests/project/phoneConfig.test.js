@@ -70,6 +70,14 @@ test('iOS explains only the photos and camera that the picker links, and does no
   assert.ok(!ios.infoPlist.UIFileSharingEnabled);
 });
 
+test('both phones are told of each language, and iOS of its permission texts', () => {
+  assert.deepEqual(ios.infoPlist.CFBundleLocalizations, ['en', 'it']);
+  assert.equal(application['android:localeConfig'], '@xml/locales_config');
+  assert.match(ios.infoPlist.NSPhotoLibraryUsageDescription, /^Choose a photo/);
+  assert.match(config.locales.it.ios.NSPhotoLibraryUsageDescription, /^Scegli una foto/);
+  assert.match(config.locales.it.ios.NSCameraUsageDescription, /^La fotocamera/);
+});
+
 test('the app has one id and one version', () => {
   assert.match(config.android.package, /^[a-z]+(\.[a-z]+)+$/);
   assert.equal(config.ios.bundleIdentifier, config.android.package);

@@ -37,7 +37,8 @@ export const ATTENDANCE = {
       earlyExits > 0 && earlyExitsText(earlyExits),
     ),
   missedOfSubject({ hours, lessons }) {
-    if (!hours) return lessons ? counted(lessons, 'lezione persa', 'lezioni perse') : 'Nessuna persa';
+    if (!hours)
+      return lessons ? counted(lessons, 'lezione persa', 'lezioni perse') : 'Nessuna persa';
     if (!lessons) return `${hoursText(hours)} ${plural(hours, 'persa', 'perse')}`;
     return `${hoursText(hours)} e ${counted(lessons, 'lezione', 'lezioni')} perse`;
   },

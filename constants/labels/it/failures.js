@@ -32,8 +32,10 @@ export const FAILURES = {
   photoTooLarge: `Scegli una foto sotto i ${megabytes(MAX_PHOTO_BYTES)}.`,
   notAPhoto: 'Quel file non è un’immagine che si possa mostrare.',
   notABackup: 'Quel file non è un backup salvato da questa app. Non è cambiato nulla.',
-  damagedBackup: 'Quel backup è incompleto o danneggiato. Non è cambiato nulla. Prova con un’altra copia.',
-  newerBackup: 'Quel backup viene da una versione più recente dell’app. Aggiornala, poi ripristinalo.',
+  damagedBackup:
+    'Quel backup è incompleto o danneggiato. Non è cambiato nulla. Prova con un’altra copia.',
+  newerBackup:
+    'Quel backup viene da una versione più recente dell’app. Aggiornala, poi ripristinalo.',
   backupTooLarge: `Quel file supera ${megabytes(MAX_BACKUP_BYTES)}, quindi non è un backup. Non è cambiato nulla.`,
   tooMuchToBackUp: `Il backup supererebbe ${megabytes(MAX_BACKUP_BYTES)}. Svuota la cache, che toglie i documenti scaricabili di nuovo, e riprova.`,
   clipboard: 'Il browser non ha permesso di copiare il testo.',
