@@ -1,4 +1,4 @@
-import { MEGABYTE } from '../contract/limits';
+import { MEGABYTE } from '../contract/limits.js';
 
 export const MAX_NICKNAME_LENGTH = 40;
 export const MAX_NOTE_LENGTH = 10_000;

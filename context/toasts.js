@@ -1,11 +1,12 @@
-import { FAILURES } from '../constants/labels/failures';
 import { failureCode } from '../data/Failure';
 import { createStore } from '../utils/store';
 
 export const currentToast = createStore(null);
 
-export const showToast = (message) => currentToast.set({ message });
+/** `messageIn(labels)` words the toast. */
+export const showToast = (messageIn) => currentToast.set({ messageIn });
 
-export const failureMessage = (error) => FAILURES[failureCode(error)];
-
-export const showFailure = (error) => showToast(failureMessage(error));
+export function showFailure(error) {
+  const code = failureCode(error);
+  showToast(({ FAILURES }) => FAILURES[code]);
+}

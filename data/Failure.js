@@ -1,4 +1,4 @@
-/** An expected failure. Its code names a message in `constants/labels/failures.js`. */
+/** An expected failure. Its code names a message in the labels' `FAILURES`. */
 export class Failure extends Error {
   constructor(code, { isTemporary = false, retryAfterMs = null } = {}) {
     super(code);

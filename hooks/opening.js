@@ -1,4 +1,5 @@
 import { eraseDatabase } from '../data/db/database';
+import { loadLanguageChoice } from '../data/device/languageChoice';
 import { withSecondChance } from '../data/device/reopening';
 import { claimStorage } from '../data/device/storageLock';
 import { openDiary } from '../data/diary';
@@ -27,6 +28,7 @@ async function openWithFirstScreen() {
 
 /** Starts to open the diary. `state` comes to hold it, or the reason why it is not open. */
 export function startOpening({ erasesFirst = false } = {}) {
+  loadLanguageChoice();
   const state = createStore({});
   const settled = previousClosed
     .then(() => claimStorage(() => state.set({ isInOtherTab: true })))

@@ -1,4 +1,3 @@
-import { COMMON } from '../constants/labels/common';
 import { showToast, showFailure } from '../context/toasts';
 import { shareText } from '../data/device/sharing';
 
@@ -6,7 +5,7 @@ import { shareText } from '../data/device/sharing';
 export async function shareList(text) {
   try {
     const { isCopied } = await shareText(await text);
-    if (isCopied) showToast(COMMON.copied);
+    if (isCopied) showToast(({ COMMON }) => COMMON.copied);
   } catch (error) {
     showFailure(error);
   }

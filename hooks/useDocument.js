@@ -1,6 +1,5 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
-import { DOCUMENTS } from '../constants/labels/messages';
 import { useDiary } from '../context/diary';
 import { useProfile } from '../context/profile';
 import { showToast } from '../context/toasts';
@@ -31,7 +30,7 @@ export function useDocument(document) {
     const outcome = await getFile(id, document)
       .then(async (file) => {
         if (waiting.current !== own) return;
-        if (file.isOutdated) showToast(DOCUMENTS.olderCopy);
+        if (file.isOutdated) showToast(({ DOCUMENTS }) => DOCUMENTS.olderCopy);
         await recipient?.(file);
       })
       .catch((error) => ({ recipient, errorCode: failureCode(error) }));

@@ -1,7 +1,14 @@
 import { useMemo } from 'react';
+import { useLabels } from '../context/language';
 import { allMarks, subjectNames } from '../data/reads/grades';
 import { overallAverage, overallTrend } from '../utils/overall';
-import { marksOfPeriod, offeredPeriod, summariseSubjects, WHOLE_YEAR } from '../utils/subjects';
+import {
+  marksOfPeriod,
+  offeredPeriod,
+  summariseSubjects,
+  termCountOf,
+  WHOLE_YEAR,
+} from '../utils/subjects';
 import { useRead } from './useRead';
 import { useSetting } from './useStore';
 
@@ -26,6 +33,9 @@ export function useGradeSummary(wantedPeriod = WHOLE_YEAR) {
     };
   }, [yearMarks, wantedPeriod, method]);
 }
+
+/** The labels that name a term, which depend on how many the profile's year has. */
+export const useTermLabels = () => useLabels().TERMS_BY_COUNT[termCountOf(useRead(allMarks) ?? [])];
 
 export const useSubjectName = (subjectKey) =>
   useRead(subjectNames)?.find((each) => each.subjectKey === subjectKey)?.subject;

@@ -1,8 +1,9 @@
-import { MISSED } from '../constants/labels/missed';
+import { useLabels } from '../context/language';
 import { useProfile } from '../context/profile';
 
 /** "What I missed" or, for a parent, the same with the child's name. */
 export function useMissedTitle() {
+  const { MISSED } = useLabels();
   const { account, nickname, studentName } = useProfile();
   const childName = nickname ?? studentName.trim().split(/\s+/)[0];
   return MISSED.title(account.role === 'parent' ? childName : null);

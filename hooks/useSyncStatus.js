@@ -1,4 +1,3 @@
-import { STATUS } from '../constants/labels/status';
 import { SECTION_NAMES } from '../contract/sections';
 import { useDiary } from '../context/diary';
 import { useProfile } from '../context/profile';
@@ -73,10 +72,10 @@ export function useRefresh({ everyone = false } = {}) {
   return async () => {
     // It may tell of the last try's failure.
     currentToast.set(null);
-    if (connection.isOffline.get()) return showToast(STATUS.offlineToast);
+    if (connection.isOffline.get()) return showToast(({ STATUS }) => STATUS.offlineToast);
     if (everyone) return sync.syncEveryone({ asksForStudents: true });
-    if (!isServed(profile)) return showToast(STATUS.notSynced);
-    if (profile.account.lastAuthError) return showToast(STATUS.signInNeeded);
+    if (!isServed(profile)) return showToast(({ STATUS }) => STATUS.notSynced);
+    if (profile.account.lastAuthError) return showToast(({ STATUS }) => STATUS.signInNeeded);
     await sync.syncProfile(profile.id);
     // A sync that met a new year or a rejected password left only older failures on record.
     const synced = household.find(profile.id);
@@ -85,7 +84,8 @@ export function useRefresh({ everyone = false } = {}) {
     const states = await readStates().catch(() => []);
     const failed = states.filter((state) => state.errorCode);
     return (
-      failed.length > 0 && showToast(STATUS.refreshFailed(failed.map((state) => state.section)))
+      failed.length > 0 &&
+      showToast(({ STATUS }) => STATUS.refreshFailed(failed.map((state) => state.section)))
     );
   };
 }

@@ -57,3 +57,9 @@ export function markWeight(weight) {
   if (number === null || Math.abs(number) > HIGHEST_WEIGHT) return null;
   return text.endsWith('%') ? Number((number / 100).toFixed(9)) : number;
 }
+
+/** A number in quarter steps, as a teacher writes it: 8½. */
+export function quarterText(value) {
+  const fraction = ['', '¼', '½', '¾'][(value % 1) * 4];
+  return `${Math.floor(value) || (fraction ? '' : 0)}${fraction}`;
+}

@@ -6,11 +6,12 @@ export const WHOLE_YEAR = 'year';
 const LATEST_TERM_FIRST = ['T3', 'T2', 'T1'];
 const LAST_MARKS = 3;
 
-/** The periods to choose from. Most schools have two terms, so a third needs a mark to show. */
+/** Most schools have two terms, so a third needs a mark to show. */
+export const termCountOf = (marks) => (marks.some((mark) => mark.period === 'T3') ? 3 : 2);
+
+/** The periods to choose from. */
 export const periodsOf = (marks) => [
-  'T1',
-  'T2',
-  ...(marks.some((mark) => mark.period === 'T3') ? ['T3'] : []),
+  ...['T1', 'T2', 'T3'].slice(0, termCountOf(marks)),
   WHOLE_YEAR,
 ];
 

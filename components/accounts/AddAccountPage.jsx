@@ -2,9 +2,8 @@ import { useNavigation } from 'expo-router';
 import { useNavigationState, usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { ACCOUNTS, ROLE_NAMES } from '../../constants/labels/accounts';
-import { FAILURES } from '../../constants/labels/failures';
 import { useDiary } from '../../context/diary';
+import { useLabels } from '../../context/language';
 import { credentialsSchema } from '../../contract/signIn';
 import { useCredentialsForm } from '../../hooks/useCredentialsForm';
 import { Page } from '../shell/Page';
@@ -21,6 +20,7 @@ const EMPTY_FORM = { schoolCode: '', userCode: '', password: '', role: 'student'
 const HOME = { index: 0, routes: [{ name: '(tabs)' }] };
 
 function RoleChoice({ form }) {
+  const { ACCOUNTS, ROLE_NAMES } = useLabels();
   const { value, onChange } = useController({ control: form.control, name: 'role' }).field;
   return (
     <Labelled label={ACCOUNTS.role}>
@@ -37,6 +37,7 @@ function RoleChoice({ form }) {
 
 /** A register refuses the wrong role just as it does a wrong password. */
 function Refusal({ form }) {
+  const { ACCOUNTS, FAILURES } = useLabels();
   const role = useWatch({ control: form.control, name: 'role' });
   const [triedRole] = useState(role);
   const mayBeRole = form.failure === 'rejected' && role === triedRole;
@@ -46,6 +47,7 @@ function Refusal({ form }) {
 }
 
 export function AddAccountPage() {
+  const { ACCOUNTS } = useLabels();
   const { accounts } = useDiary();
   const navigation = useNavigation();
   const [isAdded, setAdded] = useState(false);

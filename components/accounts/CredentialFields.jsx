@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { ACCOUNTS } from '../../constants/labels/accounts';
+import { useLabels } from '../../context/language';
 import { GlyphButton } from '../ui/Button';
 import { Field } from '../ui/Field';
 
 export function CredentialField({ form, name, ...props }) {
+  const { ACCOUNTS } = useLabels();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -27,6 +28,7 @@ export function CredentialField({ form, name, ...props }) {
 }
 
 export function PasswordField({ form, ...props }) {
+  const { ACCOUNTS } = useLabels();
   const [isShown, setShown] = useState(false);
   return (
     <CredentialField

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { ACCOUNTS, ROLE_NAMES } from '../../constants/labels/accounts';
-import { accessibleName, metaLine } from '../../constants/labels/common';
 import { PATHS } from '../../constants/routes';
 import { useDiary } from '../../context/diary';
+import { useLabels } from '../../context/language';
 import { openPage } from '../../hooks/navigation';
 import { useHousehold } from '../../hooks/useStore';
 import { hasLargeText } from '../../theme/typography';
+import { accessibleName, metaLine } from '../../utils/phrases';
 import { profilesOfAccount, schoolOf, yearsOf } from '../../utils/profiles';
 import { Avatar } from '../profiles/Avatar';
 import { Page } from '../shell/Page';
@@ -26,6 +26,8 @@ const styles = StyleSheet.create({
 });
 
 function StudentLine({ profile, profiles }) {
+  const labels = useLabels();
+  const { ACCOUNTS } = labels;
   const { accounts } = useDiary();
   const pastYears = yearsOf(profiles, profile).length - 1;
   return (
@@ -44,7 +46,7 @@ function StudentLine({ profile, profiles }) {
               title={ACCOUNTS.deleteProfile}
               label={accessibleName(ACCOUNTS.deleteProfile, profile.studentName)}
               asks={{
-                ...removalQuestion(profiles, { profileId: profile.id }),
+                ...removalQuestion(labels, profiles, { profileId: profile.id }),
                 title: ACCOUNTS.deleteProfileTitle(profile.studentName),
                 confirmTitle: ACCOUNTS.deleteConfirm,
                 onConfirm: () => accounts.deleteProfile(profile.id),
@@ -69,6 +71,8 @@ function Detail({ label, value }) {
 }
 
 function AccountCard({ account, profiles }) {
+  const labels = useLabels();
+  const { ACCOUNTS, ROLE_NAMES } = labels;
   const { accounts } = useDiary();
   const own = profilesOfAccount(profiles, account);
   const school = schoolOf(profiles, account);
@@ -106,19 +110,20 @@ function AccountCard({ account, profiles }) {
           title={ACCOUNTS.remove}
           label={accessibleName(ACCOUNTS.remove, account.userCode, account.schoolCode)}
           asks={{
-            ...removalQuestion(profiles, { accountId: account.id }),
+            ...removalQuestion(labels, profiles, { accountId: account.id }),
             title: ACCOUNTS.removeTitle(account.role, school),
             confirmTitle: ACCOUNTS.removeConfirm,
             onConfirm: () => accounts.remove(account.id),
           }}
         />
       </Row>
-      {isSignedOut && <Button variant="filled" {...signInAction(account.id)} />}
+      {isSignedOut && <Button variant="filled" {...signInAction(labels, account.id)} />}
     </Card>
   );
 }
 
 export function ManageAccountsPage() {
+  const { ACCOUNTS } = useLabels();
   const { accounts, profiles } = useHousehold();
   return (
     <Page title={ACCOUNTS.manage}>

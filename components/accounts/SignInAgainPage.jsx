@@ -1,7 +1,5 @@
-import { ACCOUNTS } from '../../constants/labels/accounts';
-import { FAILURES } from '../../constants/labels/failures';
-import { STATUS } from '../../constants/labels/status';
 import { useDiary } from '../../context/diary';
+import { useLabels } from '../../context/language';
 import { credentialsSchema } from '../../contract/signIn';
 import { goBack } from '../../hooks/navigation';
 import { useCredentialsForm } from '../../hooks/useCredentialsForm';
@@ -16,9 +14,12 @@ import { PasswordField } from './CredentialFields';
 
 const PASSWORD_ONLY = credentialsSchema.pick({ password: true });
 
-const describe = (code) => (code === 'offline' ? ACCOUNTS.offlineSignIn : FAILURES[code]);
+const describe = ({ ACCOUNTS, FAILURES }, code) =>
+  code === 'offline' ? ACCOUNTS.offlineSignIn : FAILURES[code];
 
 export function SignInAgainPage({ accountId }) {
+  const labels = useLabels();
+  const { ACCOUNTS, STATUS } = labels;
   const { accounts } = useDiary();
   const account = useHousehold().accounts.find(({ id }) => id === accountId);
   const form = useCredentialsForm({
@@ -33,7 +34,7 @@ export function SignInAgainPage({ accountId }) {
       <FormScroll>
         <Text tone="secondary">{ACCOUNTS.passwordFor(account)}</Text>
         <PasswordField form={form} autoFocus />
-        {form.failure && <FormFailure message={describe(form.failure)} />}
+        {form.failure && <FormFailure message={describe(labels, form.failure)} />}
         <Button
           variant="filled"
           title={STATUS.signInAgain}

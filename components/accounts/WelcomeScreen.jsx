@@ -1,9 +1,7 @@
 import { View } from 'react-native';
-import { ACCOUNTS } from '../../constants/labels/accounts';
-import { COMMON } from '../../constants/labels/common';
-import { PRIVACY } from '../../constants/labels/privacy';
 import { PATHS } from '../../constants/routes';
 import { themedStyles } from '../../context/appearance';
+import { useLabels } from '../../context/language';
 import { openPage } from '../../hooks/navigation';
 import { useAbout } from '../../hooks/useAbout';
 import { RADIUS } from '../../theme/metrics';
@@ -27,6 +25,7 @@ const useStyles = themedStyles((palette) => ({
 }));
 
 export function WelcomeScreen() {
+  const { ACCOUNTS, COMMON, PRIVACY } = useLabels();
   const { platform } = useAbout();
   return (
     <Centred>

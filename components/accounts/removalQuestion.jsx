@@ -1,5 +1,4 @@
-import { ACCOUNTS } from '../../constants/labels/accounts';
-import { PROFILES } from '../../constants/labels/profiles';
+import { useLabels } from '../../context/language';
 import { isServed } from '../../utils/profiles';
 import { scopeOfRemoval } from '../../utils/removals';
 import { Column } from '../ui/Layout';
@@ -7,18 +6,19 @@ import { Notice } from '../ui/Notice';
 import { Meta, Text } from '../ui/Text';
 
 function StudentYears({ years, staysOnDevice }) {
-  const labels = years.map(({ schoolYear }) => schoolYear ?? PROFILES.unnamedYear);
+  const { ACCOUNTS, PROFILES } = useLabels();
+  const names = years.map(({ schoolYear }) => schoolYear ?? PROFILES.unnamedYear);
   return (
     <Column>
       <Text variant="strong">{years[0].studentName}</Text>
-      <Meta>{ACCOUNTS.yearsThatGo(labels)}</Meta>
+      <Meta>{ACCOUNTS.yearsThatGo(names)}</Meta>
       <Meta>{staysOnDevice ? ACCOUNTS.studentStays : ACCOUNTS.studentGoes}</Meta>
     </Column>
   );
 }
 
 /** The part of a `Confirmation` that says exactly what a removal takes. */
-export function removalQuestion(profiles, removal) {
+export function removalQuestion({ ACCOUNTS }, profiles, removal) {
   const scope = scopeOfRemoval(profiles, removal);
   const isForGood = scope.profiles.some((profile) => !isServed(profile) || profile.isClosed);
   return {

@@ -1,8 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AGENDA } from '../../constants/labels/agenda';
-import { SECTION_TITLES } from '../../constants/labels/common';
+import { useLabels } from '../../context/language';
 import { lessonWeek } from '../../data/reads/lessonWeek';
 import { useAgendaWeek } from '../../hooks/useAgendaWeek';
 import { useHomeworkAhead } from '../../hooks/useHomework';
@@ -24,6 +23,7 @@ const styles = StyleSheet.create({
 
 /** A link may name the `view` and the `day` to show, and an `item` of that day. */
 export function AgendaScreen({ view: linkedView, day: linkedDay, item: linkedItem }) {
+  const { AGENDA, SECTION_TITLES } = useLabels();
   const [view, setView] = useState('homework');
   const [query, setQuery] = useState('');
   const ahead = useHomeworkAhead();

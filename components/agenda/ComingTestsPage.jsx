@@ -1,4 +1,4 @@
-import { TESTS } from '../../constants/labels/homework';
+import { useLabels } from '../../context/language';
 import { useHomeworkAhead } from '../../hooks/useHomework';
 import { StudentPage } from '../shell/Page';
 import { SectionEmpty } from '../status/SectionEmpty';
@@ -9,6 +9,7 @@ import { TestCard } from './TestCard';
 const renderRow = (test) => <TestCard test={test} />;
 
 export function ComingTestsPage() {
+  const { TESTS } = useLabels();
   return (
     <StudentPage title={TESTS.coming} section="homework">
       <List

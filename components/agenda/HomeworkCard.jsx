@@ -1,15 +1,14 @@
 import { View } from 'react-native';
-import { AGENDA } from '../../constants/labels/agenda';
-import { accessibleName, metaLine } from '../../constants/labels/common';
-import { HOMEWORK } from '../../constants/labels/homework';
 import { PATHS } from '../../constants/routes';
 import { themedStyles } from '../../context/appearance';
+import { useLabels } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { setDone } from '../../data/db/homework';
 import { openPage } from '../../hooks/navigation';
 import { useInstantToggle, useWrite } from '../../hooks/useWrite';
 import { SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import { subjectLook } from '../../theme/subjects';
+import { accessibleName, metaLine } from '../../utils/phrases';
 import { Pill } from '../ui/Accented';
 import { GlyphButton } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -38,6 +37,7 @@ const useStyles = themedStyles((palette) => ({
 }));
 
 function DetailsButton({ homework: { key, text, isOwn } }) {
+  const { HOMEWORK } = useLabels();
   return (
     <GlyphButton
       icon={isOwn ? 'edit' : 'more-horiz'}
@@ -54,6 +54,7 @@ function DetailsButton({ homework: { key, text, isOwn } }) {
  * A search passes the `words` to mark.
  */
 export function HomeworkCard(props) {
+  const { AGENDA, HOMEWORK } = useLabels();
   const { homework, showsDueDay, remark, words, isSought, isOnOwnPage, children } = props;
   const isNew = props.isNew ?? homework.isNew;
   const { key, subject, subjectKey, text, assignedOn, isOwn, isTest, isInferred } = homework;

@@ -1,5 +1,4 @@
-import { SECTION_TITLES } from '../../constants/labels/common';
-import { HOMEWORK } from '../../constants/labels/homework';
+import { useLabels } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { pickSubject, setIsTest } from '../../data/db/homework';
 import { oneHomework } from '../../data/reads/homework';
@@ -16,6 +15,7 @@ import { StudyListButton } from './StudyListButton';
 import { SubjectSelect } from './SubjectSelect';
 
 function Corrections({ homework }) {
+  const { HOMEWORK } = useLabels();
   const { key, canPickSubject, isSubjectGuessed } = homework;
   const saveIsTest = useWrite(setIsTest);
   const saveSubject = useWrite(pickSubject);
@@ -38,6 +38,7 @@ function Corrections({ homework }) {
 
 /** One of the school's entries, with what the user can correct about it. */
 export function HomeworkPage({ recordKey = '' }) {
+  const { HOMEWORK, SECTION_TITLES } = useLabels();
   const { isPast } = useProfile();
   const homework = useRead(oneHomework, { today: useTodayInYear(), key: recordKey });
   return (

@@ -1,6 +1,4 @@
-import { AGENDA } from '../../constants/labels/agenda';
-import { HOMEWORK } from '../../constants/labels/homework';
-import { STATUS } from '../../constants/labels/status';
+import { useLabels } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { homeworkWeek } from '../../data/reads/homework';
 import { useWeekRead } from '../../hooks/useAgendaWeek';
@@ -24,12 +22,14 @@ const dotsOf = (items) =>
 
 /** The user's own tasks must not pass for all the work that there is. */
 function NotDownloadedNotice() {
+  const { STATUS } = useLabels();
   const health = useSectionHealth()?.homework;
   if (!health || health.isDownloaded || health.isUnused) return null;
   return <Notice>{STATUS.sectionMissing('homework')}</Notice>;
 }
 
 function WeekFooter({ week, loaded }) {
+  const { AGENDA } = useLabels();
   const isParent = useProfile().account.role === 'parent';
   return (
     <Spaced>
@@ -47,6 +47,7 @@ function WeekFooter({ week, loaded }) {
 }
 
 export function HomeworkWeek({ week, tests }) {
+  const { HOMEWORK } = useLabels();
   const loaded = useWeekRead(homeworkWeek, week.monday);
   const { items, nextDay } = loaded ?? {};
   return (

@@ -1,9 +1,8 @@
 import { Platform, View } from 'react-native';
-import { AGENDA } from '../../constants/labels/agenda';
-import { accessibleName } from '../../constants/labels/common';
-import { shortDay, weekdayOf } from '../../constants/labels/dates';
 import { themedStyles, usePalette } from '../../context/appearance';
+import { useLabels } from '../../context/language';
 import { RADIUS } from '../../theme/metrics';
+import { accessibleName } from '../../utils/phrases';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 
@@ -40,6 +39,7 @@ const useStyles = themedStyles((palette) => ({
 }));
 
 export function StripDay({ marking: { day, dot, isToday, isChosen }, onPress }) {
+  const { AGENDA, shortDay, weekdayOf } = useLabels();
   const styles = useStyles();
   const { accents, onPrimary } = usePalette();
   const ink = dot && (isChosen ? onPrimary : accents[DOTS[dot].accent].ink);

@@ -1,11 +1,11 @@
-import { AGENDA } from '../../constants/labels/agenda';
-import { HOMEWORK } from '../../constants/labels/homework';
+import { useLabels } from '../../context/language';
 import { subjectNames } from '../../data/reads/grades';
 import { useRead } from '../../hooks/useRead';
 import { Select } from '../ui/Select';
 
 /** One of the student's subjects, or none. `value` and a choice are `{ subjectKey, subject }`. */
 export function SubjectSelect({ value, onChange, hint }) {
+  const { AGENDA, HOMEWORK } = useLabels();
   const known = useRead(subjectNames) ?? [];
   // A task keeps its subject when the register no longer names it.
   const names = new Map(

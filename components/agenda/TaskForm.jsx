@@ -4,8 +4,8 @@ import { useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 import { MAX_TASK_LENGTH } from '../../config/limits';
-import { HOMEWORK, TASKS } from '../../constants/labels/homework';
 import { PATHS } from '../../constants/routes';
+import { useLabels } from '../../context/language';
 import { deleteTask, saveTask } from '../../data/db/homework';
 import { openTab } from '../../hooks/navigation';
 import { useWrite } from '../../hooks/useWrite';
@@ -18,18 +18,10 @@ import { GuardedButton } from '../ui/GuardedButton';
 import { LeaveGuard } from '../ui/LeaveGuard';
 import { SubjectSelect } from './SubjectSelect';
 
-const taskSchema = () =>
-  z
-    .object({
-      text: z
-        .string()
-        .trim()
-        .min(1, TASKS.noText)
-        .max(MAX_TASK_LENGTH, TASKS.tooLong(MAX_TASK_LENGTH)),
-    })
-    .passthrough();
+const TASK_SCHEMA = z.object({ text: z.string().trim().min(1).max(MAX_TASK_LENGTH) }).passthrough();
 
 function TaskFields({ control }) {
+  const { HOMEWORK, TASKS } = useLabels();
   const kind = useController({ control, name: 'kind' }).field;
   const subject = useController({ control, name: 'subject' }).field;
   const day = useController({ control, name: 'dueOn' }).field;
@@ -53,7 +45,7 @@ function TaskFields({ control }) {
         hint={TASKS.hint}
         value={value}
         onChangeText={onChange}
-        error={error?.message}
+        error={error && (error.type === 'too_big' ? TASKS.tooLong(MAX_TASK_LENGTH) : TASKS.noText)}
       />
       <SubjectSelect value={subject.value} onChange={subject.onChange} />
       <DayField label={TASKS.day} value={day.value} onChange={day.onChange} />
@@ -63,9 +55,10 @@ function TaskFields({ control }) {
 
 /** Saving or deleting ends on the task's day in Agenda. Leaving with changes asks first. */
 export function TaskForm({ task }) {
+  const { TASKS } = useLabels();
   const [key] = useState(() => task.key ?? randomUUID());
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(taskSchema()),
+    resolver: zodResolver(TASK_SCHEMA),
     defaultValues: {
       kind: task.isTest ? 'test' : 'task',
       text: task.text,

@@ -1,6 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { AGENDA } from '../../constants/labels/agenda';
-import { longDay, shortDay } from '../../constants/labels/dates';
+import { useLabels } from '../../context/language';
 import { useToday } from '../../hooks/useToday';
 import { groupBy } from '../../utils/lists';
 import { Pill } from '../ui/Accented';
@@ -16,10 +15,13 @@ export const rowsByDay = (items, dayOfItem) =>
 const WIDTH_FOR_LONG_DAY = 360;
 
 /** How to write a day in a heading, so that its tags stay on the same line. */
-export const useDayTitle = () =>
-  useWindowDimensions().width < WIDTH_FOR_LONG_DAY ? shortDay : longDay;
+export const useDayTitle = () => {
+  const { longDay, shortDay } = useLabels();
+  return useWindowDimensions().width < WIDTH_FOR_LONG_DAY ? shortDay : longDay;
+};
 
 export function DayHeading({ day, tag, ...props }) {
+  const { AGENDA } = useLabels();
   const today = useToday();
   const titleOf = useDayTitle();
   const nearName = AGENDA.nearDay(day, today);

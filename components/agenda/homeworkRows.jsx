@@ -1,6 +1,4 @@
-import { AGENDA } from '../../constants/labels/agenda';
-import { shortDay } from '../../constants/labels/dates';
-import { HOMEWORK } from '../../constants/labels/homework';
+import { useLabels } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { useSeen } from '../../hooks/useSeen';
 import { useToday } from '../../hooks/useToday';
@@ -12,6 +10,7 @@ import { HomeworkCard } from './HomeworkCard';
 import { StudyListButton } from './StudyListButton';
 
 function DueDayHeading({ day, items }) {
+  const { AGENDA, HOMEWORK, shortDay } = useLabels();
   const today = useToday();
   const { isPast } = useProfile();
   const nearName = day && AGENDA.nearDay(day, today);

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { ATTENDANCE } from '../../constants/labels/attendance';
-import { accessibleName, metaLine } from '../../constants/labels/common';
 import { PATHS } from '../../constants/routes';
+import { useLabels } from '../../context/language';
 import { openPage } from '../../hooks/navigation';
 import { SPACE } from '../../theme/metrics';
 import { hasLargeText } from '../../theme/typography';
+import { accessibleName, metaLine } from '../../utils/phrases';
 import { IconSquare } from '../ui/Accented';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -21,9 +21,11 @@ const styles = StyleSheet.create({
 
 /** An entry, which opens its own page. `news` is its pill while it is new or changed. */
 export function AttendanceRow({ entry, news }) {
+  const labels = useLabels();
+  const { ATTENDANCE } = labels;
   const title = ATTENDANCE.types[entry.type];
-  const when = metaLine(ATTENDANCE.days(entry.days), lengthOf(entry));
-  const pills = [statusOf(entry), news].filter(Boolean);
+  const when = metaLine(ATTENDANCE.days(entry.days), lengthOf(labels, entry));
+  const pills = [statusOf(labels, entry), news].filter(Boolean);
   const justification = ATTENDANCE.justification(entry);
   return (
     <Card

@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
-import { ATTENDANCE } from '../../constants/labels/attendance';
-import { monthName } from '../../constants/labels/dates';
+import { useLabels } from '../../context/language';
 import { attendanceRecord } from '../../data/reads/attendance';
 import { useRead } from '../../hooks/useRead';
 import { useSeen } from '../../hooks/useSeen';
@@ -26,6 +25,7 @@ const rowsByMonth = (entries) =>
   ]);
 
 function MonthHeading({ month, entries }) {
+  const { ATTENDANCE, monthName } = useLabels();
   const totals = attendanceTotals(entries.flatMap((entry) => entry.events));
   return (
     <>
@@ -36,6 +36,8 @@ function MonthHeading({ month, entries }) {
 }
 
 export function AttendanceScreen() {
+  const labels = useLabels();
+  const { ATTENDANCE } = labels;
   useShownSection('attendance');
   const record = useRead(attendanceRecord);
   const { onItemsInView, isShownAsNew } = useSeen('attendance');
@@ -45,7 +47,7 @@ export function AttendanceScreen() {
       rows={rows}
       renderRow={({ key, entry, entries }) =>
         entry ? (
-          <AttendanceRow entry={entry} news={newsOf(entry, isShownAsNew)} />
+          <AttendanceRow entry={entry} news={newsOf(labels, entry, isShownAsNew)} />
         ) : (
           <MonthHeading month={key} entries={entries} />
         )

@@ -1,8 +1,9 @@
-import { ATTENDANCE_SUMMARY as SUMMARY } from '../../constants/labels/attendance';
+import { useLabels } from '../../context/language';
 import { SummaryCard, SummaryText } from '../ui/SummaryCard';
 
 /** Leads with the share attended or, where no lessons are known, with the days absent. */
 export function AttendanceSummary({ totals, share }) {
+  const { ATTENDANCE_SUMMARY: SUMMARY } = useLabels();
   const lead = share
     ? {
         title: SUMMARY.attended,

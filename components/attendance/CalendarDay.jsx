@@ -1,13 +1,12 @@
 import { View } from 'react-native';
-import { ATTENDANCE } from '../../constants/labels/attendance';
-import { accessibleName } from '../../constants/labels/common';
-import { longDay } from '../../constants/labels/dates';
 import { PATHS } from '../../constants/routes';
 import { themedStyles } from '../../context/appearance';
+import { useLabels } from '../../context/language';
 import { openPage } from '../../hooks/navigation';
 import { RADIUS, TOUCH_TARGET } from '../../theme/metrics';
 import { isToJustify } from '../../utils/attendance';
 import { distinct } from '../../utils/lists';
+import { accessibleName } from '../../utils/phrases';
 import { useTintFills } from '../ui/Accented';
 import { Icon } from '../ui/Icon';
 import { Tap } from '../ui/Tap';
@@ -43,6 +42,8 @@ export const useDayStyles = themedStyles((palette) => ({
 }));
 
 function EventDay({ day, number, events, isToday }) {
+  const labels = useLabels();
+  const { ATTENDANCE, longDay } = labels;
   const styles = useDayStyles();
   const types = distinct(events.map((event) => event.type)).sort();
   const { accent } = EVENT_LOOKS[types[0]];
@@ -51,7 +52,7 @@ function EventDay({ day, number, events, isToday }) {
   const kinds = types.map((type) => ATTENDANCE.types[type]);
   return (
     <Tap
-      label={accessibleName(longDay(day), ...kinds, statusOf(opened)?.text)}
+      label={accessibleName(longDay(day), ...kinds, statusOf(labels, opened)?.text)}
       onPress={() => openPage(PATHS.attendanceEvent(opened.key))}
       style={styles.target}
     >

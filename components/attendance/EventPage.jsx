@@ -1,8 +1,6 @@
 import { useEffect } from 'react';
-import { ATTENDANCE, ATTENDANCE_EVENT as EVENT } from '../../constants/labels/attendance';
-import { longDay } from '../../constants/labels/dates';
-import { MISSED } from '../../constants/labels/missed';
 import { PATHS } from '../../constants/routes';
+import { useLabels } from '../../context/language';
 import { attendanceRecord } from '../../data/reads/attendance';
 import { missedWork } from '../../data/reads/missed';
 import { openPage } from '../../hooks/navigation';
@@ -28,6 +26,8 @@ import { EVENT_LOOKS, lengthOf, newsOf, statusOf } from './eventWords';
 import { StatusPills } from './StatusPills';
 
 function EntryDetails({ entry }) {
+  const labels = useLabels();
+  const { ATTENDANCE_EVENT: EVENT, longDay } = labels;
   const { onItemsInView, isShownAsNew } = useSeen('attendance');
   useEffect(() => {
     onItemsInView(entry.events);
@@ -44,8 +44,10 @@ function EntryDetails({ entry }) {
         <Column fills>
           <Heading>{EVENT.longDays(entry.days)}</Heading>
           <Row wraps gap="sm">
-            <Text tone="secondary">{lengthOf(entry) ?? EVENT.noLength}</Text>
-            <StatusPills pills={[statusOf(entry), newsOf(entry, isShownAsNew)].filter(Boolean)} />
+            <Text tone="secondary">{lengthOf(labels, entry) ?? EVENT.noLength}</Text>
+            <StatusPills
+              pills={[statusOf(labels, entry), newsOf(labels, entry, isShownAsNew)].filter(Boolean)}
+            />
           </Row>
         </Column>
       </Row>
@@ -56,12 +58,13 @@ function EntryDetails({ entry }) {
         </Column>
       ))}
       {isToJustify(entry) && <Notice accent="gold">{EVENT.howToJustify}</Notice>}
-      {!statusOf(entry) && <Notice>{EVENT.noStatus}</Notice>}
+      {!statusOf(labels, entry) && <Notice>{EVENT.noStatus}</Notice>}
     </Card>
   );
 }
 
 function MissedLink({ date }) {
+  const { MISSED } = useLabels();
   const [timeAway] = useRead(missedWork, { date, today: useToday() })?.timesAway ?? [];
   const { lessons = [], tests = [], stillDue = [], pastDue = [] } = timeAway ?? {};
   return (
@@ -76,6 +79,7 @@ function MissedLink({ date }) {
 
 /** The entry that holds the event with this key, and the way to what it missed. */
 export function EventPage({ recordKey }) {
+  const { ATTENDANCE, ATTENDANCE_EVENT: EVENT } = useLabels();
   const entries = useRead(attendanceRecord)?.entries;
   const entry = entries?.find(({ events }) => events.some((event) => event.key === recordKey));
   const sharesDay = (other) =>

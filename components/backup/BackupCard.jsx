@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
-import { BACKUP } from '../../constants/labels/backup';
 import { useDiary } from '../../context/diary';
+import { useLabels } from '../../context/language';
 import { showToast } from '../../context/toasts';
 import { Card } from '../ui/Card';
 import { GuardedButton } from '../ui/GuardedButton';
@@ -9,12 +9,13 @@ import { Heading, Meta } from '../ui/Text';
 import { RestoreButton } from './RestoreButton';
 
 export function BackupCard() {
+  const { BACKUP } = useLabels();
   const { backup } = useDiary();
 
   async function save() {
     await backup.save();
     // A share sheet does not tell whether the file was saved, or where.
-    if (Platform.OS === 'web') showToast(BACKUP.downloaded);
+    if (Platform.OS === 'web') showToast(({ BACKUP }) => BACKUP.downloaded);
   }
 
   return (

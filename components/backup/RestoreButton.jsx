@@ -1,19 +1,20 @@
 import { useState } from 'react';
-import { BACKUP } from '../../constants/labels/backup';
 import { useDiary } from '../../context/diary';
+import { useLabels } from '../../context/language';
 import { failureMessage, showToast } from '../../context/toasts';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 
 /** Picks a backup and restores it. A refusal stays under the button, to be read in full. */
 export function RestoreButton() {
+  const { BACKUP } = useLabels();
   const { backup, preferences, sync } = useDiary();
   const [{ isBusy = false, isRestoring, failure }, setProgress] = useState({});
 
   async function restore() {
     const outcome = await backup.restore(() => setProgress({ isBusy: true, isRestoring: true }));
     if (!outcome) return;
-    showToast(BACKUP.restored(outcome.savedAt));
+    showToast(({ BACKUP }) => BACKUP.restored(outcome.savedAt));
     if (preferences.settings.get().autoSync) sync.syncEveryone({ asksForStudents: true });
   }
 

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
-import { metaLine } from '../../constants/labels/common';
-import { COMMUNICATIONS, DOCUMENTS } from '../../constants/labels/messages';
+import { useLabels } from '../../context/language';
 import { setSeen } from '../../data/db/flags';
 import { oneCommunication } from '../../data/reads/messages';
 import { useRead } from '../../hooks/useRead';
 import { useSeenOnPage } from '../../hooks/useSeen';
 import { useToday } from '../../hooks/useToday';
 import { useWrite } from '../../hooks/useWrite';
+import { metaLine } from '../../utils/phrases';
 import { DocumentControls } from '../documents/DocumentControls';
 import { StudentPage } from '../shell/Page';
 import { NewsPill } from '../status/NewsPill';
@@ -27,6 +27,7 @@ function useOpenedOnce({ key, revision }) {
 }
 
 function Letter({ communication }) {
+  const { COMMUNICATIONS, DOCUMENTS } = useLabels();
   const { title, date, sender, body, attachments, changedAt } = communication;
   const isNew = useSeenOnPage('communications', communication);
   useOpenedOnce(communication);
@@ -56,6 +57,7 @@ function Letter({ communication }) {
 }
 
 export function CommunicationPage({ recordKey = '' }) {
+  const { COMMUNICATIONS } = useLabels();
   const communication = useRead(oneCommunication, { key: recordKey });
   return (
     <StudentPage title={COMMUNICATIONS.one} section="communications">

@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { accessibleName, COMMON, metaLine, SECTION_TITLES } from '../../constants/labels/common';
-import { shortDay } from '../../constants/labels/dates';
-import { COMMUNICATIONS, NEWS } from '../../constants/labels/messages';
 import { PATHS } from '../../constants/routes';
+import { useLabels } from '../../context/language';
 import { communicationsPage } from '../../data/reads/messages';
 import { openPage } from '../../hooks/navigation';
 import { usePagedRead } from '../../hooks/useRead';
+import { accessibleName, metaLine } from '../../utils/phrases';
 import { StudentPage } from '../shell/Page';
 import { SectionEmpty } from '../status/SectionEmpty';
 import { SectionNotices } from '../status/SectionNotices';
@@ -18,6 +17,7 @@ import { SearchField } from '../ui/SearchField';
 const COMMUNICATIONS_PER_PAGE = 40;
 
 function CommunicationRow({ communication }) {
+  const { COMMON, COMMUNICATIONS, NEWS, shortDay } = useLabels();
   const { key, title, date, sender, isNew, changedAt, hasAttachments } = communication;
   const shownTitle = title || COMMUNICATIONS.untitled;
   const meta = metaLine(
@@ -43,6 +43,7 @@ function CommunicationRow({ communication }) {
 const renderRow = (communication) => <CommunicationRow communication={communication} />;
 
 export function CommunicationsPage() {
+  const { COMMON, COMMUNICATIONS, SECTION_TITLES } = useLabels();
   const [typed, setTyped] = useState('');
   const query = typed.trim();
   const [page, loadMore] = usePagedRead(communicationsPage, { query }, COMMUNICATIONS_PER_PAGE);

@@ -1,15 +1,13 @@
-import { COMMON, accessibleName } from '../../constants/labels/common';
-import { FAILURES } from '../../constants/labels/failures';
-import { DOCUMENTS } from '../../constants/labels/messages';
-import { STATUS } from '../../constants/labels/status';
+import { useLabels } from '../../context/language';
 import { useDocument } from '../../hooks/useDocument';
+import { accessibleName } from '../../utils/phrases';
 import { ThinBar } from '../ui/Accented';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { Meta } from '../ui/Text';
 
-function stateText({ progress, isStored, isOutdated, isOversized }) {
+function stateText({ DOCUMENTS }, { progress, isStored, isOutdated, isOversized }) {
   if (progress) return DOCUMENTS.progress(progress);
   if (isOutdated) return DOCUMENTS.outdated;
   if (isOversized) return DOCUMENTS.oversized;
@@ -18,6 +16,8 @@ function stateText({ progress, isStored, isOutdated, isOversized }) {
 
 /** Opens or shares a report card's document or an attachment, and shows how its download goes. */
 export function DocumentControls({ document, openTitle }) {
+  const labels = useLabels();
+  const { COMMON, DOCUMENTS, FAILURES, STATUS } = labels;
   const file = useDocument(document);
   const { progress, errorCode } = file;
   const named = (title) => ({ title, label: accessibleName(title, document.name) });
@@ -35,7 +35,7 @@ export function DocumentControls({ document, openTitle }) {
         {progress && <Button variant="plain" {...named(DOCUMENTS.cancel)} onPress={file.cancel} />}
       </Row>
       {progress?.size > 0 && <ThinBar fraction={Math.min(1, progress.received / progress.size)} />}
-      <Meta>{stateText(file)}</Meta>
+      <Meta>{stateText(labels, file)}</Meta>
       {errorCode && (
         <Notice
           accent="bad"

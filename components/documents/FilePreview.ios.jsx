@@ -1,7 +1,7 @@
 import { Modal } from 'react-native';
 import { WebView } from 'react-native-webview';
-import { COMMON } from '../../constants/labels/common';
 import { usePalette } from '../../context/appearance';
+import { useLabels } from '../../context/language';
 import { showFailure } from '../../context/toasts';
 import { shareFile } from '../../data/device/sharing';
 import { previewedFile } from '../../data/device/viewer';
@@ -13,6 +13,7 @@ import { GlyphButton } from '../ui/Button';
 const close = () => previewedFile.set(null);
 
 export function FilePreview() {
+  const { COMMON } = useLabels();
   const file = useStore(previewedFile);
   const { page } = usePalette();
   if (!file) return null;

@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { SECTION_TITLES } from '../../constants/labels/common';
-import { REPORT_CARDS } from '../../constants/labels/messages';
+import { useLabels } from '../../context/language';
 import { allReportCards } from '../../data/reads/documents';
 import { useRead } from '../../hooks/useRead';
 import { useSeen } from '../../hooks/useSeen';
@@ -25,6 +24,7 @@ const styles = StyleSheet.create({
 });
 
 export function PeriodCard({ card, isNew }) {
+  const { REPORT_CARDS } = useLabels();
   return (
     <Card>
       <Row top>
@@ -52,6 +52,7 @@ export function PeriodCard({ card, isNew }) {
 }
 
 export function ReportCardsPage() {
+  const { REPORT_CARDS, SECTION_TITLES } = useLabels();
   const { onItemsInView, isShownAsNew } = useSeen('reportCards');
   return (
     <StudentPage title={SECTION_TITLES.reportCards} section="reportCards">

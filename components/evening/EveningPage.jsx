@@ -1,11 +1,12 @@
 import { useDeferredValue } from 'react';
-import { EVENING, eveningText } from '../../constants/labels/evening';
-import { STATUS } from '../../constants/labels/status';
+import { useLabels } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { allQuestions } from '../../data/reads/overview';
+import { useTermLabels } from '../../hooks/useGrades';
 import { useEvening, useIsKnown } from '../../hooks/useOverview';
 import { useRead } from '../../hooks/useRead';
 import { useSectionHealth } from '../../hooks/useSyncStatus';
+import { eveningText } from '../../utils/eveningText';
 import { ShareButton } from '../lessons/ShareButton';
 import { StudentPage } from '../shell/Page';
 import { useAgeText } from '../status/Banners';
@@ -25,6 +26,7 @@ const FIRST_BRIEFS = 2;
 
 // A list that reuses its rows would hand one subject's typed text to another, so all are drawn.
 function Briefs({ briefs, otherNotes }) {
+  const { EVENING } = useLabels();
   const shownCount = useDeferredValue(Infinity, FIRST_BRIEFS);
   const knowsMarks = useIsKnown('grades');
   return (
@@ -55,6 +57,9 @@ function Briefs({ briefs, otherNotes }) {
 
 /** The text owns up to what the page does: how old it is, and what it lacks. */
 function ShareEvening({ evening }) {
+  const TERMS = useTermLabels();
+  const labels = useLabels();
+  const { STATUS } = labels;
   const profile = useProfile();
   const health = useSectionHealth();
   const questions = useRead(allQuestions);
@@ -65,10 +70,17 @@ function ShareEvening({ evening }) {
     return skippedCount > 0 && STATUS.skipped(section, skippedCount, skippedField);
   }
   const caveats = () => [age, ...['grades', ...ALSO_NEEDED].map(gapsOf)];
-  return <ShareButton compose={() => eveningText(profile, { ...evening, questions }, caveats())} />;
+  return (
+    <ShareButton
+      compose={() =>
+        eveningText({ ...labels, TERMS }, profile, { ...evening, questions }, caveats())
+      }
+    />
+  );
 }
 
 export function EveningPage() {
+  const { EVENING } = useLabels();
   const evening = useEvening();
   const hasBriefs = evening?.briefs.length > 0;
   const knowsMarks = useIsKnown('grades');

@@ -1,13 +1,12 @@
-import { metaLine } from '../../constants/labels/common';
-import { shortDay } from '../../constants/labels/dates';
-import { EVENING } from '../../constants/labels/evening';
-import { NOTES } from '../../constants/labels/messages';
+import { useLabels } from '../../context/language';
+import { metaLine } from '../../utils/phrases';
 import { Pill } from '../ui/Accented';
 import { Column, Row } from '../ui/Layout';
 import { Meta, Text } from '../ui/Text';
 
 /** Each note says first whom it is for, so that a class's never reads as the student's. */
 export function NoteLines({ notes: { shown, moreCount } }) {
+  const { EVENING, NOTES, shortDay } = useLabels();
   return (
     <>
       {shown.map(({ key, kind, text, date, teacher }) => (

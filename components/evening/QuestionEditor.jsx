@@ -1,18 +1,19 @@
 import { useState } from 'react';
 import { MAX_NOTE_LENGTH } from '../../config/limits';
-import { accessibleName } from '../../constants/labels/common';
-import { EVENING } from '../../constants/labels/evening';
+import { useLabels } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { saveQuestion } from '../../data/db/questions';
 import { allQuestions } from '../../data/reads/overview';
 import { useRead } from '../../hooks/useRead';
 import { useWrite } from '../../hooks/useWrite';
 import { questionOf } from '../../utils/evening';
+import { accessibleName } from '../../utils/phrases';
 import { Button } from '../ui/Button';
 import { SavingField } from '../ui/SavingField';
 
 /** A button until there is a question, since a dozen empty fields would bury the marks. */
 export function QuestionEditor({ subjectKey, subject }) {
+  const { EVENING } = useLabels();
   const { isPast } = useProfile();
   const select = (questions) => questionOf(questions, subjectKey);
   const question = useRead(allQuestions, undefined, { select });

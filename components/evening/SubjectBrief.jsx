@@ -1,15 +1,12 @@
 import { StyleSheet } from 'react-native';
-import { ATTENDANCE } from '../../constants/labels/attendance';
-import { metaLine } from '../../constants/labels/common';
-import { shortDay } from '../../constants/labels/dates';
-import { EVENING } from '../../constants/labels/evening';
-import { averageText, GRADES } from '../../constants/labels/grades';
-import { OVERVIEW } from '../../constants/labels/profiles';
 import { themedStyles } from '../../context/appearance';
+import { useLabels } from '../../context/language';
+import { useTermLabels } from '../../hooks/useGrades';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { subjectLook } from '../../theme/subjects';
 import { hasLargeText, textScale } from '../../theme/typography';
 import { levelOf } from '../../utils/marks';
+import { metaLine } from '../../utils/phrases';
 import { isSlipping } from '../../utils/progress';
 import { WHOLE_YEAR } from '../../utils/subjects';
 import { MarkChip } from '../grades/MarkChip';
@@ -35,6 +32,8 @@ const useStyles = themedStyles((palette) => ({
 }));
 
 function Averages({ terms, average }) {
+  const TERMS = useTermLabels();
+  const { averageText } = useLabels();
   const width = { flexBasis: AVERAGE_WIDTH * textScale() };
   // One term is the whole year so far, unless some marks have no term.
   const isYearNews = terms.length !== 1 || terms[0].average !== average;
@@ -43,7 +42,7 @@ function Averages({ terms, average }) {
     <Row wraps gap="sm" style={useStyles().averages}>
       {shown.map((each) => (
         <Column key={each.period} accessible centred style={[styles.grows, width]}>
-          <Meta centred>{GRADES.periods[each.period]}</Meta>
+          <Meta centred>{TERMS.names[each.period]}</Meta>
           <Text variant="title" tone={levelOf(each.average)}>
             {averageText(each.average)}
           </Text>
@@ -54,6 +53,7 @@ function Averages({ terms, average }) {
 }
 
 function MarkLine({ mark: { valueText, value, date, kind, comment } }) {
+  const { GRADES, shortDay } = useLabels();
   return (
     <Row top wraps style={styles.mark}>
       <MarkChip valueText={valueText} value={value} style={styles.chip} />
@@ -67,10 +67,12 @@ function MarkLine({ mark: { valueText, value, date, kind, comment } }) {
 
 /** All that there is to talk about with one subject's teacher. `brief` is from `eveningOf`. */
 export function SubjectBrief({ brief, knowsMarks }) {
+  const TERMS = useTermLabels();
+  const { ATTENDANCE, EVENING, GRADES } = useLabels();
   const { subjectKey, subject, teachers, standing, average, missed, lastMarks, notes } = brief;
   const pills = [
     standing.isBelowSix && [levelOf(standing.average), GRADES.belowSix],
-    isSlipping(brief) && ['warning', OVERVIEW.move(brief.move)],
+    isSlipping(brief) && ['warning', TERMS.move(brief.move)],
     knowsMarks && !lastMarks.length && ['neutral', EVENING.noMarks],
     missed && ['neutral', ATTENDANCE.missedOfSubject(missed)],
   ].filter(Boolean);

@@ -1,7 +1,6 @@
 // A child's page for one line of Family: the `item` that the line names, or all that it counts.
 import { useMemo, useState } from 'react';
-import { SECTION_TITLES } from '../../constants/labels/common';
-import { ATTENTION, CONCERNS } from '../../constants/labels/family';
+import { useLabels } from '../../context/language';
 import { attendanceRecord } from '../../data/reads/attendance';
 import { allReportCards } from '../../data/reads/documents';
 import { notesPage } from '../../data/reads/messages';
@@ -36,6 +35,7 @@ function useKept(records, isWanted) {
 const namedOrNew = (item) => (record) => (item ? record.key === item : record.isNew);
 
 function ListPage({ title, section, as: Rows = List, ...props }) {
+  const { ATTENTION } = useLabels();
   const empty = { icon: 'done-all', title: ATTENTION.gone, hint: ATTENTION.goneHint };
   return (
     <StudentPage title={title} section={section}>
@@ -49,6 +49,7 @@ function ListPage({ title, section, as: Rows = List, ...props }) {
 }
 
 function Marks({ item }) {
+  const { ATTENTION, CONCERNS } = useLabels();
   const summary = useGradeSummary();
   const marks = useKept(summary?.yearMarks, namedOrNew(item));
   const subject = item && summary?.subjects.find(({ key }) => key === marks[0]?.subjectKey);
@@ -65,6 +66,7 @@ function Marks({ item }) {
 }
 
 function BelowSix() {
+  const { ATTENTION } = useLabels();
   return (
     <ListPage
       title={ATTENTION.belowSix}
@@ -76,6 +78,7 @@ function BelowSix() {
 }
 
 function Notes({ item }) {
+  const { ATTENTION, CONCERNS } = useLabels();
   const { onItemsInView, isShownAsNew } = useSeen('notes');
   return (
     <ListPage
@@ -89,6 +92,7 @@ function Notes({ item }) {
 }
 
 function ReportCard({ item }) {
+  const { CONCERNS } = useLabels();
   const { onItemsInView, isShownAsNew } = useSeen('reportCards');
   return (
     <ListPage
@@ -101,14 +105,18 @@ function ReportCard({ item }) {
   );
 }
 
-function Events({ title, isWanted }) {
+function Events({ kind, isWanted }) {
+  const labels = useLabels();
+  const { ATTENTION } = labels;
   const { onItemsInView, isShownAsNew } = useSeen('attendance');
   return (
     <ListPage
-      title={title}
+      title={ATTENTION[kind]}
       section="attendance"
       rows={useKept(useRead(attendanceRecord)?.entries, ({ events }) => events.some(isWanted))}
-      renderRow={(entry) => <AttendanceRow entry={entry} news={newsOf(entry, isShownAsNew)} />}
+      renderRow={(entry) => (
+        <AttendanceRow entry={entry} news={newsOf(labels, entry, isShownAsNew)} />
+      )}
       onItemsInView={(entries) => onItemsInView(entries.flatMap(({ events }) => events))}
     />
   );
@@ -116,6 +124,7 @@ function Events({ title, isWanted }) {
 
 /** Here the `item` is a due day. Without one it is the work for the next lesson. */
 function HomeworkDay({ item = null }) {
+  const { SECTION_TITLES } = useLabels();
   const items = useHomeworkAhead()?.items.filter(({ dueOn }) => dueOn === item);
   return (
     <ListPage title={SECTION_TITLES.homework} section="homework" {...useHomeworkRows(items)} />
@@ -127,8 +136,8 @@ const PAGES = {
   belowSix: () => <BelowSix />,
   notes: (item) => <Notes key={item} item={item} />,
   reportCard: (item) => <ReportCard key={item} item={item} />,
-  toJustify: () => <Events title={ATTENTION.toJustify} isWanted={isToJustify} />,
-  events: () => <Events title={ATTENTION.events} isWanted={(event) => event.isNew} />,
+  toJustify: () => <Events kind="toJustify" isWanted={isToJustify} />,
+  events: () => <Events kind="events" isWanted={(event) => event.isNew} />,
   homework: (item) => <HomeworkDay item={item} />,
 };
 

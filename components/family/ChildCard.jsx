@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { accessibleName } from '../../constants/labels/common';
-import { FAMILY } from '../../constants/labels/family';
 import { PATHS } from '../../constants/routes';
+import { useLabels } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { useChildOverview, useOpenChild } from '../../hooks/useFamily';
 import { useIsSyncing, useRefresh } from '../../hooks/useSyncStatus';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { isAllClear, isSerious } from '../../utils/family';
+import { accessibleName } from '../../utils/phrases';
 import { displayName } from '../../utils/profiles';
 import { StandingNotice } from '../status/Banners';
 import { useRetryAction } from '../status/StaleNotice';
@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
 });
 
 function BelowSix({ subjects }) {
+  const { FAMILY } = useLabels();
   const child = useProfile();
   const open = useOpenChild();
   const text = FAMILY.belowSix(subjects.map(({ subject }) => subject));
@@ -66,6 +67,7 @@ function BelowSix({ subjects }) {
 
 /** Why the card may not tell everything, with what could mend that. */
 function GapNotice({ gap }) {
+  const { FAMILY } = useLabels();
   const retry = useRetryAction();
   const update = { title: FAMILY.refresh, isBusy: useIsSyncing(), onPress: useRefresh() };
   if (gap === 'standing') return <StandingNotice />;
@@ -83,6 +85,8 @@ function GapNotice({ gap }) {
 
 /** The first `room` of the concerns, with the rest behind a button that says how serious they are. */
 function Concerns({ concerns, room }) {
+  const labels = useLabels();
+  const { FAMILY } = labels;
   const child = useProfile();
   const [isOpen, setOpen] = useState(false);
   const shown = isOpen ? concerns : concerns.slice(0, room);
@@ -95,7 +99,7 @@ function Concerns({ concerns, room }) {
           <Row key={`${concern.kind} ${concern.items[0].key}`} gap="xs">
             <ChildLine
               child={child}
-              line={concernLine(concern)}
+              line={concernLine(labels, concern)}
               trailing={hasMore ? false : undefined}
               style={styles.fills}
             />
@@ -123,6 +127,7 @@ function Concerns({ concerns, room }) {
 
 /** The child in scope. It has `room` for so many rows under its heading, and shows at least one. */
 export function ChildCard({ room }) {
+  const { FAMILY } = useLabels();
   const child = useProfile();
   const overview = useChildOverview();
   const { gap, belowSix = [], concerns = [] } = overview ?? {};

@@ -1,14 +1,12 @@
 import { StyleSheet } from 'react-native';
-import { ACCOUNTS } from '../../constants/labels/accounts';
-import { accessibleName, metaLine } from '../../constants/labels/common';
-import { FAMILY } from '../../constants/labels/family';
-import { averageText, GRADES } from '../../constants/labels/grades';
 import { PATHS } from '../../constants/routes';
+import { useLabels } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { useOpenChild } from '../../hooks/useFamily';
 import { SPACE } from '../../theme/metrics';
 import { hasLargeText } from '../../theme/typography';
 import { levelOf } from '../../utils/marks';
+import { accessibleName, metaLine } from '../../utils/phrases';
 import { displayName, isParentsView } from '../../utils/profiles';
 import { Avatar } from '../profiles/Avatar';
 import { useAgeText } from '../status/Banners';
@@ -26,6 +24,7 @@ const styles = StyleSheet.create({
 });
 
 function Trend({ change }) {
+  const { GRADES } = useLabels();
   const direction = Math.sign(change) + 1;
   const tone = ['bad', 'secondary', 'good'][direction];
   return (
@@ -44,6 +43,7 @@ function Trend({ change }) {
 
 /** Who a card is about, with the overall average once the `overview` is read. Opens the profile. */
 export function ChildHeading({ overview }) {
+  const { ACCOUNTS, FAMILY, averageText } = useLabels();
   const child = useProfile();
   const open = useOpenChild();
   const age = useAgeText();

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { accessibleName } from '../../constants/labels/common';
-import { GRADES } from '../../constants/labels/grades';
+import { useLabels } from '../../context/language';
 import { useOpenChild } from '../../hooks/useFamily';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { hasLargeText } from '../../theme/typography';
 import { levelOf } from '../../utils/marks';
+import { accessibleName } from '../../utils/phrases';
 import { displayName } from '../../utils/profiles';
 import { MarkChip } from '../grades/MarkChip';
 import { useTintFills } from '../ui/Accented';
@@ -42,19 +42,20 @@ function Sign({ line: { mark, icon, accent } }) {
   );
 }
 
-function nameOf({ mark, title, meta }, whose) {
+function nameOf({ GRADES }, { mark, title, meta }, whose) {
   const name = accessibleName(mark && GRADES.markText(mark.valueText), title, meta, whose);
   return mark ? GRADES.withLevel(name, levelOf(mark.value)) : name;
 }
 
 /** One of `lines`, which opens that page of the `child`. `whose` ends its accessible name. */
 export function ChildLine(props) {
+  const labels = useLabels();
   const { child, line, whose = displayName(child), isBold = true, trailing, style } = props;
   const open = useOpenChild();
   const isStacked = hasLargeText();
   return (
     <Tap
-      label={nameOf(line, whose)}
+      label={nameOf(labels, line, whose)}
       onPress={() => open(child, line.page)}
       style={[isStacked ? styles.stacked : styles.line, style]}
     >

@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { accessibleName } from '../../constants/labels/common';
-import { FAMILY } from '../../constants/labels/family';
 import { PATHS } from '../../constants/routes';
+import { useLabels } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { childDigest } from '../../data/reads/family';
 import { openPage } from '../../hooks/navigation';
@@ -10,6 +9,7 @@ import { useHasPainted } from '../../hooks/useHasPainted';
 import { useReadOfEach } from '../../hooks/useRead';
 import { useToday } from '../../hooks/useToday';
 import { concernsOf, isSerious } from '../../utils/family';
+import { accessibleName } from '../../utils/phrases';
 import { displayName } from '../../utils/profiles';
 import { CountBadge } from '../ui/Accented';
 import { Icon } from '../ui/Icon';
@@ -37,6 +37,7 @@ function useOthersInNeed() {
 
 /** Opens Family from a parent's header, and counts the other children who need attention. */
 export function FamilyButton() {
+  const { FAMILY } = useLabels();
   const names = useOthersInNeed().map(displayName);
   return (
     <Tap

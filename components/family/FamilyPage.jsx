@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { FAMILY } from '../../constants/labels/family';
 import { useDiary } from '../../context/diary';
+import { useLabels } from '../../context/language';
 import { ProfileScope } from '../../context/profile';
 import { childDigest } from '../../data/reads/family';
 import { useFamily } from '../../hooks/useFamily';
@@ -29,7 +29,7 @@ const roomOfCard = (childCount) => ({ 1: 9, 2: 4 })[childCount] ?? 3;
 const feedPart = (key, title, rows) =>
   rows.length ? [{ type: 'heading', key, title }, ...rowsByDay(rows, (row) => row.item.date)] : [];
 
-function feedRows(family, digests) {
+function feedRows(family, digests, titles) {
   const rows = feedOf(family, digests).map((row) => ({
     ...row,
     type: 'feed',
@@ -38,8 +38,8 @@ function feedRows(family, digests) {
   const isRecent = (row) => row.item.date >= digests[0].since;
   const earlier = rows.filter((row) => !isRecent(row));
   return [
-    ...feedPart('recent', FAMILY.feed, rows.filter(isRecent)),
-    ...feedPart('earlier', FAMILY.earlier, earlier),
+    ...feedPart('recent', titles.feed, rows.filter(isRecent)),
+    ...feedPart('earlier', titles.earlier, earlier),
   ];
 }
 
@@ -49,7 +49,7 @@ const ROWS = {
       <ChildCard room={room} />
     </ProfileScope>
   ),
-  footnote: () => <Meta>{FAMILY.footnote}</Meta>,
+  footnote: ({ text }) => <Meta>{text}</Meta>,
   heading: ({ title }) => <GroupHeading variant="title" title={title} />,
   day: ({ day }) => <DayHeading day={day} />,
   feed: (row) => <FeedRow row={row} showsNames={row.showsNames} />,
@@ -58,6 +58,7 @@ const ROWS = {
 const renderRow = (row) => ROWS[row.type](row);
 
 function RefreshAll() {
+  const { FAMILY } = useLabels();
   const refresh = useRefresh({ everyone: true });
   const hasJobs = useStore(useDiary().sync.jobs, (jobs) => Object.values(jobs).some(Boolean));
   const isBusy = !useIsOffline() && hasJobs;
@@ -65,6 +66,7 @@ function RefreshAll() {
 }
 
 export function FamilyPage() {
+  const { FAMILY } = useLabels();
   const family = useFamily();
   const digests = useReadOfEach(childDigest, family, { today: useToday() });
   const hasPainted = useHasPainted();
@@ -74,10 +76,10 @@ export function FamilyPage() {
     if (!hasPainted) return cards.slice(0, CARDS_IN_VIEW);
     return [
       ...cards,
-      { type: 'footnote', key: 'footnote' },
-      ...(digests.every(Boolean) ? feedRows(family, digests) : []),
+      { type: 'footnote', key: 'footnote', text: FAMILY.footnote },
+      ...(digests.every(Boolean) ? feedRows(family, digests, FAMILY) : []),
     ];
-  }, [family, digests, hasPainted]);
+  }, [FAMILY, family, digests, hasPainted]);
   return (
     <Page
       title={FAMILY.title}

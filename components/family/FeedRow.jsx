@@ -1,6 +1,7 @@
-import { accessibleName, COMMON } from '../../constants/labels/common';
 import { themedStyles } from '../../context/appearance';
+import { useLabels } from '../../context/language';
 import { RADIUS, SPACE } from '../../theme/metrics';
+import { accessibleName } from '../../utils/phrases';
 import { displayName } from '../../utils/profiles';
 import { Pill, UnreadDot } from '../ui/Accented';
 import { Row } from '../ui/Layout';
@@ -19,11 +20,13 @@ const useStyles = themedStyles((palette) => ({
 
 /** A row of `feedOf`. A parent of one needs no name on it. */
 export function FeedRow({ row: { child, item, children }, showsNames }) {
+  const labels = useLabels();
+  const { COMMON } = labels;
   const styles = useStyles();
   return (
     <ChildLine
       child={child}
-      line={recordLine(item)}
+      line={recordLine(labels, item)}
       whose={accessibleName(...children.map(displayName), item.isNew && COMMON.unread)}
       isBold={item.isNew}
       trailing={item.isNew ? <UnreadDot /> : undefined}

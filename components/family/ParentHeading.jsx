@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { accessibleName } from '../../constants/labels/common';
-import { PARENT } from '../../constants/labels/family';
 import { PATHS } from '../../constants/routes';
+import { useLabels } from '../../context/language';
 import { openPage } from '../../hooks/navigation';
 import { useFamily, useParent } from '../../hooks/useFamily';
 import { SPACE } from '../../theme/metrics';
+import { accessibleName } from '../../utils/phrases';
 import { hasParent } from '../../utils/profiles';
 import { Icon } from '../ui/Icon';
 import { Column } from '../ui/Layout';
@@ -24,6 +24,7 @@ const styles = StyleSheet.create({
 
 /** Heads Family with the parent's own name and photo, and opens the page that sets them. */
 export function ParentHeading() {
+  const { PARENT } = useLabels();
   const family = useFamily();
   const name = useParent()?.name;
   const meta = (hasParent(family) ? PARENT.children : PARENT.students)(family.length);

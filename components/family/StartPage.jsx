@@ -1,8 +1,8 @@
 import { Redirect, usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { PARENT } from '../../constants/labels/family';
 import { PATHS } from '../../constants/routes';
 import { useDiary } from '../../context/diary';
+import { useLabels } from '../../context/language';
 import { showFailure } from '../../context/toasts';
 import { useHousehold, useSetting } from '../../hooks/useStore';
 import { hasFamily } from '../../utils/profiles';
@@ -36,6 +36,7 @@ export function StartPage({ children }) {
 }
 
 export function StartPageChoice() {
+  const { PARENT } = useLabels();
   const { preferences } = useDiary();
   const isOn = useSetting('opensOnFamily');
   const isOffered = useHousehold(({ profiles }) => hasFamily(profiles));

@@ -1,4 +1,4 @@
-import { GRADES } from '../../constants/labels/grades';
+import { useLabels } from '../../context/language';
 import { subjectNames, subjectTargets } from '../../data/reads/grades';
 import { useChosenPeriod } from '../../hooks/useChosenPeriod';
 import { useGradeSummary } from '../../hooks/useGrades';
@@ -16,6 +16,7 @@ import { OutsidePeriod, PeriodFilter } from './PeriodFilter';
 import { SubjectRow } from './SubjectRow';
 
 function Overview({ summary, onChoosePeriod }) {
+  const { GRADES } = useLabels();
   const { yearMarks, marks, period, method } = summary;
   const hasMarks = yearMarks.length > 0;
   return (

@@ -1,9 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { accessibleName, COMMON, metaLine } from '../../constants/labels/common';
-import { shortDay } from '../../constants/labels/dates';
-import { GRADES } from '../../constants/labels/grades';
 import { PATHS } from '../../constants/routes';
+import { useLabels } from '../../context/language';
 import { openPage } from '../../hooks/navigation';
 import { useToday } from '../../hooks/useToday';
 import { SPACE } from '../../theme/metrics';
@@ -11,6 +9,7 @@ import { hasLargeText } from '../../theme/typography';
 import { exclusionOf } from '../../utils/averages';
 import { latestMarks } from '../../utils/latestMarks';
 import { levelOf } from '../../utils/marks';
+import { accessibleName, metaLine } from '../../utils/phrases';
 import { Pill } from '../ui/Accented';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -33,9 +32,11 @@ const styles = StyleSheet.create({
 });
 
 function LatestMark({ mark, before, after, period, method }) {
+  const labels = useLabels();
+  const { COMMON, GRADES, shortDay } = labels;
   const day = mark.date === useToday() ? COMMON.today : shortDay(mark.date);
-  const when = metaLine(day, changeText(mark));
-  const news = mark.isNew && newsText(mark);
+  const when = metaLine(day, changeText(labels, mark));
+  const news = mark.isNew && newsText(labels, mark);
   const hasNoEffect = exclusionOf(mark, method) && before === after;
   const effect = hasNoEffect ? GRADES.notAveraged : GRADES.effect(before, after);
   const name = accessibleName(GRADES.markText(mark.valueText), mark.subject, news, when, effect);
@@ -72,6 +73,7 @@ function LatestMark({ mark, before, after, period, method }) {
 
 /** The latest of a period's marks, each with what it did to its subject's average. */
 export function LatestMarks({ marks, period, method }) {
+  const { GRADES } = useLabels();
   const latest = useMemo(() => latestMarks(marks, method), [marks, method]);
   return (
     <Column style={styles.section}>

@@ -1,12 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { metaLine } from '../../constants/labels/common';
-import { shortDay } from '../../constants/labels/dates';
-import { GRADES } from '../../constants/labels/grades';
+import { useLabels } from '../../context/language';
 import { useSetting } from '../../hooks/useStore';
 import { SPACE } from '../../theme/metrics';
 import { hasLargeText } from '../../theme/typography';
 import { countedWeight, exclusionOf } from '../../utils/averages';
 import { isPlainNumber } from '../../utils/marks';
+import { metaLine } from '../../utils/phrases';
 import { Pill } from '../ui/Accented';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
@@ -22,13 +21,13 @@ const styles = StyleSheet.create({
   title: { flexShrink: 1, maxWidth: '100%' },
 });
 
-export const newsText = (mark) => (mark.changedAt ? GRADES.isChanged : GRADES.isNew);
+export const newsText = ({ GRADES }, mark) => (mark.changedAt ? GRADES.isChanged : GRADES.isNew);
 
-export const changeText = ({ previousValueText }) =>
+export const changeText = ({ GRADES }, { previousValueText }) =>
   previousValueText && GRADES.changedFrom(previousValueText);
 
 /** How a mark counts, where that is not obvious from the mark itself. */
-function countingText(mark, method) {
+function countingText({ GRADES }, mark, method) {
   const exclusion = exclusionOf(mark, method);
   if (exclusion) return GRADES.exclusions[exclusion];
   const weight = countedWeight(mark, method);
@@ -41,7 +40,9 @@ function countingText(mark, method) {
 
 /** A mark with all that the teacher wrote. `withSubject` is for a list of several subjects. */
 export function MarkCard({ mark, isNew, withSubject }) {
-  const counting = countingText(mark, useSetting('averageMethod'));
+  const labels = useLabels();
+  const { GRADES, shortDay } = labels;
+  const counting = countingText(labels, mark, useSetting('averageMethod'));
   const kind = GRADES.kinds[mark.kind];
   const isStacked = hasLargeText();
   return (
@@ -55,9 +56,9 @@ export function MarkCard({ mark, isNew, withSubject }) {
       <Column fills={!isStacked} style={isStacked && styles.stacked}>
         <Row wraps gap="sm" style={styles.headline}>
           <Text variant="strong" style={styles.title}>
-            {metaLine(withSubject && mark.subject, kind, changeText(mark))}
+            {metaLine(withSubject && mark.subject, kind, changeText(labels, mark))}
           </Text>
-          {isNew && <Pill accent="violet">{newsText(mark)}</Pill>}
+          {isNew && <Pill accent="violet">{newsText(labels, mark)}</Pill>}
         </Row>
         {mark.comment && <LinkedText>{mark.comment}</LinkedText>}
         <Text tone="secondary">{metaLine(shortDay(mark.date), mark.teacher)}</Text>

@@ -1,8 +1,9 @@
-import { GRADES } from '../../constants/labels/grades';
+import { useLabels } from '../../context/language';
 import { SectionEmpty } from '../status/SectionEmpty';
 
 /** An empty list of marks. With `hasOthers`, it is only the period that has none. */
 export function NoMarks({ hasOthers }) {
+  const { GRADES } = useLabels();
   return (
     <SectionEmpty
       section="grades"

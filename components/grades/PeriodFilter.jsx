@@ -1,16 +1,20 @@
-import { GRADES } from '../../constants/labels/grades';
+import { useLabels } from '../../context/language';
+import { useTermLabels } from '../../hooks/useGrades';
 import { periodsOf, WHOLE_YEAR } from '../../utils/subjects';
 import { Segments } from '../ui/Choices';
 import { Notice } from '../ui/Notice';
 
 /** `yearMarks` are all of the student's, so that every page offers the same periods. */
 export function PeriodFilter({ yearMarks, ...props }) {
-  const options = periodsOf(yearMarks).map((period) => [period, GRADES.periods[period]]);
+  const TERMS = useTermLabels();
+  const { GRADES } = useLabels();
+  const options = periodsOf(yearMarks).map((period) => [period, TERMS.names[period]]);
   return <Segments label={GRADES.period} options={Object.fromEntries(options)} {...props} />;
 }
 
 /** What a term leaves out of `marks` that the user would miss: new marks, and those of no term. */
 export function OutsidePeriod({ marks, period, onChange }) {
+  const { GRADES } = useLabels();
   if (period === WHOLE_YEAR) return null;
   const newCount = marks.filter((mark) => mark.isNew && mark.period !== period).length;
   const termlessCount = marks.filter((mark) => !mark.period).length;

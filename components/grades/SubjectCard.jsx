@@ -1,12 +1,13 @@
-import { averageText, GRADES } from '../../constants/labels/grades';
+import { useLabels } from '../../context/language';
 import { useSetting } from '../../hooks/useStore';
 import { exclusionOf, roundedAverageOf } from '../../utils/averages';
 import { marksOfPeriod, standingOf } from '../../utils/subjects';
 import { SummaryCard } from '../ui/SummaryCard';
-import { standingText } from './SubjectRow';
+import { useStandingText } from './SubjectRow';
 
 /** A subject's average in a period, and its written and oral ones. `marks` are the whole year's. */
 export function SubjectCard({ marks, period }) {
+  const { GRADES, averageText } = useLabels();
   const method = useSetting('averageMethod');
   const shown = marksOfPeriod(marks, period);
   const average = roundedAverageOf(shown, method);
@@ -19,7 +20,7 @@ export function SubjectCard({ marks, period }) {
     <SummaryCard
       title={GRADES.methods[method]}
       figure={averageText(average)}
-      caption={standingText({ average, standing: standingOf(marks, method) })}
+      caption={useStandingText({ average, standing: standingOf(marks, method) })}
       figures={[
         ofKind('written'),
         ofKind('oral'),

@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
-import { SECTION_TITLES } from '../../constants/labels/common';
-import { REVISION } from '../../constants/labels/revision';
 import { PATHS } from '../../constants/routes';
+import { useLabels } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { allMarks } from '../../data/reads/grades';
 import { openPage } from '../../hooks/navigation';
@@ -22,6 +21,7 @@ import { TrendChart } from './TrendChart';
 import { WhatINeed } from './WhatINeed';
 
 function LessonLinks({ subjectKey }) {
+  const { REVISION, SECTION_TITLES } = useLabels();
   return (
     <Spaced>
       <Row wraps gap="sm">
@@ -74,6 +74,7 @@ function SubjectMarks({ yearMarks, subjectKey, linkedPeriod }) {
 
 /** It works from the marks that Grades has read already, so it opens without the database. */
 export function SubjectGradesPage({ subjectKey = '', period }) {
+  const { SECTION_TITLES } = useLabels();
   const yearMarks = useRead(allMarks);
   return (
     <StudentPage title={useSubjectName(subjectKey) ?? SECTION_TITLES.grades} section="grades">

@@ -1,12 +1,13 @@
 import { StyleSheet } from 'react-native';
-import { accessibleName, COMMON } from '../../constants/labels/common';
-import { averageText, GRADES } from '../../constants/labels/grades';
 import { PATHS } from '../../constants/routes';
+import { useLabels } from '../../context/language';
 import { openPage } from '../../hooks/navigation';
+import { useTermLabels } from '../../hooks/useGrades';
 import { SPACE } from '../../theme/metrics';
 import { subjectLook } from '../../theme/subjects';
 import { hasLargeText } from '../../theme/typography';
 import { levelOf } from '../../utils/marks';
+import { accessibleName } from '../../utils/phrases';
 import { agreesWithStanding } from '../../utils/subjects';
 import { IconSquare, Pill } from '../ui/Accented';
 import { Card } from '../ui/Card';
@@ -22,16 +23,19 @@ const styles = StyleSheet.create({
 });
 
 /** Says where a subject stands, with the term's own figure if the `average` beside it differs. */
-export function standingText({ average, standing }) {
-  if (!agreesWithStanding({ average, standing })) return GRADES.standing(standing);
+export function useStandingText({ average, standing }) {
+  const TERMS = useTermLabels();
+  const { GRADES } = useLabels();
+  if (!agreesWithStanding({ average, standing })) return TERMS.standing(standing);
   return standing.isBelowSix && GRADES.belowSix;
 }
 
 /** A subject from `summariseSubjects`, with its last marks. */
 export function SubjectRow({ summary, period }) {
+  const { COMMON, GRADES, averageText } = useLabels();
   const { subjectKey, subject, average, standing, markCount, newCount, lastMarks } = summary;
   const news = newCount > 0 && COMMON.newCount(newCount);
-  const status = standingText(summary);
+  const status = useStandingText(summary);
   const isStacked = hasLargeText();
   return (
     <Card

@@ -2,10 +2,8 @@ import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 import { Circle } from 'react-native-svg';
-import { dayAndMonth } from '../../constants/labels/dates';
-import { GRADES } from '../../constants/labels/grades';
-import { decimal } from '../../constants/labels/numbers';
 import { themedStyles, usePalette } from '../../context/appearance';
+import { useLabels } from '../../context/language';
 import { useIsPageUp } from '../../hooks/useIsPageUp';
 import { useSetting } from '../../hooks/useStore';
 import { COLUMN_WIDTH, SPACE } from '../../theme/metrics';
@@ -33,6 +31,7 @@ const useStyles = themedStyles((palette) => ({
 const axisStart = (values) => Math.min(4, Math.floor(Math.min(...values) / 2) * 2);
 
 function Plot({ marks }) {
+  const { GRADES, dayAndMonth, decimal } = useLabels();
   const palette = usePalette();
   const screenWidth = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
   const averages = runningAverages(marks, useSetting('averageMethod'));
@@ -81,6 +80,7 @@ function Plot({ marks }) {
 
 /** Marks as coloured points, their running average, and the line at 6. They come newest first. */
 export const TrendChart = memo(function TrendChart({ marks }) {
+  const { GRADES } = useLabels();
   const styles = useStyles();
   // The plot is the dearest part of the page, so it follows once the rest is up.
   const isPageUp = useIsPageUp();

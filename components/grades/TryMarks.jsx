@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { NEEDS, quarterText } from '../../constants/labels/grades';
+import { useLabels } from '../../context/language';
+import { useTermLabels } from '../../hooks/useGrades';
 import { roundedAverageOf } from '../../utils/averages';
+import { quarterText } from '../../utils/marks';
 import { marksOfPeriod } from '../../utils/subjects';
 import { QUARTERS } from '../../utils/targets';
 import { Button, GlyphButton } from '../ui/Button';
@@ -17,6 +19,8 @@ const styles = StyleSheet.create({ key: { flexGrow: 1, flexBasis: '20%', padding
 
 /** Tried marks live in this component's state alone, so no real figure can take them in. */
 export function TryMarks({ marks, periods, method, weight }) {
+  const TERMS = useTermLabels();
+  const { NEEDS } = useLabels();
   const [values, setValues] = useState([]);
   const tried = values.map((value) => ({ value, weight }));
   const change = (place, next) =>
@@ -58,7 +62,7 @@ export function TryMarks({ marks, periods, method, weight }) {
       {tried.length > 0 &&
         periods.map((period) => (
           <Row key={period} accessible>
-            <Text fills>{NEEDS.wouldBe(period)}</Text>
+            <Text fills>{TERMS.wouldBe(period)}</Text>
             <MarkChip
               size="large"
               value={roundedAverageOf([...marksOfPeriod(marks, period), ...tried], method)}

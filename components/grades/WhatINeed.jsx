@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { accessibleName, metaLine } from '../../constants/labels/common';
-import { NEEDS, quarterText } from '../../constants/labels/grades';
-import { decimal } from '../../constants/labels/numbers';
+import { useLabels } from '../../context/language';
+import { useTermLabels } from '../../hooks/useGrades';
 import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import { useSetting } from '../../hooks/useStore';
 import { useTarget } from '../../hooks/useTarget';
 import { SPACE } from '../../theme/metrics';
+import { quarterText } from '../../utils/marks';
+import { accessibleName, metaLine } from '../../utils/phrases';
 import { marksOfPeriod } from '../../utils/subjects';
 import {
   MOST_MARKS_AHEAD,
@@ -27,7 +28,7 @@ const styles = StyleSheet.create({
   headline: { justifyContent: 'space-between' },
 });
 
-function answerText({ average, isReached, count, value }) {
+function answerText({ NEEDS }, { average, isReached, count, value }) {
   if (count === null) return NEEDS.outOfReach(MOST_MARKS_AHEAD);
   if (average === null) return NEEDS.first(value);
   if (isReached) return value === 0 ? NEEDS.safeWithAny : NEEDS.safe(value);
@@ -35,10 +36,13 @@ function answerText({ average, isReached, count, value }) {
 }
 
 function Answer({ marks, period, method, goal, isBeingChanged }) {
+  const TERMS = useTermLabels();
+  const labels = useLabels();
+  const { NEEDS } = labels;
   const need = whatIsNeeded(marksOfPeriod(marks, period), method, goal);
-  const answer = answerText(need);
+  const answer = answerText(labels, need);
   const purpose = metaLine(
-    (need.isReached ? NEEDS.toKeep : NEEDS.toReach)(goal.target, period),
+    (need.isReached ? TERMS.toKeep : TERMS.toReach)(goal.target, period),
     need.average !== null && NEEDS.now(need.average),
     method === 'weighted' && goal.nextWeight !== 1 && NEEDS.withWeight(goal.nextWeight),
   );
@@ -55,6 +59,7 @@ function Answer({ marks, period, method, goal, isBeingChanged }) {
 
 /** The next mark that reaches or keeps the subject's target. `marks` are the whole year's. */
 export function WhatINeed({ subjectKey, marks, period }) {
+  const { NEEDS, decimal } = useLabels();
   const method = useSetting('averageMethod');
   const [goal, changeGoal] = useTarget(subjectKey);
   const [isOpen, setOpen] = useState(false);

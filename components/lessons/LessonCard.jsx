@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { metaLine, accessibleName } from '../../constants/labels/common';
-import { shortDay, shortMonth, weekdayOf } from '../../constants/labels/dates';
-import { LESSONS } from '../../constants/labels/lessons';
 import { PATHS } from '../../constants/routes';
+import { useLabels } from '../../context/language';
 import { openPage } from '../../hooks/navigation';
 import { SPACE } from '../../theme/metrics';
 import { subjectLook } from '../../theme/subjects';
 import { hasLargeText } from '../../theme/typography';
+import { accessibleName, metaLine } from '../../utils/phrases';
 import { excerptOf } from '../../utils/search';
 import { useInkFills } from '../ui/Accented';
 import { Card } from '../ui/Card';
@@ -27,6 +26,7 @@ const styles = StyleSheet.create({
 
 /** The card's first column: the day, the hours or, with neither, the subject's icon. */
 function Lead({ lesson: { date, hours, subjectKey }, leadsWithDate }) {
+  const { LESSONS, shortMonth, weekdayOf } = useLabels();
   if (!leadsWithDate && !hours.length) {
     const { icon, accent } = subjectLook(subjectKey);
     return <Icon name={icon} tone={accent} />;
@@ -42,24 +42,29 @@ function Lead({ lesson: { date, hours, subjectKey }, leadsWithDate }) {
   );
 }
 
-const tagsOf = (lesson, showsNote) => [
-  awayTag(lesson),
-  lesson.away && lesson.isCaughtUp && [LESSONS.caughtUp, 'good'],
-  lesson.hasHomework && [LESSONS.homeworkSet, 'blue'],
-  lesson.note && !showsNote && [LESSONS.hasNote, 'violet'],
-  lesson.isBookmarked && [LESSONS.bookmarked, 'violet'],
-];
+const tagsOf = (labels, lesson, showsNote) => {
+  const { LESSONS } = labels;
+  return [
+    awayTag(labels, lesson),
+    lesson.away && lesson.isCaughtUp && [LESSONS.caughtUp, 'good'],
+    lesson.hasHomework && [LESSONS.homeworkSet, 'blue'],
+    lesson.note && !showsNote && [LESSONS.hasNote, 'violet'],
+    lesson.isBookmarked && [LESSONS.bookmarked, 'violet'],
+  ];
+};
 
 function LessonFace({ lesson, leadsWithDate, showsDate, showsNote, words, orphanTag }) {
+  const labels = useLabels();
+  const { LESSONS, listOf, shortDay } = labels;
   const isStacked = hasLargeText();
   const hours = LESSONS.hours(lesson.hours);
   const day = shortDay(lesson.date);
   const lead = leadsWithDate ? day : hours;
   const subject = !leadsWithDate && lesson.subject;
   const topic = lesson.topic ?? LESSONS.noTopic;
-  const meta = metaLine(leadsWithDate ? hours : showsDate && day, lesson.teachers.join(', '));
+  const meta = metaLine(leadsWithDate ? hours : showsDate && day, listOf(lesson.teachers));
   const note = showsNote && lesson.note && LESSONS.ownNote(excerptOf(lesson.note, words));
-  const tags = [orphanTag, ...tagsOf(lesson, showsNote)].filter(Boolean);
+  const tags = [orphanTag, ...tagsOf(labels, lesson, showsNote)].filter(Boolean);
   const fill = useInkFills()[subjectLook(lesson.subjectKey).accent];
   return (
     <Card

@@ -1,7 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { metaLine } from '../../constants/labels/common';
-import { longDay } from '../../constants/labels/dates';
-import { LESSONS } from '../../constants/labels/lessons';
+import { useLabels } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { annotate } from '../../data/db/annotations';
 import { setCaughtUp } from '../../data/db/caughtUp';
@@ -9,6 +7,7 @@ import { useInstantToggle, useWrite } from '../../hooks/useWrite';
 import { SPACE } from '../../theme/metrics';
 import { subjectLook } from '../../theme/subjects';
 import { hasLargeText } from '../../theme/typography';
+import { metaLine } from '../../utils/phrases';
 import { CaughtUpTick } from '../missed/CaughtUpTick';
 import { IconSquare } from '../ui/Accented';
 import { GlyphButton } from '../ui/Button';
@@ -24,6 +23,7 @@ const LONGEST_TITLE = 120;
 const styles = StyleSheet.create({ bookmark: { marginRight: -SPACE.sm } });
 
 function Bookmark({ lesson: { key, keys, isBookmarked } }) {
+  const { LESSONS } = useLabels();
   const save = useWrite(annotate);
   const [isOn, toggle] = useInstantToggle(key, isBookmarked, (value) =>
     save({ keys, isBookmarked: value }),
@@ -45,6 +45,8 @@ function Bookmark({ lesson: { key, keys, isBookmarked } }) {
 
 /** The top of a lesson's page: its topic as the title, when it was, and the bookmark. */
 export function LessonHeadline({ lesson }) {
+  const labels = useLabels();
+  const { LESSONS, listOf, longDay } = labels;
   const orphanTag = useOrphanTag();
   const topic = lesson.topic ?? LESSONS.noTopic;
   return (
@@ -64,12 +66,12 @@ export function LessonHeadline({ lesson }) {
             {longDay(lesson.date)}
           </Text>
           <Meta tone="onPrimaryContainer">
-            {metaLine(LESSONS.hours(lesson.hours), lesson.teachers.join(', '))}
+            {metaLine(LESSONS.hours(lesson.hours), listOf(lesson.teachers))}
           </Meta>
         </Column>
         <Bookmark lesson={lesson} />
       </Row>
-      <LessonTags tags={[lesson.isOrphan && orphanTag, awayTag(lesson)].filter(Boolean)} />
+      <LessonTags tags={[lesson.isOrphan && orphanTag, awayTag(labels, lesson)].filter(Boolean)} />
       {lesson.away && (
         <CaughtUpTick lessons={[lesson]} change={setCaughtUp} label={LESSONS.caughtUp}>
           <Text variant="strong" tone="onPrimaryContainer" fills>

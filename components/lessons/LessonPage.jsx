@@ -1,14 +1,12 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { accessibleName, metaLine } from '../../constants/labels/common';
-import { shortDay } from '../../constants/labels/dates';
-import { LESSONS } from '../../constants/labels/lessons';
-import { TIMETABLE } from '../../constants/labels/timetable';
 import { PATHS } from '../../constants/routes';
+import { useLabels } from '../../context/language';
 import { oneLesson } from '../../data/reads/lessons';
 import { openPage } from '../../hooks/navigation';
 import { useRead } from '../../hooks/useRead';
 import { useTodayInYear } from '../../hooks/useTodayInYear';
+import { accessibleName, metaLine } from '../../utils/phrases';
 import { excerptOf } from '../../utils/search';
 import { HomeworkCard } from '../agenda/HomeworkCard';
 import { MarkCard } from '../grades/MarkCard';
@@ -27,6 +25,7 @@ import { NoteEditor } from './NoteEditor';
 
 /** The lesson before or after, which takes this one's place. Without one it says why: `absence`. */
 function Neighbour({ name, icon, lesson, absence }) {
+  const { LESSONS, shortDay } = useLabels();
   const day = lesson && shortDay(lesson.date);
   const text = lesson ? excerptOf(lesson.topic ?? LESSONS.noTopic) : absence;
   const link = lesson && {
@@ -62,6 +61,7 @@ function HomeworkGroup({ title, items, showsDueDay }) {
 }
 
 function LessonDetails({ lesson, homeworkSet, homeworkDue, marks, previous, next, usualNextDay }) {
+  const { LESSONS, TIMETABLE } = useLabels();
   return (
     <>
       <LessonHeadline lesson={lesson} />
@@ -108,6 +108,7 @@ function useLessonDetails(recordKey) {
 }
 
 export function LessonPage({ recordKey = '' }) {
+  const { LESSONS } = useLabels();
   const details = useLessonDetails(recordKey);
   return (
     <StudentPage title={details?.lesson.subject || LESSONS.lesson} section="topics">

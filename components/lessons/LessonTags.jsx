@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { LESSONS } from '../../constants/labels/lessons';
+import { useLabels } from '../../context/language';
 import { useSectionHealth } from '../../hooks/useSyncStatus';
 import { SPACE } from '../../theme/metrics';
 import { Pill } from '../ui/Accented';
@@ -7,11 +7,12 @@ import { Row } from '../ui/Layout';
 
 const styles = StyleSheet.create({ tags: { paddingTop: SPACE.xs } });
 
-export const awayTag = (lesson) =>
+export const awayTag = ({ LESSONS }, lesson) =>
   lesson.away && [LESSONS.away(lesson), lesson.away === 'missed' ? 'bad' : 'gold'];
 
 /** The tag of a note without its lesson. After "Clear cache" the lesson may well still exist. */
 export function useOrphanTag() {
+  const { LESSONS } = useLabels();
   const health = useSectionHealth()?.topics;
   return health && [health.isDownloaded ? LESSONS.deleted : LESSONS.notDownloaded, 'neutral'];
 }

@@ -1,12 +1,11 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { longDay, shortDay } from '../../constants/labels/dates';
-import { LESSONS } from '../../constants/labels/lessons';
-import { dayText } from '../../constants/labels/sharedText';
+import { useLabels } from '../../context/language';
 import { lessonWeek } from '../../data/reads/lessonWeek';
 import { useWeekRead } from '../../hooks/useAgendaWeek';
 import { ROOMY_WIDTH, SPACE } from '../../theme/metrics';
 import { daysOfWeek } from '../../utils/days';
 import { totalOf } from '../../utils/lessons';
+import { dayText } from '../../utils/sharedText';
 import { DayHeading } from '../agenda/dayRows';
 import { WeekList } from '../agenda/WeekList';
 import { LessonCard } from './LessonCard';
@@ -35,6 +34,8 @@ const dotsOfWeek = ({ lessons, coming, absentDays }) =>
   ]);
 
 function LessonDayHeading({ day, recorded }) {
+  const labels = useLabels();
+  const { LESSONS, longDay, shortDay } = labels;
   // A long name would take three lines on a narrow screen, and push the first lesson out of view.
   const title = useWindowDimensions().width < ROOMY_WIDTH ? shortDay(day) : longDay(day);
   if (!recorded.length) return <DayHeading day={day} title={title} />;
@@ -43,7 +44,7 @@ function LessonDayHeading({ day, recorded }) {
       <View style={styles.share}>
         <ShareButton
           label={LESSONS.shareDay(longDay(day))}
-          compose={() => dayText(day, recorded)}
+          compose={() => dayText(labels, day, recorded)}
         />
       </View>
     </DayHeading>

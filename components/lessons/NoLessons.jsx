@@ -1,6 +1,14 @@
-import { LESSONS } from '../../constants/labels/lessons';
+import { useLabels } from '../../context/language';
 import { SectionEmpty } from '../status/SectionEmpty';
 
-export function NoLessons({ title = LESSONS.noLessons, hint = LESSONS.noLessonsHint }) {
-  return <SectionEmpty section="topics" icon="menu-book" title={title} hint={hint} />;
+export function NoLessons({ title, hint }) {
+  const { LESSONS } = useLabels();
+  return (
+    <SectionEmpty
+      section="topics"
+      icon="menu-book"
+      title={title ?? LESSONS.noLessons}
+      hint={hint ?? LESSONS.noLessonsHint}
+    />
+  );
 }

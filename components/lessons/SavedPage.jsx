@@ -1,7 +1,7 @@
-import { LESSONS } from '../../constants/labels/lessons';
-import { savedText } from '../../constants/labels/sharedText';
+import { useLabels } from '../../context/language';
 import { savedLessons } from '../../data/reads/lessons';
 import { useRead } from '../../hooks/useRead';
+import { savedText } from '../../utils/sharedText';
 import { StudentPage } from '../shell/Page';
 import { SectionEmpty } from '../status/SectionEmpty';
 import { SectionNotices } from '../status/SectionNotices';
@@ -12,12 +12,14 @@ import { ShareButton } from './ShareButton';
 const renderRow = (lesson) => <LessonCard lesson={lesson} showsDate showsNote />;
 
 export function SavedPage() {
+  const labels = useLabels();
+  const { LESSONS } = labels;
   const lessons = useRead(savedLessons);
   return (
     <StudentPage
       title={LESSONS.saved}
       section="topics"
-      actions={lessons?.length > 0 && <ShareButton compose={() => savedText(lessons)} />}
+      actions={lessons?.length > 0 && <ShareButton compose={() => savedText(labels, lessons)} />}
     >
       <List
         rows={lessons}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
-import { LESSONS } from '../../constants/labels/lessons';
+import { useLabels } from '../../context/language';
 import { subjectNames } from '../../data/reads/grades';
 import { lessonSearch } from '../../data/reads/search';
 import { usePagedRead, useRead } from '../../hooks/useRead';
@@ -31,6 +31,7 @@ const renderMatch = ({ lesson, homework }, { words, subjectKey }) =>
   );
 
 function SubjectFilter({ subjects, value, onChange }) {
+  const { LESSONS } = useLabels();
   return (
     <Pinned>
       <ScrollView
@@ -57,6 +58,7 @@ function SubjectFilter({ subjects, value, onChange }) {
 
 /** A line at the top, where an open keyboard leaves it in view. */
 function NoMatches() {
+  const { LESSONS } = useLabels();
   if (!useSectionHealth()?.topics.isDownloaded) return <NoLessons />;
   return (
     <Spaced>

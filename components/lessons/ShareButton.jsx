@@ -1,10 +1,16 @@
-import { COMMON } from '../../constants/labels/common';
+import { useLabels } from '../../context/language';
 import { shareList } from '../../hooks/sharing';
 import { GlyphButton } from '../ui/Button';
 
 /** `compose` gives the text, or a promise of it, when it is asked for. */
-export function ShareButton({ label = COMMON.share, compose }) {
+export function ShareButton({ label, compose }) {
+  const { COMMON } = useLabels();
   return (
-    <GlyphButton icon="share" tone="secondary" label={label} onPress={() => shareList(compose())} />
+    <GlyphButton
+      icon="share"
+      tone="secondary"
+      label={label ?? COMMON.share}
+      onPress={() => shareList(compose())}
+    />
   );
 }

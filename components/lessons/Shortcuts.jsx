@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { LESSONS } from '../../constants/labels/lessons';
-import { TIMETABLE } from '../../constants/labels/timetable';
 import { PATHS } from '../../constants/routes';
+import { useLabels } from '../../context/language';
 import { openPage } from '../../hooks/navigation';
 import { useMissedTitle } from '../../hooks/useMissedTitle';
 import { SPACE } from '../../theme/metrics';
@@ -27,6 +26,7 @@ function Shortcut({ icon, title, path, style }) {
 }
 
 export function Shortcuts() {
+  const { LESSONS, TIMETABLE } = useLabels();
   return (
     <View style={styles.row}>
       <Shortcut icon="calendar-view-week" title={TIMETABLE.title} path={PATHS.timetable} />

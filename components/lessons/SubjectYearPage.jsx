@@ -1,15 +1,12 @@
-import { SECTION_TITLES } from '../../constants/labels/common';
-import { monthName } from '../../constants/labels/dates';
-import { LESSONS } from '../../constants/labels/lessons';
-import { REVISION } from '../../constants/labels/revision';
-import { subjectYearText } from '../../constants/labels/sharedText';
 import { PATHS } from '../../constants/routes';
+import { useLabels } from '../../context/language';
 import { NO_LIMIT } from '../../data/reads/lessonDays';
 import { subjectYear } from '../../data/reads/subjectLessons';
 import { openPage } from '../../hooks/navigation';
 import { useSubjectName } from '../../hooks/useGrades';
 import { usePagedRead, useReadOnce } from '../../hooks/useRead';
 import { groupBy } from '../../utils/lists';
+import { subjectYearText } from '../../utils/sharedText';
 import { StudentPage } from '../shell/Page';
 import { SectionNotices } from '../status/SectionNotices';
 import { Button } from '../ui/Button';
@@ -28,18 +25,24 @@ const rowsByMonth = ({ lessons, totalsByMonth }) =>
     ...own,
   ]);
 
+function MonthHeading({ month, total }) {
+  const { LESSONS, monthName } = useLabels();
+  return <GroupHeading title={monthName(month)} meta={LESSONS.total(total)} />;
+}
+
 const renderRow = (row) =>
   row.type === 'month' ? (
-    <GroupHeading title={monthName(row.key)} meta={LESSONS.total(row.total)} />
+    <MonthHeading month={row.key} total={row.total} />
   ) : (
     <LessonCard lesson={row} leadsWithDate />
   );
 
 function YearSummary({ subjectKey, year }) {
+  const { LESSONS, REVISION, listOf } = useLabels();
   return (
     <Spaced>
       <SummaryCard
-        title={year.teachers.join(', ') || LESSONS.inTheYear}
+        title={listOf(year.teachers) || LESSONS.inTheYear}
         figure={year.total.hours || year.total.lessonsWithoutHour}
         caption={LESSONS.taughtAfterFigure(year.total)}
       >
@@ -56,12 +59,14 @@ function YearSummary({ subjectKey, year }) {
 }
 
 export function SubjectYearPage({ subjectKey = '' }) {
+  const labels = useLabels();
+  const { LESSONS, SECTION_TITLES } = labels;
   const name = useSubjectName(subjectKey);
   const subject = subjectKey ? name : LESSONS.noSubject;
   const [year, loadMore] = usePagedRead(subjectYear, { subjectKey }, DAYS_PER_PAGE);
   const readWhole = useReadOnce(subjectYear);
   const compose = async () =>
-    subjectYearText(subject, await readWhole({ subjectKey, limit: NO_LIMIT }));
+    subjectYearText(labels, subject, await readWhole({ subjectKey, limit: NO_LIMIT }));
   const hasLessons = year?.lessons.length > 0;
   return (
     <StudentPage

@@ -1,26 +1,32 @@
-import { metaLine } from '../../constants/labels/common';
-import { LESSONS } from '../../constants/labels/lessons';
 import { PATHS } from '../../constants/routes';
+import { useLabels } from '../../context/language';
 import { taughtSubjects } from '../../data/reads/subjectLessons';
 import { openPage } from '../../hooks/navigation';
 import { useRead } from '../../hooks/useRead';
 import { subjectLook } from '../../theme/subjects';
+import { metaLine } from '../../utils/phrases';
 import { StudentPage } from '../shell/Page';
 import { SectionNotices } from '../status/SectionNotices';
 import { LinkRow } from '../ui/LinkRow';
 import { List } from '../ui/List';
 import { NoLessons } from './NoLessons';
 
-const renderRow = (taught) => (
-  <LinkRow
-    {...subjectLook(taught.subjectKey)}
-    title={LESSONS.subjectName(taught)}
-    meta={metaLine(LESSONS.taught(taught), taught.teachers.join(', '))}
-    onPress={() => openPage(PATHS.subjectYear(taught.subjectKey))}
-  />
-);
+function TaughtSubject({ taught }) {
+  const { LESSONS, listOf } = useLabels();
+  return (
+    <LinkRow
+      {...subjectLook(taught.subjectKey)}
+      title={LESSONS.subjectName(taught)}
+      meta={metaLine(LESSONS.taught(taught), listOf(taught.teachers))}
+      onPress={() => openPage(PATHS.subjectYear(taught.subjectKey))}
+    />
+  );
+}
+
+const renderRow = (taught) => <TaughtSubject taught={taught} />;
 
 export function TaughtSubjectsPage() {
+  const { LESSONS } = useLabels();
   return (
     <StudentPage title={LESSONS.bySubject} section="topics">
       <List

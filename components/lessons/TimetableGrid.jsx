@@ -1,13 +1,12 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { accessibleName, COMMON } from '../../constants/labels/common';
-import { weekdayName, weekdayOf } from '../../constants/labels/dates';
-import { LESSONS } from '../../constants/labels/lessons';
 import { PATHS } from '../../constants/routes';
+import { useLabels } from '../../context/language';
 import { openPage } from '../../hooks/navigation';
 import { COLUMN_WIDTH, RADIUS, SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import { subjectLook } from '../../theme/subjects';
 import { textScale } from '../../theme/typography';
 import { range } from '../../utils/lists';
+import { accessibleName } from '../../utils/phrases';
 import { shortName } from '../../utils/timetable';
 import { useInkFills, useTintFills } from '../ui/Accented';
 import { Icon } from '../ui/Icon';
@@ -42,6 +41,7 @@ export function useCellLetters(dayCount) {
 }
 
 function Cell({ day, lesson: { subjectKey, subject, hours }, freeHoursBefore, letters }) {
+  const { LESSONS, weekdayName } = useLabels();
   const { icon, accent } = subjectLook(subjectKey);
   const lines = shortName(subject, letters);
   const shown = lines.join(' ');
@@ -71,6 +71,7 @@ function Cell({ day, lesson: { subjectKey, subject, hours }, freeHoursBefore, le
 }
 
 function DayColumn({ day, lessons, isToday, hours, letters }) {
+  const { COMMON, weekdayName, weekdayOf } = useLabels();
   const fills = useInkFills();
   // Lessons without an hour stand under the last hour of the week.
   const firstHourOf = (lesson) => lesson.hours[0] ?? hours.at(-1) + 1;

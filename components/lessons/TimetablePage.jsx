@@ -1,13 +1,11 @@
-import { COMMON, metaLine } from '../../constants/labels/common';
-import { weekdayName, weekdayOf } from '../../constants/labels/dates';
-import { LESSONS } from '../../constants/labels/lessons';
-import { TIMETABLE } from '../../constants/labels/timetable';
 import { PATHS } from '../../constants/routes';
+import { useLabels } from '../../context/language';
 import { usualWeek } from '../../data/reads/timetable';
 import { openPage } from '../../hooks/navigation';
 import { useRead } from '../../hooks/useRead';
 import { useTodayInYear } from '../../hooks/useTodayInYear';
 import { subjectLook } from '../../theme/subjects';
+import { metaLine } from '../../utils/phrases';
 import { usualDaysOfWeek, weeklySubjects } from '../../utils/timetable';
 import { StudentPage } from '../shell/Page';
 import { SectionEmpty } from '../status/SectionEmpty';
@@ -34,6 +32,7 @@ function SubjectRow({ subjectKey, subject, meta }) {
 
 /** In place of the grid, where its cells could not be read. */
 function DayList({ day, lessons, isToday }) {
+  const { COMMON, LESSONS, weekdayName } = useLabels();
   return (
     <>
       <GroupHeading
@@ -55,6 +54,7 @@ function DayList({ day, lessons, isToday }) {
 }
 
 function Week({ timetable, today }) {
+  const { TIMETABLE, listOf, weekdayOf } = useLabels();
   const days = usualDaysOfWeek(timetable, today);
   const letters = useCellLetters(days.length);
   const hasHours = timetable.some((lesson) => lesson.hours.length);
@@ -73,7 +73,7 @@ function Week({ timetable, today }) {
           <SubjectRow
             key={each.subjectKey}
             {...each}
-            meta={metaLine(TIMETABLE.weeklyLoad(each), each.days.map(weekdayOf).join(', '))}
+            meta={metaLine(TIMETABLE.weeklyLoad(each), listOf(each.days.map(weekdayOf)))}
           />
         ))}
       </Card>
@@ -82,6 +82,7 @@ function Week({ timetable, today }) {
 }
 
 export function TimetablePage() {
+  const { TIMETABLE } = useLabels();
   const today = useTodayInYear();
   const timetable = useRead(usualWeek, { today });
   return (

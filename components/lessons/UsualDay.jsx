@@ -1,14 +1,12 @@
 import { View } from 'react-native';
-import { accessibleName, metaLine } from '../../constants/labels/common';
-import { LESSONS } from '../../constants/labels/lessons';
-import { REVISION } from '../../constants/labels/revision';
-import { TIMETABLE } from '../../constants/labels/timetable';
 import { PATHS } from '../../constants/routes';
 import { themedStyles } from '../../context/appearance';
+import { useLabels } from '../../context/language';
 import { openPage } from '../../hooks/navigation';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { subjectLook } from '../../theme/subjects';
 import { hasLargeText } from '../../theme/typography';
+import { accessibleName, metaLine } from '../../utils/phrases';
 import { excerptOf } from '../../utils/search';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
@@ -46,18 +44,20 @@ const useStyles = themedStyles((palette) => ({
 
 /** Large text would be cut after a few words, so it is not. */
 const linesFor = (count) => (hasLargeText() ? undefined : count);
-const dueText = (item) => TIMETABLE.dueItem({ ...item, text: excerptOf(item.text) });
+const dueText = ({ TIMETABLE }, item) => TIMETABLE.dueItem({ ...item, text: excerptOf(item.text) });
 const isToRevise = (item) => item.isTest && item.subjectKey;
 
 function DueLine({ item, subject }) {
+  const labels = useLabels();
   return (
     <Text tone={item.isDone ? 'secondary' : 'primary'} numberOfLines={linesFor(3)}>
-      {metaLine(subject, dueText(item))}
+      {metaLine(subject, dueText(labels, item))}
     </Text>
   );
 }
 
 function TestLink({ test, subject }) {
+  const { REVISION, TIMETABLE } = useLabels();
   const styles = useStyles();
   const kind = metaLine(TIMETABLE.test(test), subject);
   const text = excerptOf(test.text);
@@ -82,6 +82,8 @@ function TestLink({ test, subject }) {
 
 /** It opens the subject's last lesson, which is where the class left off. */
 function UsualLesson({ lesson: { subjectKey, subject, hours, last, isRepeat, due } }) {
+  const labels = useLabels();
+  const { LESSONS, TIMETABLE } = labels;
   const styles = useStyles();
   const { icon, accent } = subjectLook(subjectKey);
   const lastTopic = last && !isRepeat && TIMETABLE.lastTopic(excerptOf(last.topic));
@@ -94,7 +96,7 @@ function UsualLesson({ lesson: { subjectKey, subject, hours, last, isRepeat, due
           LESSONS.hours(hours),
           subject,
           lastTopic,
-          ...homework.map(dueText),
+          ...homework.map((item) => dueText(labels, item)),
         )}
         onPress={() => openPage(last ? PATHS.lesson(last) : PATHS.subjectYear(subjectKey))}
         style={styles.lesson}
@@ -131,6 +133,7 @@ function UsualLesson({ lesson: { subjectKey, subject, hours, last, isRepeat, due
 }
 
 function AlsoDue({ items }) {
+  const { TIMETABLE } = useLabels();
   const styles = useStyles();
   return (
     <>
@@ -151,6 +154,7 @@ function AlsoDue({ items }) {
 
 /** What a day usually holds, with where each subject left off and what is due. */
 export function UsualDay({ lessons, alsoDue }) {
+  const { TIMETABLE } = useLabels();
   const styles = useStyles();
   return (
     <View style={styles.frame}>

@@ -1,13 +1,12 @@
 import { StyleSheet } from 'react-native';
-import { accessibleName, metaLine } from '../../constants/labels/common';
-import { shortDay } from '../../constants/labels/dates';
-import { LESSONS } from '../../constants/labels/lessons';
 import { PATHS } from '../../constants/routes';
+import { useLabels } from '../../context/language';
 import { setCaughtUp } from '../../data/db/caughtUp';
 import { openPage } from '../../hooks/navigation';
 import { SPACE } from '../../theme/metrics';
 import { subjectLook } from '../../theme/subjects';
 import { hasLargeText } from '../../theme/typography';
+import { accessibleName, metaLine } from '../../utils/phrases';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Column } from '../ui/Layout';
@@ -24,6 +23,7 @@ const styles = StyleSheet.create({
 
 /** A lesson to tick off or to open. */
 export function MissedLessonRow({ lesson }) {
+  const { LESSONS, shortDay } = useLabels();
   const subject = LESSONS.subjectName(lesson);
   const [day, hours] = [shortDay(lesson.date), LESSONS.hours(lesson.hours)];
   const topic = lesson.topic ?? LESSONS.noTopic;

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { MISSED } from '../../constants/labels/missed';
+import { useLabels } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { missedWork } from '../../data/reads/missed';
 import { useMissedTitle } from '../../hooks/useMissedTitle';
@@ -20,7 +20,7 @@ import { TimeAwayCard } from './TimeAwayCard';
 const TIMES_AWAY_PER_PAGE = 3;
 
 /** A time away and its groups, the urgent ones first. */
-function rowsOf(timeAway) {
+function rowsOf({ MISSED }, timeAway) {
   const { days, stillDue, tests, lessons, pastDue } = timeAway;
   const group = (title, type, items) =>
     items.length
@@ -40,20 +40,26 @@ function rowsOf(timeAway) {
   ];
 }
 
+function MissedHomework({ homework }) {
+  const { MISSED } = useLabels();
+  const remark = !homework.assignedOn && MISSED.undated;
+  return <HomeworkCard homework={homework} showsDueDay remark={remark} />;
+}
+
 const ROWS = {
   timeAway: (timeAway) => <TimeAwayCard timeAway={timeAway} />,
   heading: (title) => <GroupHeading title={title} level={3} />,
   test: (test) => <MissedTestRow test={test} />,
   lesson: (lesson) => <MissedLessonRow lesson={lesson} />,
-  homework: (homework) => (
-    <HomeworkCard homework={homework} showsDueDay remark={!homework.assignedOn && MISSED.undated} />
-  ),
+  homework: (homework) => <MissedHomework homework={homework} />,
 };
 
 const renderRow = (row) => ROWS[row.type](row.item);
 
 /** Every time away or, coming from an event in Attendance, the one that holds its `date`. */
 export function MissedPage({ date }) {
+  const labels = useLabels();
+  const { MISSED } = labels;
   const { isPast } = useProfile();
   const today = useToday();
   const params = { date, today: isPast ? null : today };
@@ -61,7 +67,7 @@ export function MissedPage({ date }) {
   return (
     <StudentPage title={useMissedTitle()} section="topics">
       <List
-        rows={missed?.timesAway.flatMap(rowsOf)}
+        rows={missed?.timesAway.flatMap((timeAway) => rowsOf(labels, timeAway))}
         showing={date ?? 'all'}
         renderRow={renderRow}
         onEndReached={loadMore}

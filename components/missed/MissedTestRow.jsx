@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { metaLine } from '../../constants/labels/common';
-import { shortDay } from '../../constants/labels/dates';
-import { MISSED } from '../../constants/labels/missed';
+import { useLabels } from '../../context/language';
 import { SPACE } from '../../theme/metrics';
 import { hasLargeText } from '../../theme/typography';
+import { metaLine } from '../../utils/phrases';
 import { IconSquare } from '../ui/Accented';
 import { Card } from '../ui/Card';
 import { Column } from '../ui/Layout';
@@ -12,6 +11,7 @@ import { Text } from '../ui/Text';
 const styles = StyleSheet.create({ card: { padding: SPACE.md } });
 
 export function MissedTestRow({ test: { text, subject, date, guessed } }) {
+  const { MISSED, shortDay } = useLabels();
   return (
     <Card row accessible style={styles.card}>
       {!hasLargeText() && <IconSquare icon="assignment-late" accent="bad" />}

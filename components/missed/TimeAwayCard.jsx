@@ -1,14 +1,14 @@
 import { StyleSheet } from 'react-native';
-import { ATTENDANCE } from '../../constants/labels/attendance';
-import { accessibleName, metaLine } from '../../constants/labels/common';
-import { catchUpText, MISSED } from '../../constants/labels/missed';
 import { PATHS } from '../../constants/routes';
+import { useLabels } from '../../context/language';
 import { setAllCaughtUp } from '../../data/db/caughtUp';
 import { openTab } from '../../hooks/navigation';
 import { useMissedTitle } from '../../hooks/useMissedTitle';
 import { useSectionHealth } from '../../hooks/useSyncStatus';
 import { SPACE } from '../../theme/metrics';
 import { progressOf } from '../../utils/catchUp';
+import { accessibleName, metaLine } from '../../utils/phrases';
+import { catchUpText } from '../../utils/sharedText';
 import { lengthOf } from '../attendance/eventWords';
 import { ShareButton } from '../lessons/ShareButton';
 import { ThinBar } from '../ui/Accented';
@@ -29,6 +29,7 @@ const styles = StyleSheet.create({
 const isKnown = ({ isDownloaded, isUnused }) => isDownloaded || isUnused;
 
 function Progress({ timeAway, isComplete }) {
+  const { MISSED } = useLabels();
   const progress = progressOf(timeAway);
   const { lessons, homework } = progress;
   const [left, total] = [lessons.left + homework.left, lessons.total + homework.total];
@@ -44,6 +45,8 @@ function Progress({ timeAway, isComplete }) {
 
 /** The head of one time away: when it was, and how much of it is left to catch up. */
 export function TimeAwayCard({ timeAway }) {
+  const labels = useLabels();
+  const { ATTENDANCE, MISSED } = labels;
   const { days, events, isWhole, lessons, tests, stillDue, pastDue } = timeAway;
   const title = useMissedTitle();
   const health = useSectionHealth();
@@ -52,7 +55,7 @@ export function TimeAwayCard({ timeAway }) {
   const span = ATTENDANCE.days(days);
   const lines = isWhole
     ? [MISSED.daysAway(days.length)]
-    : events.map((event) => metaLine(ATTENDANCE.types[event.type], lengthOf(event)));
+    : events.map((event) => metaLine(ATTENDANCE.types[event.type], lengthOf(labels, event)));
   return (
     <Card variant="primary" style={styles.card}>
       <Row top>
@@ -63,7 +66,7 @@ export function TimeAwayCard({ timeAway }) {
         {[lessons, tests, stillDue, pastDue].some((items) => items.length) && (
           <ShareButton
             label={MISSED.share(span)}
-            compose={() => catchUpText(title, span, { ...timeAway, remark })}
+            compose={() => catchUpText(labels, title, span, { ...timeAway, remark })}
           />
         )}
       </Row>

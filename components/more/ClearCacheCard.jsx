@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { SETTINGS } from '../../constants/labels/more';
 import { useDiary } from '../../context/diary';
+import { useLabels } from '../../context/language';
 import { showFailure, showToast } from '../../context/toasts';
 import { useHousehold, useIsOffline } from '../../hooks/useStore';
 import { displayName } from '../../utils/profiles';
@@ -11,6 +11,7 @@ import { Notice } from '../ui/Notice';
 import { Meta, Text } from '../ui/Text';
 
 function UnconfirmedList({ unconfirmed }) {
+  const { SETTINGS } = useLabels();
   const { profiles } = useHousehold();
   return unconfirmed.map(({ profileId, sections }) => {
     const profile = profiles.find(({ id }) => id === profileId);
@@ -27,6 +28,7 @@ function UnconfirmedList({ unconfirmed }) {
 
 /** Clears what the register confirms. Erasing the rest is a second choice. */
 export function ClearCacheCard() {
+  const { SETTINGS } = useLabels();
   const { clearCache } = useDiary();
   const isOffline = useIsOffline();
   const [isChecking, setChecking] = useState(false);
@@ -35,7 +37,9 @@ export function ClearCacheCard() {
   async function clear(options) {
     const outcome = await clearCache(options);
     setUnconfirmed(outcome.unconfirmed);
-    showToast(outcome.unconfirmed.length ? SETTINGS.notAllCleared : SETTINGS.cleared);
+    showToast(({ SETTINGS }) =>
+      outcome.unconfirmed.length ? SETTINGS.notAllCleared : SETTINGS.cleared,
+    );
   }
 
   // A slow register can take a minute, so the wait shows here and not in a dialog.

@@ -1,16 +1,13 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { ACCOUNTS } from '../../constants/labels/accounts';
-import { COMMON, SECTION_TITLES, accessibleName } from '../../constants/labels/common';
-import { FAMILY } from '../../constants/labels/family';
-import { MORE, SETTINGS } from '../../constants/labels/more';
-import { PROFILES } from '../../constants/labels/profiles';
 import { PATHS } from '../../constants/routes';
+import { useLabels } from '../../context/language';
 import { openPage } from '../../hooks/navigation';
 import { useShownSection } from '../../hooks/useShownSection';
 import { useHousehold } from '../../hooks/useStore';
 import { useNewsCounts } from '../../hooks/useSyncStatus';
 import { SPACE } from '../../theme/metrics';
 import { hasLargeText, textScale } from '../../theme/typography';
+import { accessibleName } from '../../utils/phrases';
 import { hasFamily } from '../../utils/profiles';
 import { IconSquare, Pill } from '../ui/Accented';
 import { Column, Row } from '../ui/Layout';
@@ -23,7 +20,7 @@ const TILE_WIDTH = 164;
 
 const styles = StyleSheet.create({ tile: { paddingHorizontal: SPACE.md } });
 
-const destinations = () => [
+const destinations = ({ ACCOUNTS, FAMILY, PROFILES, SECTION_TITLES, SETTINGS }) => [
   { name: 'profile', title: PROFILES.title, icon: 'person', accent: 'violet' },
   { name: 'family', title: FAMILY.title, icon: 'family-restroom', accent: 'pink' },
   { name: 'reportCards', title: SECTION_TITLES.reportCards, icon: 'description', accent: 'teal' },
@@ -38,6 +35,7 @@ const destinations = () => [
 ];
 
 function MenuTile({ destination: { name, title, icon, accent }, unreadCount }) {
+  const { COMMON, MORE } = useLabels();
   const room = useWindowDimensions().width - 2 * SPACE.gutter - SPACE.md;
   const isRow = hasLargeText() || room < 2 * TILE_WIDTH * textScale();
   const unread = unreadCount > 0 && COMMON.unreadCount(unreadCount);
@@ -65,13 +63,14 @@ function MenuTile({ destination: { name, title, icon, accent }, unreadCount }) {
 }
 
 export function MoreScreen() {
+  const labels = useLabels();
   useShownSection(null);
   const unread = useNewsCounts();
   const showsFamily = useHousehold(({ profiles }) => hasFamily(profiles));
   return (
     <Scroll refreshes>
       <TileGrid>
-        {destinations()
+        {destinations(labels)
           .filter(({ name }) => showsFamily || name !== 'family')
           .map((destination) => (
             <MenuTile

@@ -1,4 +1,4 @@
-import { PRIVACY } from '../../constants/labels/privacy';
+import { useLabels } from '../../context/language';
 import { Page } from '../shell/Page';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -15,6 +15,7 @@ const PARTS = [
 ];
 
 export function PrivacyPage() {
+  const { PRIVACY } = useLabels();
   return (
     <Page title={PRIVACY.title}>
       <Scroll>

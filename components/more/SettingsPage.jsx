@@ -1,7 +1,6 @@
-import { SETTINGS } from '../../constants/labels/more';
-import { PRIVACY } from '../../constants/labels/privacy';
 import { PATHS } from '../../constants/routes';
 import { useDiary } from '../../context/diary';
+import { useLabels } from '../../context/language';
 import { showFailure } from '../../context/toasts';
 import { appVersion } from '../../data/device/appVersion';
 import { openPage } from '../../hooks/navigation';
@@ -17,8 +16,10 @@ import { Select } from '../ui/Select';
 import { Meta } from '../ui/Text';
 import { Toggle } from '../ui/Toggle';
 import { ClearCacheCard } from './ClearCacheCard';
+import { LanguageCard } from './LanguageCard';
 
 export function SettingsPage() {
+  const { PRIVACY, SETTINGS } = useLabels();
   const { preferences, notifications } = useDiary();
   const change = (setting) => preferences.changeSettings(setting).catch(showFailure);
   return (
@@ -43,6 +44,7 @@ export function SettingsPage() {
         </Card>
         <StartPageChoice />
         <BackupCard />
+        <LanguageCard />
         <ClearCacheCard />
         <Card variant="low">
           <LinkRow

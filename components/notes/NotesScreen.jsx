@@ -1,10 +1,9 @@
-import { metaLine } from '../../constants/labels/common';
-import { shortDay } from '../../constants/labels/dates';
-import { NOTES } from '../../constants/labels/messages';
+import { useLabels } from '../../context/language';
 import { notesPage } from '../../data/reads/messages';
 import { usePagedRead } from '../../hooks/useRead';
 import { useSeen } from '../../hooks/useSeen';
 import { useShownSection } from '../../hooks/useShownSection';
+import { metaLine } from '../../utils/phrases';
 import { NewsPill } from '../status/NewsPill';
 import { SectionEmpty } from '../status/SectionEmpty';
 import { SectionNotices } from '../status/SectionNotices';
@@ -19,6 +18,7 @@ import { Meta } from '../ui/Text';
 const NOTES_PER_PAGE = 30;
 
 export function NoteCard({ note, isUnread }) {
+  const { NOTES, shortDay } = useLabels();
   return (
     <Card>
       <Row gap="sm">
@@ -37,6 +37,7 @@ export function NoteCard({ note, isUnread }) {
 }
 
 export function NotesScreen() {
+  const { NOTES } = useLabels();
   useShownSection('notes');
   const [page, loadMore] = usePagedRead(notesPage, {}, NOTES_PER_PAGE);
   const { onItemsInView, isShownAsNew } = useSeen('notes');

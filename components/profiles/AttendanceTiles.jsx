@@ -1,12 +1,11 @@
-import { ATTENDANCE_SUMMARY as SUMMARY } from '../../constants/labels/attendance';
-import { accessibleName, metaLine } from '../../constants/labels/common';
-import { OVERVIEW } from '../../constants/labels/profiles';
 import { PATHS } from '../../constants/routes';
+import { useLabels } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { attendanceRecord } from '../../data/reads/attendance';
 import { openTab } from '../../hooks/navigation';
 import { useIsKnown } from '../../hooks/useOverview';
 import { useRead } from '../../hooks/useRead';
+import { accessibleName, metaLine } from '../../utils/phrases';
 import { SectionGap } from '../status/SectionGap';
 import { ThinBar } from '../ui/Accented';
 import { Card } from '../ui/Card';
@@ -18,6 +17,7 @@ import { Group } from './Group';
 const openAttendance = () => openTab(PATHS.attendance);
 
 function ShareCard({ share, colour }) {
+  const { ATTENDANCE_SUMMARY: SUMMARY } = useLabels();
   const percent = SUMMARY.percent(share.percent);
   const caption = metaLine(
     SUMMARY.shareOf(share),
@@ -43,6 +43,7 @@ function ShareCard({ share, colour }) {
 }
 
 function Totals({ totals, share }) {
+  const { ATTENDANCE_SUMMARY: SUMMARY, OVERVIEW } = useLabels();
   const { colour } = useProfile();
   const tile = { tone: colour, onPress: openAttendance };
   return (
@@ -64,6 +65,7 @@ function Totals({ totals, share }) {
 }
 
 export function AttendanceTiles() {
+  const { OVERVIEW } = useLabels();
   const record = useRead(attendanceRecord);
   const isKnown = useIsKnown('attendance');
   return (

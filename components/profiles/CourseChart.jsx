@@ -2,9 +2,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { memo, useDeferredValue } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
-import { dayAndMonth } from '../../constants/labels/dates';
-import { decimal } from '../../constants/labels/numbers';
-import { OVERVIEW } from '../../constants/labels/profiles';
+import { useLabels } from '../../context/language';
 import { ON_SOLID, solidFill } from '../../theme/colors';
 import { COLUMN_WIDTH, SPACE } from '../../theme/metrics';
 import { TYPEFACE } from '../../theme/typography';
@@ -21,6 +19,7 @@ const BLEED = SPACE.md;
 const styles = StyleSheet.create({ room: { height: HEIGHT, marginHorizontal: -BLEED } });
 
 function Plot({ marks, method, accent }) {
+  const { OVERVIEW, dayAndMonth, decimal } = useLabels();
   const screenWidth = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
   const course = overallCourse(marks, method, MOST_POINTS);
   const averages = [PASS_MARK, ...course.map((point) => point.average)];

@@ -1,6 +1,4 @@
-import { SECTION_TITLES } from '../../constants/labels/common';
-import { STATUS } from '../../constants/labels/status';
-import { OVERVIEW } from '../../constants/labels/profiles';
+import { useLabels } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { useSectionHealth } from '../../hooks/useSyncStatus';
 import { canSync } from '../../utils/profiles';
@@ -16,6 +14,7 @@ const isWanting = ({ errorCode, isDownloaded, skippedCount }) =>
   Boolean(errorCode) || !isDownloaded || skippedCount > 0;
 
 function WantingSection({ section, health: { errorCode, errorField, skippedCount } }) {
+  const { OVERVIEW, SECTION_TITLES, STATUS } = useLabels();
   const retry = useRetryAction(section);
   const canRetry = canSync(useProfile()) && Boolean(errorCode);
   return (
@@ -33,6 +32,7 @@ function WantingSection({ section, health: { errorCode, errorField, skippedCount
 
 /** One line with the age of the oldest section, unless some are stale, missing or incomplete. */
 export function Freshness() {
+  const { OVERVIEW } = useLabels();
   const health = useSectionHealth();
   const wanting = Object.entries(health ?? {}).filter(([, each]) => isWanting(each));
   const age = useAgeText(undefined, (at, today) => at && OVERVIEW.allUpdated(at, today));

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { accessibleName, metaLine } from '../../constants/labels/common';
-import { averageText, GRADES } from '../../constants/labels/grades';
-import { OVERVIEW } from '../../constants/labels/profiles';
 import { PATHS } from '../../constants/routes';
+import { useLabels } from '../../context/language';
 import { openPage } from '../../hooks/navigation';
+import { useTermLabels } from '../../hooks/useGrades';
 import { SPACE } from '../../theme/metrics';
 import { subjectLook } from '../../theme/subjects';
+import { accessibleName, metaLine } from '../../utils/phrases';
 import { isSlipping } from '../../utils/progress';
 import { WHOLE_YEAR } from '../../utils/subjects';
 import { MarkChip } from '../grades/MarkChip';
@@ -16,11 +16,13 @@ import { Group } from './Group';
 const styles = StyleSheet.create({ card: { padding: SPACE.md, gap: SPACE.xs } });
 
 function Highlight({ summary, goesByYear }) {
+  const TERMS = useTermLabels();
+  const { averageText } = useLabels();
   const { subjectKey, subject, standing, move } = summary;
   const { period, average } = goesByYear ? { ...summary, period: WHOLE_YEAR } : standing;
   const meta = metaLine(
-    GRADES.periods[period],
-    !goesByYear && isSlipping(summary) && OVERVIEW.move(move),
+    TERMS.names[period],
+    !goesByYear && isSlipping(summary) && TERMS.move(move),
   );
   return (
     <LinkRow
@@ -37,6 +39,7 @@ function Highlight({ summary, goesByYear }) {
 
 /** One of the lists of `highlightsOf`. Each shows the average by which it was chosen. */
 export function Highlights({ kind, subjects }) {
+  const { OVERVIEW } = useLabels();
   return (
     <Group title={OVERVIEW[kind]}>
       <Card style={styles.card}>

@@ -1,12 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { ROLE_NAMES } from '../../constants/labels/accounts';
-import { metaLine } from '../../constants/labels/common';
-import { PROFILES } from '../../constants/labels/profiles';
 import { PATHS } from '../../constants/routes';
+import { useLabels } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { openPage } from '../../hooks/navigation';
 import { SPACE } from '../../theme/metrics';
 import { hasLargeText } from '../../theme/typography';
+import { metaLine } from '../../utils/phrases';
 import { Pill } from '../ui/Accented';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Layout';
@@ -22,6 +21,7 @@ const styles = StyleSheet.create({
 });
 
 export function Identity() {
+  const { PROFILES, ROLE_NAMES } = useLabels();
   const profile = useProfile();
   const { studentName, className, schoolYear, schoolName, colour, account } = profile;
   const isStacked = hasLargeText();

@@ -1,7 +1,6 @@
 import { useDeferredValue } from 'react';
-import { EVENING } from '../../constants/labels/evening';
-import { PROFILES } from '../../constants/labels/profiles';
 import { PATHS } from '../../constants/routes';
+import { useLabels } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { openPage } from '../../hooks/navigation';
 import { useProgress } from '../../hooks/useOverview';
@@ -35,6 +34,7 @@ function YearCard({ progress }) {
 }
 
 function Opening({ progress }) {
+  const { EVENING } = useLabels();
   const { colour } = useProfile();
   const hasMarks = progress.yearMarks.length > 0;
   return (
@@ -80,6 +80,7 @@ function useParts(progress) {
 }
 
 export function StudentProfilePage() {
+  const { PROFILES } = useLabels();
   const progress = useProgress();
   return (
     <StudentPage title={PROFILES.title}>

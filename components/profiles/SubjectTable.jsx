@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { accessibleName } from '../../constants/labels/common';
-import { averageText, GRADES } from '../../constants/labels/grades';
-import { OVERVIEW } from '../../constants/labels/profiles';
 import { PATHS } from '../../constants/routes';
 import { themedStyles } from '../../context/appearance';
+import { useLabels } from '../../context/language';
 import { allReportCards } from '../../data/reads/documents';
 import { openPage } from '../../hooks/navigation';
+import { useTermLabels } from '../../hooks/useGrades';
 import { useRead } from '../../hooks/useRead';
 import { SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import { hasLargeText, textScale } from '../../theme/typography';
 import { levelOf } from '../../utils/marks';
+import { accessibleName } from '../../utils/phrases';
 import { withReportMarks } from '../../utils/progress';
 import { WHOLE_YEAR } from '../../utils/subjects';
 import { MarkChip } from '../grades/MarkChip';
@@ -49,6 +49,8 @@ const useStyles = themedStyles((palette) => ({
 }));
 
 function SubjectLine({ summary, periods, hasReport }) {
+  const TERMS = useTermLabels();
+  const { OVERVIEW, averageText } = useLabels();
   const styles = useStyles();
   const { subjectKey, subject, terms, reportMark } = summary;
   const averageIn = (period) =>
@@ -56,7 +58,7 @@ function SubjectLine({ summary, periods, hasReport }) {
     null;
   const spoken = periods
     .filter((period) => averageIn(period) !== null)
-    .map((period) => OVERVIEW.figure(GRADES.periods[period], averageText(averageIn(period))));
+    .map((period) => OVERVIEW.figure(TERMS.names[period], averageText(averageIn(period))));
   const spokenReport = reportMark && OVERVIEW.figure(OVERVIEW.reportCard, reportMark.mark);
   const isStacked = hasLargeText();
   const fitsCell = !isStacked && reportMark?.mark.length <= LONGEST_IN_CELL;
@@ -112,6 +114,8 @@ function SubjectLine({ summary, periods, hasReport }) {
 
 /** Each subject's averages, beside the marks of a report card: the latest, until another is chosen. */
 export function SubjectTable({ subjects, terms }) {
+  const TERMS = useTermLabels();
+  const { OVERVIEW } = useLabels();
   const styles = useStyles();
   const [chosenKey, setChosenKey] = useState(null);
   const cards = useRead(allReportCards)?.filter((card) => card.marks.length > 0);
@@ -119,7 +123,7 @@ export function SubjectTable({ subjects, terms }) {
   const card = cards.find(({ key }) => key === chosenKey) ?? cards[0];
   const periods = [...(terms.length > 1 ? terms.map(({ period }) => period) : []), WHOLE_YEAR];
   const headings = [
-    ...periods.map((period) => GRADES.periods[period]),
+    ...periods.map((period) => TERMS.shortNames[period]),
     card && OVERVIEW.reportCard,
   ];
   return (

@@ -1,10 +1,6 @@
 import { router } from 'expo-router';
-import { ACCOUNTS } from '../../constants/labels/accounts';
-import { COMMON, metaLine, SHELL, accessibleName } from '../../constants/labels/common';
-import { FAMILY } from '../../constants/labels/family';
-import { MORE } from '../../constants/labels/more';
-import { PROFILES } from '../../constants/labels/profiles';
 import { PATHS } from '../../constants/routes';
+import { useLabels } from '../../context/language';
 import { ProfileScope, useProfile } from '../../context/profile';
 import { goBack, useChooseProfile } from '../../hooks/navigation';
 import { FIRST_SCREEN_READS } from '../../hooks/opening';
@@ -13,6 +9,7 @@ import { useHousehold } from '../../hooks/useStore';
 import { useNewsCounts } from '../../hooks/useSyncStatus';
 import { hasLargeText } from '../../theme/typography';
 import { sumOf } from '../../utils/lists';
+import { accessibleName, metaLine } from '../../utils/phrases';
 import { currentProfiles, hasFamily, hasLookalike } from '../../utils/profiles';
 import { Pill } from '../ui/Accented';
 import { Button } from '../ui/Button';
@@ -24,6 +21,7 @@ import { Meta } from '../ui/Text';
 import { Avatar } from './Avatar';
 
 function StudentChoice({ isActive, needsUserCode }) {
+  const { ACCOUNTS, COMMON, PROFILES } = useLabels();
   const profile = useProfile();
   useReadAhead(FIRST_SCREEN_READS);
   const newCount = sumOf(Object.values(useNewsCounts()), Number);
@@ -65,6 +63,7 @@ function StudentChoice({ isActive, needsUserCode }) {
 }
 
 export function SwitcherSheet() {
+  const { ACCOUNTS, FAMILY, MORE, SHELL } = useLabels();
   const { profiles, activeId } = useHousehold();
   return (
     <Sheet title={SHELL.switchProfile} onClose={goBack}>

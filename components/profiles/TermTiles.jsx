@@ -1,7 +1,7 @@
-import { averageText, GRADES } from '../../constants/labels/grades';
-import { OVERVIEW } from '../../constants/labels/profiles';
 import { PATHS } from '../../constants/routes';
+import { useLabels } from '../../context/language';
 import { openPage } from '../../hooks/navigation';
+import { useTermLabels } from '../../hooks/useGrades';
 import { levelOf } from '../../utils/marks';
 import { FigureTile, TileGrid } from '../ui/Tiles';
 import { Group } from './Group';
@@ -10,6 +10,8 @@ const accentOf = (change) => ({ 1: 'good', '-1': 'warning' })[Math.sign(change)]
 
 /** The overall average of each of `termAverages`, and how far it moved from the term before. */
 export function TermTiles({ terms }) {
+  const TERMS = useTermLabels();
+  const { GRADES, OVERVIEW, averageText } = useLabels();
   return (
     <Group title={OVERVIEW.terms}>
       <TileGrid>
@@ -17,7 +19,7 @@ export function TermTiles({ terms }) {
           <FigureTile
             key={period}
             columns={terms.length}
-            title={GRADES.periods[period]}
+            title={TERMS.names[period]}
             figure={averageText(average)}
             tone={levelOf(average)}
             detail={change !== null && GRADES.trendFigure(change)}

@@ -1,5 +1,5 @@
-import { OVERVIEW } from '../../constants/labels/profiles';
 import { PATHS } from '../../constants/routes';
+import { useLabels } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { workInHand } from '../../data/reads/overview';
 import { openPage, openTab } from '../../hooks/navigation';
@@ -10,6 +10,7 @@ import { FigureTile, TileGrid } from '../ui/Tiles';
 import { Group } from './Group';
 
 export function WorkTiles() {
+  const { OVERVIEW } = useLabels();
   const today = useToday();
   const { colour, account } = useProfile();
   const work = useRead(workInHand, { today });

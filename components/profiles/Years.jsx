@@ -1,15 +1,13 @@
 import { StyleSheet } from 'react-native';
-import { ATTENDANCE_SUMMARY as SUMMARY } from '../../constants/labels/attendance';
-import { accessibleName, metaLine } from '../../constants/labels/common';
-import { averageText, GRADES } from '../../constants/labels/grades';
-import { OVERVIEW, PROFILES } from '../../constants/labels/profiles';
 import { useDiary } from '../../context/diary';
+import { useLabels } from '../../context/language';
 import { ProfileScope, useProfile } from '../../context/profile';
 import { useYearFigures } from '../../hooks/useOverview';
 import { useHousehold } from '../../hooks/useStore';
 import { SPACE } from '../../theme/metrics';
 import { textScale } from '../../theme/typography';
 import { levelOf } from '../../utils/marks';
+import { accessibleName, metaLine } from '../../utils/phrases';
 import { yearsOf } from '../../utils/profiles';
 import { IconSquare } from '../ui/Accented';
 import { Button } from '../ui/Button';
@@ -30,11 +28,14 @@ const styles = StyleSheet.create({
 /** The years of the student in scope, the current one first. */
 export const useYears = () => yearsOf(useHousehold().profiles, useProfile());
 
-const titleOf = ({ schoolYear, className }) =>
+const titleOf = ({ PROFILES }, { schoolYear, className }) =>
   metaLine(schoolYear ?? PROFILES.unnamedYear, className);
 
 /** `useYearFigures` as pairs of a label and its text. */
-function labelled({ average, belowSixCount, percentAttended, daysAbsent }) {
+function labelled(
+  { ATTENDANCE_SUMMARY: SUMMARY, GRADES, OVERVIEW, averageText },
+  { average, belowSixCount, percentAttended, daysAbsent },
+) {
   return [
     [GRADES.overall, averageText(average)],
     [OVERVIEW.subjectsBelowSix, belowSixCount],
@@ -44,7 +45,8 @@ function labelled({ average, belowSixCount, percentAttended, daysAbsent }) {
 }
 
 function Figures({ figures, style }) {
-  return labelled(figures).map(([label, figure], place) => (
+  const labels = useLabels();
+  return labelled(labels, figures).map(([label, figure], place) => (
     <Column key={label} accessible style={style}>
       <Meta>{label}</Meta>
       <Text variant="title" tone={place === 0 ? levelOf(figures.average) : 'text'}>
@@ -55,19 +57,21 @@ function Figures({ figures, style }) {
 }
 
 function YearTile({ isShown }) {
+  const labels = useLabels();
+  const { PROFILES } = labels;
   const { household } = useDiary();
   const year = useProfile();
   const figures = useYearFigures();
   if (!figures) return null;
   const status = isShown ? PROFILES.active : year.isPast ? PROFILES.past : PROFILES.current;
-  const spoken = labelled(figures).map(([label, figure]) => `${label} ${figure}`);
-  const label = accessibleName(titleOf(year), status, ...spoken);
+  const spoken = labelled(labels, figures).map(([label, figure]) => `${label} ${figure}`);
+  const label = accessibleName(titleOf(labels, year), status, ...spoken);
   const behaviour = isShown
     ? { role: 'group', accessible: true, 'aria-label': label }
     : { label, onPress: () => household.activate(year.id) };
   return (
     <Tile style={styles.tile} {...behaviour}>
-      <Text variant="heading">{titleOf(year)}</Text>
+      <Text variant="heading">{titleOf(labels, year)}</Text>
       <Text variant="label" tone={isShown ? year.colour : 'secondary'}>
         {status}
       </Text>
@@ -78,6 +82,7 @@ function YearTile({ isShown }) {
 
 /** The `years` side by side, oldest first. A tap opens one. */
 export function YearTiles({ years }) {
+  const { OVERVIEW } = useLabels();
   const shown = useProfile();
   return (
     <Group title={OVERVIEW.years}>
@@ -93,6 +98,8 @@ export function YearTiles({ years }) {
 }
 
 function LastYearCard() {
+  const labels = useLabels();
+  const { OVERVIEW } = labels;
   const { household } = useDiary();
   const year = useProfile();
   const figures = useYearFigures();
@@ -103,7 +110,7 @@ function LastYearCard() {
         <IconSquare icon="history" accent="gold" />
         <Column fills>
           <Heading>{OVERVIEW.lastYear}</Heading>
-          <Text tone="secondary">{titleOf(year)}</Text>
+          <Text tone="secondary">{titleOf(labels, year)}</Text>
         </Column>
       </Row>
       <Row wraps top>

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { ACCOUNTS } from '../../constants/labels/accounts';
-import { metaLine, SHELL, accessibleName } from '../../constants/labels/common';
-import { PROFILES } from '../../constants/labels/profiles';
 import { useDiary } from '../../context/diary';
+import { useLabels } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { goBack, useChooseProfile } from '../../hooks/navigation';
 import { useHousehold } from '../../hooks/useStore';
 import { TOUCH_TARGET } from '../../theme/metrics';
+import { accessibleName, metaLine } from '../../utils/phrases';
 import { yearsOf } from '../../utils/profiles';
 import { removalQuestion } from '../accounts/removalQuestion';
 import { GlyphButton } from '../ui/Button';
@@ -21,10 +20,12 @@ import { Meta } from '../ui/Text';
 // As wide as the delete button, so that the two line up.
 const styles = StyleSheet.create({ check: { width: TOUCH_TARGET } });
 
-const titleOf = (year) => year.schoolYear ?? PROFILES.unnamedYear;
+const titleOf = ({ PROFILES }, year) => year.schoolYear ?? PROFILES.unnamedYear;
 
 function YearChoice({ year, isActive, onDelete }) {
-  const title = titleOf(year);
+  const labels = useLabels();
+  const { PROFILES } = labels;
+  const title = titleOf(labels, year);
   const meta = metaLine(year.className, year.isPast ? PROFILES.past : PROFILES.current);
   const choose = useChooseProfile(year.id);
   return (
@@ -53,6 +54,8 @@ function YearChoice({ year, isActive, onDelete }) {
 }
 
 export function YearsSheet() {
+  const labels = useLabels();
+  const { ACCOUNTS, PROFILES, SHELL } = labels;
   const active = useProfile();
   const { profiles } = useHousehold();
   const years = yearsOf(profiles, active);
@@ -62,8 +65,8 @@ export function YearsSheet() {
   if (doomed) {
     return (
       <Confirmation
-        {...removalQuestion(profiles, { profileId: doomed.id })}
-        title={PROFILES.deleteYearTitle(titleOf(doomed))}
+        {...removalQuestion(labels, profiles, { profileId: doomed.id })}
+        title={PROFILES.deleteYearTitle(titleOf(labels, doomed))}
         confirmTitle={ACCOUNTS.deleteConfirm}
         onConfirm={() => accounts.deleteProfile(doomed.id)}
         onClose={() => setDoomed(null)}

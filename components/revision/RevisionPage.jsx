@@ -1,6 +1,4 @@
-import { metaLine } from '../../constants/labels/common';
-import { TESTS } from '../../constants/labels/homework';
-import { REVISION, revisionText } from '../../constants/labels/revision';
+import { useLabels } from '../../context/language';
 import { rememberRevisionRange } from '../../data/db/annotations';
 import { revisionList } from '../../data/reads/revision';
 import { useSubjectName } from '../../hooks/useGrades';
@@ -8,6 +6,8 @@ import { useHomeworkAhead } from '../../hooks/useHomework';
 import { useRead } from '../../hooks/useRead';
 import { useToday } from '../../hooks/useToday';
 import { useWrite } from '../../hooks/useWrite';
+import { metaLine } from '../../utils/phrases';
+import { revisionText } from '../../utils/sharedText';
 import { NoLessons } from '../lessons/NoLessons';
 import { ShareButton } from '../lessons/ShareButton';
 import { StudentPage } from '../shell/Page';
@@ -23,6 +23,7 @@ const TEST_LINES = 3;
 const renderRow = (topic) => <TopicCard item={topic} />;
 
 function Progress({ progress, subjectKey }) {
+  const { REVISION, TESTS } = useLabels();
   const today = useToday();
   const test = useHomeworkAhead()?.tests.find((each) => each.subjectKey === subjectKey);
   return (
@@ -44,6 +45,8 @@ function Progress({ progress, subjectKey }) {
 
 /** A subject's study list: each topic of a range once, to tick off. */
 export function RevisionPage({ subjectKey = '' }) {
+  const labels = useLabels();
+  const { REVISION } = labels;
   const subject = useSubjectName(subjectKey);
   const revision = useRead(revisionList, { subjectKey });
   const remember = useWrite(rememberRevisionRange);
@@ -52,7 +55,7 @@ export function RevisionPage({ subjectKey = '' }) {
     <StudentPage
       title={metaLine(REVISION.title, subject)}
       section="topics"
-      actions={hasTopics && <ShareButton compose={() => revisionText(subject, revision)} />}
+      actions={hasTopics && <ShareButton compose={() => revisionText(labels, subject, revision)} />}
     >
       <List
         rows={revision?.topics}

@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { COMMON, metaLine } from '../../constants/labels/common';
-import { shortDay } from '../../constants/labels/dates';
-import { GRADES } from '../../constants/labels/grades';
-import { REVISION } from '../../constants/labels/revision';
+import { useLabels } from '../../context/language';
 import { useToday } from '../../hooks/useToday';
 import { shiftDay } from '../../utils/days';
 import { groupBy } from '../../utils/lists';
+import { metaLine } from '../../utils/phrases';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Choices';
 import { DayField } from '../ui/DayField';
@@ -19,7 +17,7 @@ const DEFAULT_SPAN_DAYS = 30;
 const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1, flexBasis: 180 } });
 
 /** A choice for each day with marks, and for the remembered day even if its mark is gone. */
-function markOptions(marks, chosenDay) {
+function markOptions({ GRADES, REVISION, shortDay }, marks, chosenDay) {
   const byDay = groupBy(marks, (mark) => mark.date);
   if (!byDay.has(chosenDay)) byDay.set(chosenDay, []);
   const describe = (mark) => REVISION.markOption(mark.valueText, GRADES.kinds[mark.kind]);
@@ -27,6 +25,8 @@ function markOptions(marks, chosenDay) {
 }
 
 function RangeChoices({ revision, range, onChange }) {
+  const labels = useLabels();
+  const { REVISION } = labels;
   const { marks } = revision;
   const today = useToday();
   const startingRanges = [
@@ -50,7 +50,7 @@ function RangeChoices({ revision, range, onChange }) {
       {range.kind === 'mark' && (
         <Select
           label={REVISION.mark}
-          options={markOptions(marks, range.from)}
+          options={markOptions(labels, marks, range.from)}
           value={range.from}
           onChange={(from) => onChange({ ...range, from })}
         />
@@ -70,6 +70,7 @@ function RangeChoices({ revision, range, onChange }) {
 
 /** Says what the list covers. The choices stay folded away, since the first is mostly right. */
 export function RevisionRange({ revision, remember }) {
+  const { COMMON, REVISION } = useLabels();
   const [isOpen, setOpen] = useState(false);
   // The stored range lags a write behind, and a second change must build on the first.
   const [range, setRange] = useState(revision.range);

@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
-import { accessibleName } from '../../constants/labels/common';
-import { REVISION } from '../../constants/labels/revision';
 import { PATHS } from '../../constants/routes';
+import { useLabels } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { setFlags } from '../../data/db/flags';
 import { openPage } from '../../hooks/navigation';
 import { useInstantToggle, useWrite } from '../../hooks/useWrite';
 import { SPACE } from '../../theme/metrics';
 import { distinct } from '../../utils/lists';
+import { accessibleName } from '../../utils/phrases';
 import { Pill } from '../ui/Accented';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -33,6 +33,7 @@ function Aside({ tone, children }) {
 
 /** A topic of the study list. It opens its latest lesson, from which the others are a tap away. */
 export function TopicCard({ item }) {
+  const { REVISION } = useLabels();
   const { key, keys, topic, lessons } = item;
   const { isPast } = useProfile();
   const flag = useWrite(setFlags);

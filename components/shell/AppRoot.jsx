@@ -4,7 +4,10 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { AppearanceProvider, themedStyles } from '../../context/appearance';
 import { DiaryProvider } from '../../context/diary';
+import { LanguageProvider } from '../../context/language';
+import { languageChoice } from '../../data/device/languageChoice';
 import { useOpenedDiary } from '../../hooks/useOpenedDiary';
+import { useStore } from '../../hooks/useStore';
 import { useTypefaces } from '../../hooks/useTypefaces';
 import { COLUMN_WIDTH } from '../../theme/metrics';
 import { FilePreview } from '../documents/FilePreview';
@@ -23,7 +26,8 @@ function Frame() {
   const styles = useStyles();
   const opened = useOpenedDiary();
   const { diary, queries, errorCode, isInOtherTab } = opened;
-  const isReady = useTypefaces() && Boolean(diary || errorCode || isInOtherTab);
+  const knowsLanguage = useStore(languageChoice, Boolean);
+  const isReady = useTypefaces() && knowsLanguage && Boolean(diary || errorCode || isInOtherTab);
   useEffect(() => {
     if (isReady) SplashScreen.hideAsync();
   }, [isReady]);
@@ -51,7 +55,9 @@ function Frame() {
 export function AppRoot() {
   return (
     <AppearanceProvider>
-      <Frame />
+      <LanguageProvider>
+        <Frame />
+      </LanguageProvider>
     </AppearanceProvider>
   );
 }

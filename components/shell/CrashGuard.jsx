@@ -1,11 +1,27 @@
 import { QueryClientContext } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { Component } from 'react';
-import { COMMON, SHELL } from '../../constants/labels/common';
+import { useLabels } from '../../context/language';
 import { goBack } from '../../hooks/navigation';
 import { Button } from '../ui/Button';
 import { Placeholder } from '../ui/Placeholder';
 import { Centred } from './Centred';
+
+function Crashed({ onTryAgain }) {
+  const { COMMON, SHELL } = useLabels();
+  return (
+    <Centred>
+      <Placeholder
+        icon="error-outline"
+        title={SHELL.crashTitle}
+        hint={SHELL.crashHint}
+        action={{ title: SHELL.tryAgain, onPress: onTryAgain }}
+      >
+        {router.canGoBack() && <Button variant="plain" title={COMMON.back} onPress={goBack} />}
+      </Placeholder>
+    </Centred>
+  );
+}
 
 /** Keeps a crash or a failed read inside its own screen, with a way back. */
 export class CrashGuard extends Component {
@@ -24,17 +40,6 @@ export class CrashGuard extends Component {
 
   render() {
     if (!this.state.hasCrashed) return this.props.children;
-    return (
-      <Centred>
-        <Placeholder
-          icon="error-outline"
-          title={SHELL.crashTitle}
-          hint={SHELL.crashHint}
-          action={{ title: SHELL.tryAgain, onPress: this.tryAgain }}
-        >
-          {router.canGoBack() && <Button variant="plain" title={COMMON.back} onPress={goBack} />}
-        </Placeholder>
-      </Centred>
-    );
+    return <Crashed onTryAgain={this.tryAgain} />;
   }
 }

@@ -1,13 +1,13 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { SHELL, accessibleName } from '../../constants/labels/common';
-import { PROFILES } from '../../constants/labels/profiles';
 import { PATHS } from '../../constants/routes';
+import { useLabels } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { shownSection } from '../../context/shownSection';
 import { openPage } from '../../hooks/navigation';
 import { useStore } from '../../hooks/useStore';
 import { useIsSyncing, useRefresh } from '../../hooks/useSyncStatus';
 import { RADIUS, ROOMY_WIDTH, SPACE } from '../../theme/metrics';
+import { accessibleName } from '../../utils/phrases';
 import { displayName, isParentsView } from '../../utils/profiles';
 import { FamilyButton } from '../family/FamilyButton';
 import { Avatar } from '../profiles/Avatar';
@@ -34,6 +34,7 @@ const styles = StyleSheet.create({
 });
 
 export function RefreshButton() {
+  const { SHELL } = useLabels();
   const refresh = useRefresh();
   return (
     <GlyphButton icon="refresh" label={SHELL.refresh} isBusy={useIsSyncing()} onPress={refresh} />
@@ -41,6 +42,7 @@ export function RefreshButton() {
 }
 
 function StudentButton({ section }) {
+  const { SHELL } = useLabels();
   const profile = useProfile();
   const name = displayName(profile);
   const age = useAgeText(section);
@@ -67,6 +69,7 @@ function StudentButton({ section }) {
 }
 
 function YearButton() {
+  const { PROFILES, SHELL } = useLabels();
   const { schoolYear, isPast, colour } = useProfile();
   const accent = isPast ? 'gold' : colour;
   const fill = useTintFills()[accent];

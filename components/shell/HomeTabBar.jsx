@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { COMMON, SHELL, accessibleName } from '../../constants/labels/common';
 import { themedStyles } from '../../context/appearance';
+import { useLabels } from '../../context/language';
 import { tapFeedback } from '../../data/device/haptics';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useNewsCounts } from '../../hooks/useSyncStatus';
 import { ICON_SIZE, RADIUS, SPACE } from '../../theme/metrics';
 import { sumOf } from '../../utils/lists';
+import { accessibleName } from '../../utils/phrases';
 import { CountBadge } from '../ui/Accented';
 import { Icon } from '../ui/Icon';
 import { Tap } from '../ui/Tap';
@@ -60,6 +61,7 @@ const useStyles = themedStyles((palette) => ({
 }));
 
 function TabButton({ name, isChosen, count, navigation }) {
+  const { COMMON, SHELL } = useLabels();
   const styles = useStyles();
   const { label, icon, saysUnread } = TABS[name];
   const describe = saysUnread ? COMMON.unreadCount : COMMON.newCount;

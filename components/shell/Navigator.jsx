@@ -5,7 +5,6 @@ import { AFTER_PAINT_MS } from '../../config/timing';
 import { usePalette } from '../../context/appearance';
 import { useDiary } from '../../context/diary';
 import { ProfileScope } from '../../context/profile';
-import { SETTINGS } from '../../constants/labels/more';
 import { showToast } from '../../context/toasts';
 import { keepAppOffline } from '../../data/device/offlineShell';
 import { useHousehold } from '../../hooks/useStore';
@@ -28,7 +27,9 @@ function useDiaryServices() {
       keepAppOffline();
     };
     const timer = setTimeout(start, AFTER_PAINT_MS);
-    const stopListening = diary.notifications.onMessage(() => showToast(SETTINGS.testMessage));
+    const stopListening = diary.notifications.onMessage(() =>
+      showToast(({ SETTINGS }) => SETTINGS.testMessage),
+    );
     return () => {
       clearTimeout(timer);
       stopListening();

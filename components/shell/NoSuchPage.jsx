@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
-import { SHELL } from '../../constants/labels/common';
 import { PATHS } from '../../constants/routes';
+import { useLabels } from '../../context/language';
 import { Placeholder } from '../ui/Placeholder';
 import { Centred } from './Centred';
 
 export function NoSuchPage() {
+  const { SHELL } = useLabels();
   const action = { title: SHELL.goHome, onPress: () => router.replace(PATHS.grades) };
   return (
     <Centred>

@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { SHELL } from '../../constants/labels/common';
-import { OPENING } from '../../constants/labels/failures';
+import { useLabels } from '../../context/language';
 import { Button } from '../ui/Button';
 import { GuardedButton } from '../ui/GuardedButton';
 import { Placeholder } from '../ui/Placeholder';
@@ -10,6 +9,7 @@ import { Centred } from './Centred';
 const PASSING_PROBLEMS = ['upgradeFailed', 'diskFull'];
 
 function StartOver({ isLastResort, onConfirm }) {
+  const { OPENING } = useLabels();
   const [isWanted, setWanted] = useState(false);
   if (isLastResort && !isWanted) {
     return <Button variant="plain" title={OPENING.otherOptions} onPress={() => setWanted(true)} />;
@@ -30,6 +30,7 @@ function StartOver({ isLastResort, onConfirm }) {
 
 /** Why the diary is not open. It is never erased without asking. */
 export function OpeningProblem({ isInOtherTab, errorCode, tryAgain, startOver }) {
+  const { OPENING, SHELL } = useLabels();
   if (isInOtherTab) {
     return (
       <Centred>

@@ -1,10 +1,11 @@
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COMMON, metaLine } from '../../constants/labels/common';
+import { useLabels } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { goBack } from '../../hooks/navigation';
 import { usePageFocus } from '../../hooks/usePageFocus';
 import { hasLargeText } from '../../theme/typography';
+import { metaLine } from '../../utils/phrases';
 import { displayName } from '../../utils/profiles';
 import { Banners, useAgeText } from '../status/Banners';
 import { GlyphButton } from '../ui/Button';
@@ -17,6 +18,7 @@ const styles = StyleSheet.create({ fills: { flex: 1 } });
 
 /** A screen above the tabs, with a way back. Its content stays clear of the keyboard. */
 export function Page({ title, subtitle, colour, actions, onBack = goBack, children }) {
+  const { COMMON } = useLabels();
   const paddingBottom = useSafeAreaInsets().bottom;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fills}>

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../context/appearance';
+import { useLabels } from '../../context/language';
 import { currentToast } from '../../context/toasts';
 import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import { useStore } from '../../hooks/useStore';
@@ -25,10 +26,12 @@ const useStyles = themedStyles((palette) => ({
 }));
 
 export function Toasts() {
+  const labels = useLabels();
   const styles = useStyles();
   const toast = useStore(currentToast);
   const marginBottom = useSafeAreaInsets().bottom + ABOVE_TAB_BAR;
-  useScreenReaderMessage(toast?.message);
+  const message = toast?.messageIn(labels);
+  useScreenReaderMessage(message);
   useEffect(() => {
     if (!toast) return undefined;
 
@@ -43,7 +46,7 @@ export function Toasts() {
       <View role="status" style={[styles.place, { marginBottom }]}>
         {toast && (
           <Text tone="page" style={styles.toast}>
-            {toast.message}
+            {message}
           </Text>
         )}
       </View>

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { STATUS } from '../../constants/labels/status';
 import { PATHS } from '../../constants/routes';
 import { themedStyles } from '../../context/appearance';
 import { useDiary } from '../../context/diary';
+import { useLabels } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { openPage } from '../../hooks/navigation';
 import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
@@ -28,20 +28,22 @@ const useStyles = themedStyles(({ accents }) => ({
   standing: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.sm },
 }));
 
-export const signInAction = (accountId) => ({
+export const signInAction = ({ STATUS }, accountId) => ({
   title: STATUS.signInAgain,
   onPress: () => openPage(PATHS.signInAgain(accountId)),
 });
 
 /** The age of a section, or of the oldest one when none is named. */
-export function useAgeText(section, describe = STATUS.lastUpdated) {
+export function useAgeText(section, describe) {
+  const { STATUS } = useLabels();
   const syncedAt = useLastSynced(section);
   const today = useToday();
-  return syncedAt === undefined ? '' : describe(syncedAt, today);
+  return syncedAt === undefined ? '' : (describe ?? STATUS.lastUpdated)(syncedAt, today);
 }
 
 /** One line from edge to edge, so that a small screen keeps its room. */
 function OfflineBanner({ section }) {
+  const { STATUS } = useLabels();
   const styles = useStyles();
   const message = useAgeText(section, STATUS.offlineBanner);
   useScreenReaderMessage(message);
@@ -60,6 +62,8 @@ const hasStanding = (profile) =>
 
 /** Why the profile in scope is not being updated, if it is not. */
 export function StandingNotice() {
+  const labels = useLabels();
+  const { STATUS } = labels;
   const { household } = useDiary();
   const profile = useProfile();
   if (profile.isPast) {
@@ -79,7 +83,7 @@ export function StandingNotice() {
     );
   if (profile.account.lastAuthError) {
     return (
-      <Notice isPinned icon="lock" accent="bad" action={signInAction(profile.accountId)}>
+      <Notice isPinned icon="lock" accent="bad" action={signInAction(labels, profile.accountId)}>
         {STATUS.signInNeeded}
       </Notice>
     );

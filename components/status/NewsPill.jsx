@@ -1,9 +1,10 @@
-import { NEWS } from '../../constants/labels/messages';
+import { useLabels } from '../../context/language';
 import { Pill } from '../ui/Accented';
 
-export const newsText = (record) => (record.changedAt ? NEWS.changed : NEWS.isNew);
+export const newsText = ({ NEWS }, record) => (record.changedAt ? NEWS.changed : NEWS.isNew);
 
 /** For a record that is news: says whether it arrived or changed. */
 export function NewsPill({ record }) {
-  return <Pill accent="violet">{newsText(record)}</Pill>;
+  const labels = useLabels();
+  return <Pill accent="violet">{newsText(labels, record)}</Pill>;
 }

@@ -1,6 +1,6 @@
 import { RECENT_DAYS } from '../../config/limits';
-import { STATUS, WITHDRAWN } from '../../constants/labels/status';
 import { PATHS } from '../../constants/routes';
+import { useLabels } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { withdrawals } from '../../data/reads/withdrawn';
 import { openPage } from '../../hooks/navigation';
@@ -15,6 +15,7 @@ import { StaleNotice } from './StaleNotice';
 
 /** What left the section wholesale: for a while or, if it emptied the section or a term, for good. */
 function useWithdrawalNotice(section) {
+  const { WITHDRAWN } = useLabels();
   const since = shiftDay(useToday(), -RECENT_DAYS);
   const select = (all) =>
     all.find(
@@ -36,6 +37,7 @@ function useWithdrawalNotice(section) {
  * section that the screen `alsoNeeds` is also named while it is not downloaded.
  */
 export function SectionNotices({ section, alsoNeeds = [], isInline }) {
+  const { STATUS } = useLabels();
   const health = useSectionHealth();
   const withdrawn = useWithdrawalNotice(section);
   // Then a banner says why nothing is updated, and Retry could not help.

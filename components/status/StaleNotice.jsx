@@ -1,11 +1,11 @@
 import { View } from 'react-native';
-import { accessibleName, SECTION_TITLES } from '../../constants/labels/common';
-import { STATUS } from '../../constants/labels/status';
 import { themedStyles } from '../../context/appearance';
+import { useLabels } from '../../context/language';
 import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import { useIsSyncing, useRefresh } from '../../hooks/useSyncStatus';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { textScale } from '../../theme/typography';
+import { accessibleName } from '../../utils/phrases';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Layout';
 import { Meta, Text } from '../ui/Text';
@@ -23,12 +23,14 @@ const useStyles = themedStyles(({ accents }) => ({
 }));
 
 export function useRetryAction(section) {
+  const { SECTION_TITLES, STATUS } = useLabels();
   const label = section ? accessibleName(STATUS.retry, SECTION_TITLES[section]) : STATUS.retry;
   return { title: STATUS.retry, label, isBusy: useIsSyncing(section), onPress: useRefresh() };
 }
 
 /** A section's failed update, in one low row: the old records under it must stay in view. */
 export function StaleNotice({ section, errorCode, errorField }) {
+  const { STATUS } = useLabels();
   const styles = useStyles();
   const [title, reason] = [STATUS.stale(section), STATUS.staleReason(errorCode, errorField)];
   useScreenReaderMessage(accessibleName(title, reason));

@@ -1,7 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { COMMON } from '../../constants/labels/common';
-import { STATUS } from '../../constants/labels/status';
+import { useLabels } from '../../context/language';
 import { setAllSeen } from '../../data/db/flags';
 import { useNewsCounts } from '../../hooks/useSyncStatus';
 import { useWrite } from '../../hooks/useWrite';
@@ -10,6 +9,7 @@ import { Notice } from '../ui/Notice';
 
 /** Once shown it stays for the visit, or a row would slide under a finger that taps twice. */
 export function UnreadNotice({ section, describe }) {
+  const { COMMON, STATUS } = useLabels();
   const count = useNewsCounts()[section];
   const markAll = useWrite(setAllSeen);
   const [isShown, setShown] = useState(false);

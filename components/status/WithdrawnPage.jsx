@@ -1,9 +1,8 @@
-import { metaLine } from '../../constants/labels/common';
-import { shortDay } from '../../constants/labels/dates';
-import { WITHDRAWN } from '../../constants/labels/status';
+import { useLabels } from '../../context/language';
 import { SECTION_NAMES } from '../../contract/sections';
 import { withdrawnRecords } from '../../data/reads/withdrawn';
 import { usePagedRead } from '../../hooks/useRead';
+import { metaLine } from '../../utils/phrases';
 import { ordinaryName } from '../../utils/subjectNames';
 import { MarkChip } from '../grades/MarkChip';
 import { StudentPage } from '../shell/Page';
@@ -22,7 +21,7 @@ const TEXTS = {
   grades: (mark) => mark.comment,
   homework: (item) => item.text,
   topics: (lesson) => lesson.topic,
-  attendance: (event) => metaLine(WITHDRAWN.events[event.type], event.reason),
+  attendance: (event, eventNames) => metaLine(eventNames[event.type], event.reason),
   notes: (note) => note.text,
   reportCards: (card) =>
     [card.period, ...JSON.parse(card.marks).map((each) => metaLine(each.subject, each.mark))].join(
@@ -32,7 +31,8 @@ const TEXTS = {
 };
 
 function RecordCard({ section, record }) {
-  const text = TEXTS[section](record);
+  const { WITHDRAWN, shortDay } = useLabels();
+  const text = TEXTS[section](record, WITHDRAWN.events);
   return (
     <Card row>
       <Column fills>
@@ -47,6 +47,7 @@ function RecordCard({ section, record }) {
 
 /** What the register has withdrawn of a section wholesale, to read only. */
 export function WithdrawnPage({ section: linked }) {
+  const { WITHDRAWN } = useLabels();
   const section = SECTION_NAMES.includes(linked) ? linked : SECTION_NAMES[0];
   const [page, loadMore] = usePagedRead(withdrawnRecords, { section }, RECORDS_PER_PAGE);
   return (

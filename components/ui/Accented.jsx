@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { COMMON } from '../../constants/labels/common';
 import { themedStyles } from '../../context/appearance';
+import { useLabels } from '../../context/language';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -55,11 +55,13 @@ export function IconSquare({ icon, accent = 'violet' }) {
 }
 
 export function UnreadDot() {
+  const { COMMON } = useLabels();
   return <View accessible role="img" aria-label={COMMON.unread} style={useStyles().dot} />;
 }
 
 /** A count on an icon. The control that it sits on says it to screen readers. */
 export function CountBadge({ count, style }) {
+  const { COMMON } = useLabels();
   const look = [useStyles().badge, useInkFills().bad, style];
   if (!count) return null;
   return (

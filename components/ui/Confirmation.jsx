@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
-import { COMMON } from '../../constants/labels/common';
 import { themedStyles } from '../../context/appearance';
-import { failureMessage } from '../../context/toasts';
+import { useLabels } from '../../context/language';
+import { failureCode } from '../../data/Failure';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { Button } from './Button';
 import { Row } from './Layout';
@@ -45,6 +45,7 @@ export function Confirmation({
   onClose,
   children,
 }) {
+  const { COMMON, FAILURES } = useLabels();
   const styles = useStyles();
   const [{ isBusy, failure }, setProgress] = useState({});
   const cancel = () => isBusy || onClose();
@@ -55,7 +56,7 @@ export function Confirmation({
       await onConfirm();
       onClose();
     } catch (error) {
-      setProgress({ failure: failureMessage(error) });
+      setProgress({ failure: failureCode(error) });
     }
   }
   return (
@@ -69,7 +70,7 @@ export function Confirmation({
           </ScrollView>
           {failure && (
             <Notice accent="bad" icon="error-outline">
-              {failure}
+              {FAILURES[failure]}
             </Notice>
           )}
           <Row wraps gap="sm" style={styles.actions}>

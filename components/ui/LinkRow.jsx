@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { accessibleName } from '../../constants/labels/common';
 import { SPACE } from '../../theme/metrics';
 import { hasLargeText } from '../../theme/typography';
+import { accessibleName } from '../../utils/phrases';
 import { IconSquare } from './Accented';
 import { Card } from './Card';
 import { Icon } from './Icon';

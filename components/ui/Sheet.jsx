@@ -2,12 +2,13 @@ import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COMMON } from '../../constants/labels/common';
 import { usePalette } from '../../context/appearance';
+import { useLabels } from '../../context/language';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { SheetBody } from './SheetBody';
 
 function Backdrop(props) {
+  const { COMMON } = useLabels();
   return (
     <BottomSheetBackdrop
       {...props}

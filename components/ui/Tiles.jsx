@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { accessibleName } from '../../constants/labels/common';
 import { SPACE } from '../../theme/metrics';
 import { hasLargeText } from '../../theme/typography';
+import { accessibleName } from '../../utils/phrases';
 import { Pill } from './Accented';
 import { Card } from './Card';
 import { Row } from './Layout';

@@ -7,7 +7,7 @@ export const MORE = {
     reportCards: 'Voti finali e documenti',
     communications: 'Avvisi della scuola',
     accounts: 'Aggiungi, accedi o rimuovi',
-    settings: 'Aggiornamenti, medie e memoria',
+    settings: 'Aggiornamenti, medie e backup',
   },
 };
 

@@ -1,5 +1,5 @@
-import { MAX_PASSWORD_LENGTH, MAX_USER_CODE_LENGTH } from '../../contract/limits';
-import { counted } from './common';
+import { MAX_PASSWORD_LENGTH, MAX_USER_CODE_LENGTH } from '../../../contract/limits.js';
+import { counted } from './grammar.js';
 
 export const ROLE_NAMES = { student: 'Student', parent: 'Parent' };
 

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { parseISO } from 'date-fns/parseISO';
-import { dayOf, shiftDay } from '../../utils/days';
+import { dayOf, shiftDay } from '../../../utils/days.js';
 
 function written(iso, pattern) {
   const date = parseISO(iso);

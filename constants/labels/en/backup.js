@@ -1,4 +1,4 @@
-import { shortDay } from './dates';
+import { shortDay } from './dates.js';
 
 export const BACKUP = {
   title: 'Backup',

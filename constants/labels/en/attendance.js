@@ -1,6 +1,7 @@
-import { counted, metaLine } from './common';
-import { daySpan, longDay, shortDay } from './dates';
-import { decimal } from './numbers';
+import { metaLine } from '../../../utils/phrases.js';
+import { daySpan, longDay, shortDay } from './dates.js';
+import { counted } from './grammar.js';
+import { decimal } from './numbers.js';
 
 const hoursText = (hours) => `${decimal(hours)} ${hours === 1 ? 'hour' : 'hours'}`;
 
@@ -13,7 +14,7 @@ export const ATTENDANCE = {
   wholeDays: (count) => (count === 1 ? 'Whole day' : counted(count, 'day')),
   length: lengthText,
   days: (days) => daySpan(days[0], days.at(-1)),
-  justified: 'Justified',
+  justified: { absence: 'Justified', late: 'Justified', earlyExit: 'Justified' },
   toJustify: 'To justify',
   newCount: (count) => counted(count, 'new or changed event'),
   isNew: 'New',

@@ -1,5 +1,5 @@
-import { MAX_BACKUP_BYTES, MAX_PHOTO_BYTES } from '../../config/limits';
-import { MAX_REPLY_BYTES, MAX_REPLY_RECORDS, MEGABYTE } from '../../contract/limits';
+import { MAX_BACKUP_BYTES, MAX_PHOTO_BYTES } from '../../../config/limits.js';
+import { MAX_REPLY_BYTES, MAX_REPLY_RECORDS, MEGABYTE } from '../../../contract/limits.js';
 
 const megabytes = (bytes) => `${bytes / MEGABYTE} MB`;
 

@@ -1,8 +1,6 @@
-import { AGENDA } from './agenda';
-import { counted, metaLine } from './common';
-import { shortDay } from './dates';
-import { LESSONS } from './lessons';
-import { block, blocks, bullet, flaggedLine, groupedBlocks } from './sharedText';
+import { metaLine } from '../../../utils/phrases.js';
+import { shortDay } from './dates.js';
+import { counted } from './grammar.js';
 
 export const MISSED = {
   title: (childName) => (childName ? `What ${childName} missed` : 'What I missed'),
@@ -42,18 +40,3 @@ export const MISSED = {
   showAll: 'Show every absence',
   share: (span) => `Share catch-up list, ${span}`,
 };
-
-const homeworkLine = (item) => bullet(metaLine(item.subject, AGENDA.due(item)), item.text);
-
-const testLine = ({ subject, date, guessed, text }) =>
-  bullet(metaLine(subject, shortDay(date), MISSED.guesses[guessed]), text);
-
-export const catchUpText = (title, span, { stillDue, tests, lessons, pastDue, remark }) =>
-  blocks(
-    metaLine(title, span),
-    MISSED.remarks[remark],
-    block(MISSED.stillDue, stillDue.map(homeworkLine)),
-    block(MISSED.tests, tests.map(testLine)),
-    groupedBlocks(lessons, LESSONS.subjectName, flaggedLine),
-    block(MISSED.pastDue, pastDue.map(homeworkLine)),
-  );

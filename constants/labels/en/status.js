@@ -1,6 +1,7 @@
-import { counted, SECTION_TITLES } from './common';
-import { momentText, shortDay } from './dates';
-import { FAILURES } from './failures';
+import { SECTION_TITLES } from './common.js';
+import { momentText, shortDay } from './dates.js';
+import { FAILURES } from './failures.js';
+import { counted } from './grammar.js';
 
 const FIELD_NAMES = {
   id: ['id', 'ids'],

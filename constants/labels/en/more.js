@@ -1,4 +1,4 @@
-import { SECTION_TITLES } from './common';
+import { SECTION_TITLES } from './common.js';
 
 export const MORE = {
   hints: {
@@ -18,6 +18,9 @@ export const SETTINGS = {
   averageMethod: 'Average method',
   methods: { weighted: 'Weighted', simple: 'Simple' },
   methodHint: 'Weighted counts each mark by the weight that its teacher gave it.',
+  language: 'Language',
+  deviceLanguage: 'Automatic',
+  languageHint: 'Automatic follows the device. What the school writes stays as it is.',
   clearCache: 'Clear cache',
   clearHint: 'Frees space by removing what can be downloaded again.',
   clearTitle: 'Clear downloaded data?',

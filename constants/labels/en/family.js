@@ -1,7 +1,7 @@
-import { FRESH_HOURS } from '../../config/timing';
-import { counted } from './common';
-import { shortDay } from './dates';
-import { averageText, GRADES } from './grades';
+import { FRESH_HOURS } from '../../../config/timing.js';
+import { shortDay } from './dates.js';
+import { averageText, GRADES } from './grades.js';
+import { counted } from './grammar.js';
 
 const DAYS_NAMED = 3;
 

@@ -1,28 +1,15 @@
-import { counted } from './common';
-import { dayAndMonth } from './dates';
-import { decimal } from './numbers';
+import { quarterText } from '../../../utils/marks.js';
+import { dayAndMonth } from './dates.js';
+import { counted } from './grammar.js';
+import { decimal } from './numbers.js';
 
 /** A rounded average, or a dash for none. */
 export const averageText = (rounded) => (rounded === null ? '—' : decimal(rounded, 2));
 
-/** A number in quarter steps, as a teacher writes it: 8½. */
-export function quarterText(value) {
-  const fraction = ['', '¼', '½', '¾'][(value % 1) * 4];
-  return `${Math.floor(value) || (fraction ? '' : 0)}${fraction}`;
-}
-
 /** What a mark's colour says, for screen readers. */
 const LEVELS = { bad: 'well below 6', warning: 'below 6' };
 
-const IN_PERIOD = {
-  T1: 'in the first term',
-  T2: 'in the second term',
-  T3: 'in the third term',
-  year: 'over the year',
-};
-
 export const GRADES = {
-  periods: { T1: 'First term', T2: 'Second term', T3: 'Third term', year: 'Whole year' },
   period: 'Period',
   empty: 'No grades recorded yet',
   emptyHint: 'Marks appear here as teachers enter them.',
@@ -57,8 +44,6 @@ export const GRADES = {
   // A mark may hold a comma or a slash itself.
   lastMarks: (marks) => `latest ${marks.join('; ')}`,
   belowSix: 'Below 6',
-  standing: ({ average, period, isBelowSix }) =>
-    `${isBelowSix ? 'Below 6:' : 'Up to'} ${averageText(average)} ${IN_PERIOD[period]}`,
 
   methods: { weighted: 'Weighted average', simple: 'Simple average' },
   countedFigure: (count, total) => (count === total ? `${total}` : `${count} of ${total}`),
@@ -93,8 +78,6 @@ export const NEEDS = {
   outOfReach: (count) => `More than ${count} marks of 10`,
   safe: (value) => `Safe down to ${quarterText(value)}`,
   safeWithAny: 'Safe with any next mark',
-  toReach: (target, period) => `to reach ${quarterText(target)} ${IN_PERIOD[period]}`,
-  toKeep: (target, period) => `to keep ${quarterText(target)} ${IN_PERIOD[period]}`,
   now: (average) => `now ${averageText(average)}`,
   withWeight: (weight) => `at weight ${decimal(weight)}`,
   adjust: 'Adjust and try',
@@ -109,5 +92,4 @@ export const NEEDS = {
     raise: `Raise tried mark ${number}`,
   }),
   removeTried: (number) => `Remove tried mark ${number}`,
-  wouldBe: (period) => `The average ${IN_PERIOD[period]} would be`,
 };

@@ -1,7 +1,7 @@
-import { RECENT_DAYS } from '../../config/limits';
-import { counted } from './common';
-import { dayAndMonth, momentText } from './dates';
-import { averageText, GRADES } from './grades';
+import { RECENT_DAYS } from '../../../config/limits.js';
+import { dayAndMonth, momentText } from './dates.js';
+import { averageText } from './grades.js';
+import { counted } from './grammar.js';
 
 export const PROFILES = {
   title: 'Profile',
@@ -34,8 +34,6 @@ export const PROFILES = {
   removePhoto: 'Remove photo',
 };
 
-const FROM_TERM = { T1: 'from the first term', T2: 'from the second term' };
-
 /** The student's profile: a year at a glance. */
 export const OVERVIEW = {
   unknown: '—',
@@ -48,10 +46,6 @@ export const OVERVIEW = {
   belowSix: 'Below 6',
   slipping: 'Slipping',
   strongest: 'Strongest',
-  move({ change, fromPeriod, since }) {
-    const from = fromPeriod ? FROM_TERM[fromPeriod] : GRADES.trendSince(since);
-    return `${GRADES.trendFigure(change)} ${from}`;
-  },
 
   attendance: 'Attendance',
   earlyExits: 'Early exits',

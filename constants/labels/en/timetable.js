@@ -1,5 +1,5 @@
-import { counted } from './common';
-import { shortDay } from './dates';
+import { shortDay } from './dates.js';
+import { counted } from './grammar.js';
 
 const testName = ({ isInferred }) => (isInferred ? 'Test, probably on this day' : 'Test');
 

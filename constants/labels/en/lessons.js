@@ -1,4 +1,4 @@
-import { counted } from './common';
+import { counted } from './grammar.js';
 
 const hourSpan = (hours) => (hours.length > 1 ? `${hours[0]}–${hours.at(-1)}` : `${hours[0]}`);
 const hourWord = (hours) => (hours.length > 1 ? 'Hours' : 'Hour');

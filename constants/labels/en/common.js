@@ -1,10 +1,4 @@
-export const counted = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
-
-/** Parts of one line of small print. Missing parts leave no gap. */
-export const metaLine = (...parts) => parts.filter(Boolean).join(' · ');
-
-/** Parts of a control's name, for screen readers. */
-export const accessibleName = (...parts) => parts.filter(Boolean).join(', ');
+export const listOf = (items) => items.join(', ');
 
 export const COMMON = {
   appName: 'School Grade Diary',

@@ -1,8 +1,8 @@
 import { parseISO } from 'date-fns/parseISO';
-import { MAX_AUTOMATIC_DOCUMENT_BYTES, MEGABYTE } from '../../contract/limits';
-import { counted } from './common';
-import { momentText, shortDay } from './dates';
-import { decimal } from './numbers';
+import { MAX_AUTOMATIC_DOCUMENT_BYTES, MEGABYTE } from '../../../contract/limits.js';
+import { momentText, shortDay } from './dates.js';
+import { counted } from './grammar.js';
+import { decimal } from './numbers.js';
 
 const megabytes = (bytes) => decimal(bytes / MEGABYTE, 1);
 

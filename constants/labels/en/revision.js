@@ -1,10 +1,6 @@
-import { metaLine } from './common';
-import { dayAndMonth, shortDay } from './dates';
-import { LESSONS } from './lessons';
-import { block, blocks, bullet } from './sharedText';
-
-const when = (lesson) =>
-  metaLine(shortDay(lesson.date), LESSONS.hours(lesson.hours), lesson.away && LESSONS.away(lesson));
+import { metaLine } from '../../../utils/phrases.js';
+import { dayAndMonth, shortDay } from './dates.js';
+import { LESSONS } from './lessons.js';
 
 export const REVISION = {
   title: 'Revise',
@@ -48,12 +44,3 @@ export const REVISION = {
   empty: 'No topics in this range',
   emptyHint: 'Change it to an earlier mark, or to other dates.',
 };
-
-export const revisionText = (subject, revision) =>
-  blocks(
-    metaLine(REVISION.title, subject),
-    block(
-      REVISION.span(revision),
-      revision.topics.map(({ lessons, topic }) => bullet(lessons.map(when).join('; '), topic)),
-    ),
-  );

@@ -1,6 +1,7 @@
-import { daysBetween } from '../../utils/days';
-import { COMMON, counted } from './common';
-import { shortDay } from './dates';
+import { daysBetween } from '../../../utils/days.js';
+import { COMMON } from './common.js';
+import { shortDay } from './dates.js';
+import { counted } from './grammar.js';
 
 export const AGENDA = {
   view: 'Agenda view',
