@@ -1,14 +1,20 @@
+import { useWindowDimensions } from 'react-native';
 import { useLabels } from '../../context/language';
 import { useTermLabels } from '../../hooks/useGrades';
+import { textScale } from '../../theme/typography';
 import { periodsOf, WHOLE_YEAR } from '../../utils/subjects';
 import { Segments } from '../ui/Choices';
 import { Notice } from '../ui/Notice';
+
+const WIDTH_FOR_NAMES = 360;
 
 /** `yearMarks` are all of the student's, so that every page offers the same periods. */
 export function PeriodFilter({ yearMarks, ...props }) {
   const TERMS = useTermLabels();
   const { GRADES } = useLabels();
-  const options = periodsOf(yearMarks).map((period) => [period, TERMS.names[period]]);
+  const hasRoom = useWindowDimensions().width >= WIDTH_FOR_NAMES * textScale();
+  const names = hasRoom ? TERMS.names : TERMS.shortNames;
+  const options = periodsOf(yearMarks).map((period) => [period, names[period]]);
   return <Segments label={GRADES.period} options={Object.fromEntries(options)} {...props} />;
 }
 

@@ -1,36 +1,9 @@
 import assert from 'node:assert/strict';
-import axe from 'axe-core';
 import { axeFaults, columnFaults, controlFaults, layoutFaults } from './support/inspections.js';
 import { DOUBLE_TEXT } from './support/launch.js';
 import { appTest } from './support/suite.js';
-import { LONG_SUBJECT_NAME, TOUR, walkEveryScreen } from './support/tour.js';
-
-/** Every fault that the `inspections` find on the tour, by the screens that have it. */
-async function faultsOnTour(app, inspections, onScreen) {
-  const screensByFault = {};
-  await walkEveryScreen(app, async (screen) => {
-    await app.page.evaluate(async () => void (await document.fonts.ready));
-    await onScreen?.(screen);
-    for (const inspection of inspections) {
-      for (const fault of await app.page.evaluate(inspection)) {
-        (screensByFault[fault] ??= []).push(screen);
-      }
-    }
-  });
-  return Object.entries(screensByFault).map(
-    ([fault, screens]) => `${screens.join(', ')}: ${fault}`,
-  );
-}
-
-const assertNone = (faults) => assert.equal(faults.length, 0, `\n${faults.join('\n')}`);
-
-const withAxe = {
-  ...TOUR,
-  async prepare(app) {
-    await TOUR.prepare(app);
-    await app.context.addInitScript(axe.source);
-  },
-};
+import { LONG_SUBJECT_NAME, TOUR } from './support/tour.js';
+import { assertNone, faultsOnTour, withAxe } from './support/tourFaults.js';
 
 appTest('light: every screen passes axe, with named controls of 44 px', withAxe, async (app) => {
   assertNone(await faultsOnTour(app, [axeFaults, controlFaults, layoutFaults]));

@@ -40,7 +40,7 @@ test('a component holds no words of its own', async () => {
   const inComponent = (jsx) =>
     findings(
       'components/A.jsx',
-      `export const A = ({ a, B, metaLine }) => [a, B, metaLine, ${jsx}];`,
+      `export const A = ({ a, B, metaLine }) => metaLine(a, B, (${jsx}));`,
     );
   const worded = [
     '<B>no marks</B>',

@@ -17,9 +17,9 @@ const leavesOf = (value, path = []) =>
     : [[path.join('.'), value]];
 
 const shapeOf = (labels) =>
-  leavesOf(labels)
-    .map(([path, value]) => (typeof value === 'function' ? `${path}(${value.length})` : path))
-    .sort();
+  leavesOf(labels).map(([path, value]) =>
+    typeof value === 'function' ? `${path}(${value.length})` : path,
+  );
 
 const folderOf = async (language) => ({
   ...(await import(new URL(`${language}/index.js`, LABELS))),
@@ -28,7 +28,10 @@ const folderOf = async (language) => ({
 
 for (const language of OTHER_LANGUAGES) {
   test(`${language} has the labels of English, and functions that take as much`, async () => {
-    assert.deepEqual(shapeOf(await folderOf(language)), shapeOf(await folderOf('en')));
+    const [own, english] = (await Promise.all([language, 'en'].map(folderOf))).map(shapeOf);
+    const missing = english.filter((label) => !own.includes(label));
+    const extra = own.filter((label) => !english.includes(label));
+    assert.deepEqual({ missing, extra }, { missing: [], extra: [] });
   });
 }
 

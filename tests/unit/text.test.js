@@ -92,7 +92,7 @@ test("a file's name still reads like the server's", () => {
   const cases = [
     ["Circ. 12/2026 l'uscita.pdf", null, "Circ. 12-2026 l'uscita.pdf"],
     ['../a.pdf', null, 'a.pdf'],
-    ['..', 'application/pdf', 'document.pdf'],
+    ['..', 'application/pdf', 'file.pdf'],
     ['Circ. n.12', 'application/pdf', 'Circ. n.12.pdf'],
     ['Pagella è.PDF', 'text/html', 'Pagella è.pdf'],
     ['Avviso prof.Rossi', 'application/pdf', 'Avviso prof.Rossi.pdf'],

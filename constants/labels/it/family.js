@@ -10,8 +10,7 @@ export const FAMILY = {
   title: 'Famiglia',
   myChildren: 'La mia famiglia',
   needAttention: (names) => `C’è qualcosa da vedere per ${listOf(names)}`,
-  names: listOf,
-  offline: 'Senza connessione – dati dell’ultimo aggiornamento di ogni profilo',
+  offline: 'Senza rete – dati dell’ultimo aggiornamento di ogni profilo',
   refreshAll: 'Aggiorna tutti',
   footnote:
     'Le medie sono di tutto l’anno. “Nuovo” e “da leggere” indicano ciò che non è ancora stato visto su questo dispositivo, di qualsiasi data.',

@@ -50,7 +50,7 @@ export const GRADES = {
 
   methods: { weighted: 'Media ponderata', simple: 'Media aritmetica' },
   countedFigure: (count, total) => (count === total ? `${total}` : `${count} su ${total}`),
-  countedMarks: (total) => plural(total, 'voto fa media', 'voti fanno media'),
+  countedMarks: (total) => plural(total, 'voto conteggiato', 'voti conteggiati'),
   kinds: { written: 'Scritto', oral: 'Orale', practical: 'Pratico', other: 'Altro' },
   markText: (valueText) => valueText.trim() || '–',
   withLevel: (text, level) => (LEVELS[level] ? `${text}, ${LEVELS[level]}` : text),

@@ -65,7 +65,7 @@ export const LESSONS = {
   narrow: 'Filtra per materia',
   noMatches: 'Nessun risultato tra lezioni e compiti. Prova con meno parole, o più brevi.',
 
-  bySubject: 'Per materia',
+  bySubject: 'Materie',
   taught: taughtText,
   taughtAfterFigure: (total) => taughtText(total).replace(/^\d+ /, ''),
   inTheYear: 'Nell’anno scolastico',

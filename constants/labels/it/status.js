@@ -27,12 +27,12 @@ export const STATUS = {
     at ? `Aggiornato ${momentText(at, today)}` : 'Non ancora aggiornato',
   offlineBanner: (at, today) =>
     at
-      ? `Senza connessione – dati di ${momentText(at, today)}`
-      : 'Senza connessione – ancora nessun dato su questo dispositivo',
+      ? `Senza rete – dati di ${momentText(at, today)}`
+      : 'Senza rete – ancora nessun dato su questo dispositivo',
   offlineToast: 'Nessuna connessione',
   signInAgain: 'Accedi di nuovo',
   signInNeeded: 'Per aggiornare serve la password.',
-  pastYear: (year) => `Anno scolastico ${year ?? 'passato'}, in sola lettura.`,
+  pastYear: (year) => `Anno passato${year ? ` (${year})` : ''}, in sola lettura.`,
   currentYear: 'Anno in corso',
   unlisted: 'Non più in elenco nel registro. Ciò che è su questo dispositivo resta leggibile.',
   closed: 'Il registro ha chiuso questo anno scolastico. Resta tutto su questo dispositivo.',

@@ -2,12 +2,17 @@ import { quarterText } from '../../../utils/marks.js';
 import { averageText, GRADES } from './grades.js';
 
 function termLabels(term, shortTerm) {
-  const namesWith = (word) => ({ T1: `1° ${word}`, T2: `2° ${word}`, T3: `3° ${word}` });
-  const names = { ...namesWith(term), year: 'Tutto l’anno' };
+  const namesWith = (word) => ({
+    T1: `1° ${word}`,
+    T2: `2° ${word}`,
+    T3: `3° ${word}`,
+    year: 'Anno',
+  });
+  const names = namesWith(term);
   const inPeriod = (period) => (period === 'year' ? 'nell’anno' : `nel ${names[period]}`);
   return {
     names,
-    shortNames: { ...namesWith(shortTerm), year: 'Anno' },
+    shortNames: namesWith(shortTerm),
     standing: ({ average, period, isBelowSix }) =>
       `${isBelowSix ? 'Sotto il 6:' : 'Sale a'} ${averageText(average)} ${inPeriod(period)}`,
     toReach: (target, period) => `per arrivare a ${quarterText(target)} ${inPeriod(period)}`,

@@ -14,7 +14,7 @@ export const TIMETABLE = {
   unknown: 'Nessun orario da mostrare',
   unknownHint: 'Si ricava dalle lezioni recenti, e ne servono più di due settimane.',
   yearOver: 'Questo anno scolastico è finito',
-  yearOverHint: 'Le sue lezioni restano in Agenda e in Per materia.',
+  yearOverHint: 'Le sue lezioni restano in Agenda e in Materie.',
 
   usually: 'Di solito',
   guess: 'Una stima dalle ultime settimane',

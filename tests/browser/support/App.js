@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import * as ENGLISH from '../../../constants/labels/en/index.js';
 import { eventually } from './eventually.js';
 import { Screen } from './Screen.js';
 
@@ -16,6 +17,8 @@ export class App extends Screen {
   #parts;
   /** Exceptions that the page left uncaught. */
   errors = [];
+  /** The labels by which the methods below find their controls. */
+  labels = ENGLISH;
 
   constructor(parts) {
     super();
@@ -53,37 +56,39 @@ export class App extends Screen {
   }
 
   async fillCredentials({ schoolCode, userCode, password, role }) {
-    await this.field('School code').fill(schoolCode);
-    await this.field('User code').fill(userCode);
-    await this.field('Password').fill(password);
-    await this.control('radio', role).click();
+    const { ACCOUNTS, ROLE_NAMES } = this.labels;
+    await this.field(ACCOUNTS.schoolCode).fill(schoolCode);
+    await this.field(ACCOUNTS.userCode).fill(userCode);
+    await this.field(ACCOUNTS.password).fill(password);
+    await this.control('radio', ROLE_NAMES[role.toLowerCase()]).click();
   }
 
   /** From Welcome or any tab to the Add account form. */
   async openAddAccount() {
-    await this.button(/^(Add account|Switch profile)/).waitFor();
-    if (await this.button('Switch profile').count()) await this.press('Switch profile');
-    await this.press('Add account');
+    const { ACCOUNTS, SHELL } = this.labels;
+    await this.button(ACCOUNTS.add).or(this.button(SHELL.switchProfile)).waitFor();
+    if (await this.button(SHELL.switchProfile).count()) await this.press(SHELL.switchProfile);
+    await this.press(ACCOUNTS.add);
   }
 
   /** Ends on Grades, with the account's first student synced. Siblings may still be syncing. */
   async addAccount(credentials = PARENT) {
     await this.openAddAccount();
     await this.fillCredentials(credentials);
-    await this.press('Add account');
+    await this.press(this.labels.ACCOUNTS.add);
     await this.waitForSync();
   }
 
   /** Waits for the sync of the student on screen or, on Family, of everyone. */
   waitForSync = () =>
     eventually(async () =>
-      assert.equal(await this.button('Refresh').getAttribute('aria-busy'), 'false'),
+      assert.equal(await this.button(this.labels.SHELL.refresh).getAttribute('aria-busy'), 'false'),
     );
 
   /** Waits for every child's sync, which only Family shows. Starts on a tab, and ends on it. */
   async waitForFamilySync() {
-    await this.press('Switch profile', 'Family');
-    await this.has('button', 'Refresh all');
+    await this.press(this.labels.SHELL.switchProfile, this.labels.FAMILY.title);
+    await this.has('button', this.labels.FAMILY.refreshAll);
     await this.waitForSync();
     await this.back();
   }
@@ -98,17 +103,17 @@ export class App extends Screen {
     });
 
   async refresh() {
-    await this.press('Refresh');
+    await this.press(this.labels.SHELL.refresh);
     await this.waitForSync();
   }
 
   /** Leaves as many pages, waiting for each: the browser's history moves in its own time. */
   async back(pages = 1) {
-    for (let left = pages; left > 0; left--) await this.#leaveBy('Back');
+    for (let left = pages; left > 0; left--) await this.#leaveBy(this.labels.COMMON.back);
   }
 
   async switchTo(student) {
-    await this.press('Switch profile');
+    await this.press(this.labels.SHELL.switchProfile);
     await this.#leaveBy(student);
   }
 
@@ -121,7 +126,7 @@ export class App extends Screen {
 
   /** Opens one of More's tiles, from any tab. */
   async openFromMore(tile) {
-    await this.choose('More');
+    await this.choose(this.labels.SHELL.tabs.more);
     await this.press(tile);
   }
 }

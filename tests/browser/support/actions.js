@@ -24,7 +24,7 @@ export async function saveDocument(app, button) {
 export async function restoreBackup(app, buffer) {
   const [chooser] = await Promise.all([
     app.page.waitForEvent('filechooser'),
-    app.press('Restore a backup'),
+    app.press(app.labels.BACKUP.restore),
   ]);
   await chooser.setFiles({ name: 'backup.zip', mimeType: 'application/zip', buffer });
 }
