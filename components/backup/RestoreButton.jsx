@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { useDiary } from '../../context/diary';
 import { useLabels } from '../../context/language';
-import { failureMessage, showToast } from '../../context/toasts';
+import { showToast } from '../../context/toasts';
+import { failureCode } from '../../data/Failure';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 
 /** Picks a backup and restores it. A refusal stays under the button, to be read in full. */
 export function RestoreButton() {
-  const { BACKUP } = useLabels();
+  const { BACKUP, FAILURES } = useLabels();
   const { backup, preferences, sync } = useDiary();
   const [{ isBusy = false, isRestoring, failure }, setProgress] = useState({});
 
@@ -22,7 +23,7 @@ export function RestoreButton() {
     setProgress({ isBusy: true });
     restore().then(
       () => setProgress({}),
-      (error) => setProgress({ failure: failureMessage(error) }),
+      (error) => setProgress({ failure: failureCode(error) }),
     );
   }
 
@@ -42,7 +43,7 @@ export function RestoreButton() {
       )}
       {failure && (
         <Notice accent="bad" icon="error-outline">
-          {failure}
+          {FAILURES[failure]}
         </Notice>
       )}
     </>

@@ -100,7 +100,7 @@ appTest('the student adds, changes and deletes an entry of their own', async (ap
   await app.control('radio', 'Test').click();
   await app.field('What it is on').fill('Napoleon');
   await app.press('Save');
-  await app.has('button', /^In 7 days, History test, .*Napoleon/);
+  await app.has('button', 'In 7 days, History test, Napoleon');
   await app.has('checkbox', 'Napoleon', { checked: true });
 
   await app.press('Edit Napoleon', 'Delete', 'Delete entry');
@@ -120,7 +120,7 @@ appTest(
   },
   async (app) => {
     await app.choose('Agenda');
-    await app.press('In 1 day, Test, Pick its subject, Verifica sui limiti');
+    await app.press('In 1 day, Test, Verifica sui limiti');
     await app.field('Subject').selectOption('Maths');
     await app.has('button', 'Study list');
     await app.back();
@@ -134,7 +134,7 @@ appTest(
     await app.control('switch', 'This is a test').click();
     await app.back();
     await app.lists('button', /^(In \d|\+\d)/, [
-      'In 2 days, History test, 0 of 1 revised, Questions on Napoleon',
+      'In 2 days, History test, Questions on Napoleon, Fri 20 Nov · 0 of 1 revised',
     ]);
   },
 );
@@ -165,7 +165,7 @@ appTest(
     await app.stopServer();
     await app.setOffline(true);
     await app.choose('Agenda');
-    await app.press('In 2 days, Maths test, 0 of 3 revised, Written test on limits');
+    await app.press('In 2 days, Maths test, Written test on limits, Fri 20 Nov · 0 of 3 revised');
     await app.lists('checkbox', /./, ['Limits', 'Continuity', 'Asymptotes']);
     await app.shows(
       'Test in 2 days, on Friday 20 November',
