@@ -31,11 +31,11 @@ function englishWords() {
 }
 
 const ALSO_ITALIAN = wordsOf(`
-  account agenda app backup browser cache come data date due file in internet iPhone MB me note nov
-  password privacy server set
+  account agenda all app backup browser cache come compare data date demo due file in internet iPhone
+  MB me note nov password privacy server set tue
 `);
 /** The app's name, the stand-in's name and user codes, and links. */
-const NOT_LABELS = /School Grade Diary|Demo register|“(parent|student)”|https:\S+/g;
+const NOT_LABELS = /School Grade Diary|Demo register|(“|Codice utente\s+)parent|https:\S+/g;
 
 /** Runs in the page. What is shown, and what is read out. */
 function allText() {
@@ -57,7 +57,7 @@ appTest(
     async function findEnglish(screen) {
       const text = (await app.page.evaluate(allText)).replace(NOT_LABELS, '');
       const words = wordsOf(text).filter((word) => english.has(word));
-      for (const word of [...words, ...(text.match(/\d\.\d+/g) ?? [])]) {
+      for (const word of [...words, ...(text.match(/(?<![\d.])\d+\.\d+(?![\d.])/g) ?? [])]) {
         // The picker gives each language its own name.
         if (![...ALSO_ITALIAN, 'english'].includes(word)) foreign.set(word, `${screen}: "${word}"`);
       }

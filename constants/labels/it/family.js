@@ -15,8 +15,11 @@ export const FAMILY = {
   footnote:
     'Le medie sono di tutto l’anno. “Nuovo” e “da leggere” indicano ciò che non è ancora stato visto su questo dispositivo, di qualsiasi data.',
 
-  average: (average) => `media generale ${averageText(average)}`,
-  trend: ({ change, since }) => `${GRADES.trendFigure(change)} ${GRADES.trendSince(since)}`,
+  // The figures come first, as on screen, so that a voice command can name them.
+  figures: (average, trend) =>
+    trend
+      ? `${averageText(average)}, ${GRADES.trendFigure(trend.change)}: la media generale, e la sua variazione ${GRADES.trendSince(trend.since)}`
+      : `${averageText(average)}: la media generale`,
   belowSix: (subjects) => `Sotto il 6: ${listOf(subjects)}`,
   more: (count) => `+${count}`,
   moreName: (count, name) => `+${count} per ${name}`,
