@@ -25,6 +25,7 @@ export function SettingsPage() {
   return (
     <Page title={SETTINGS.title}>
       <Scroll>
+        <LanguageCard />
         <Card>
           <Toggle
             label={SETTINGS.autoSync}
@@ -44,7 +45,6 @@ export function SettingsPage() {
         </Card>
         <StartPageChoice />
         <BackupCard />
-        <LanguageCard />
         <ClearCacheCard />
         <Card variant="low">
           <LinkRow

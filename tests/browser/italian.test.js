@@ -34,8 +34,8 @@ const ALSO_ITALIAN = wordsOf(`
   account agenda all app backup browser cache come compare data date demo due file in internet iPhone
   MB me note nov password privacy server set tue
 `);
-/** The app's name, the stand-in's name and user codes, and links. */
-const NOT_LABELS = /School Grade Diary|Demo register|(“|Codice utente\s+)parent|https:\S+/g;
+/** The app's name, the stand-in's name and user code, and links. */
+const NOT_LABELS = /School Grade Diary|Demo register|\bparent\b|https:\S+/g;
 
 /** Runs in the page. What is shown, and what is read out. */
 function allText() {

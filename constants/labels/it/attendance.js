@@ -38,7 +38,7 @@ export const ATTENDANCE = {
     ),
   missedOfSubject({ hours, lessons }) {
     if (!hours)
-      return lessons ? counted(lessons, 'lezione persa', 'lezioni perse') : 'Nessuna persa';
+      return lessons ? counted(lessons, 'lezione persa', 'lezioni perse') : 'Nessuna lezione persa';
     if (!lessons) return `${hoursText(hours)} ${plural(hours, 'persa', 'perse')}`;
     return `${hoursText(hours)} e ${counted(lessons, 'lezione', 'lezioni')} perse`;
   },

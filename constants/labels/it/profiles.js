@@ -9,7 +9,7 @@ export const PROFILES = {
   noYear: 'Anno',
   unnamedYear: 'Anno non indicato',
   current: 'In corso',
-  past: 'Passato, in sola lettura',
+  past: 'Passato, sola lettura',
   onlyYear: 'Quando la scuola inizia un nuovo anno, questo resta qui da consultare.',
   deleteYear: (year) => `Elimina ${year}`,
   deleteYearTitle: (year) => `Eliminare l’anno scolastico ${year}?`,
