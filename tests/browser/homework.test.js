@@ -1,6 +1,7 @@
 // What is for tomorrow: the opening day, news, the student's own entries, tests and the study list.
 import assert from 'node:assert/strict';
 import { isInReach, share, tick } from './support/actions.js';
+import { eventually } from './support/eventually.js';
 import { event, GIULIA, homework, lesson, mark } from './support/records.js';
 import { appTest } from './support/suite.js';
 
@@ -37,6 +38,21 @@ appTest(
     await app.has('button', 'Thu 19 Nov, homework done', { pressed: true });
     await app.press('1 homework item due next week');
     await app.has('button', 'Tue 24 Nov', { pressed: true });
+  },
+);
+
+appTest(
+  'on Sunday evening Homework opens on Monday, headed Tomorrow',
+  {
+    now: '2026-11-22T20:00:00+01:00',
+    giulia: {
+      homework: ['16', '23'].map((day) => homework('Latin', `2026-11-${day}`, `Page ${day}`)),
+    },
+  },
+  async (app) => {
+    await app.choose('Agenda');
+    await app.shows('Tomorrow Mon 23 Nov 1 left Latin Page 23');
+    await isInReach(heading(app, 'Tomorrow'));
   },
 );
 
@@ -252,3 +268,22 @@ appTest(
     await app.has('checkbox', 'Limits', { checked: true, disabled: true });
   },
 );
+
+appTest('the browser’s own Back asks before it drops a typed task', async (app) => {
+  await app.choose('Agenda');
+  await app.press('Add a task or test');
+  await app.field('What to do').fill('Bring the atlas');
+  const address = app.page.url();
+  async function goBackInBrowser() {
+    await app.page.evaluate(() => history.back());
+    await app.shows('Leave without saving?');
+    await eventually(() => assert.equal(app.page.url(), address));
+  }
+  await goBackInBrowser();
+  await app.press('Cancel');
+  assert.equal(await app.field('What to do').inputValue(), 'Bring the atlas');
+  await goBackInBrowser();
+  await app.press('Leave');
+  await app.has('tab', 'Homework', { selected: true });
+  await eventually(() => assert.match(app.page.url(), /agenda/));
+});

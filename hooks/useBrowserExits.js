@@ -1,0 +1,2 @@
+/** On a phone, every way out of a page goes through the navigator. */
+export function useBrowserExits() {}
