@@ -107,6 +107,30 @@ export function catchUpOf(timeAway, { lessons, homework, today }) {
   };
 }
 
+/** A time away that ended so lately may still have homework due, or a test to make up. */
+const URGENT_DAYS = 30;
+
+export const isRecent = ({ days }, today) =>
+  today !== null && days.at(-1) >= shiftDay(today, -URGENT_DAYS);
+
+/** What is urgent in several times away together, and the `rest` of each. */
+export function urgentFirst(timesAway, today) {
+  const recent = timesAway.length > 1 ? timesAway.filter((each) => isRecent(each, today)) : [];
+  // Homework with no day of setting may stand in two of them.
+  const all = (group) => [
+    ...new Map(recent.flatMap((each) => each[group]).map((item) => [item.key, item])).values(),
+  ];
+  return {
+    stillDue: all('stillDue').sort(ascending((item) => item.dueOn ?? '')),
+    tests: all('tests'),
+    rest: timesAway.map((timeAway) => ({
+      timeAway,
+      stillDue: recent.includes(timeAway) ? [] : timeAway.stillDue,
+      tests: recent.includes(timeAway) ? [] : timeAway.tests,
+    })),
+  };
+}
+
 /** How many lessons and homework items there are to catch up, and how many are `left`. */
 export function progressOf({ lessons, stillDue, pastDue }) {
   const tally = (items, isTicked) => ({

@@ -5,6 +5,7 @@ import { missedWork } from '../../data/reads/missed';
 import { useMissedTitle } from '../../hooks/useMissedTitle';
 import { usePagedRead } from '../../hooks/useRead';
 import { useToday } from '../../hooks/useToday';
+import { urgentFirst } from '../../utils/catchUp';
 import { groupBy } from '../../utils/lists';
 import { HomeworkCard } from '../agenda/HomeworkCard';
 import { StudentPage } from '../shell/Page';
@@ -19,24 +20,37 @@ import { TimeAwayCard } from './TimeAwayCard';
 
 const TIMES_AWAY_PER_PAGE = 3;
 
-/** A time away and its groups, the urgent ones first. */
-function rowsOf({ MISSED }, timeAway) {
-  const { days, stillDue, tests, lessons, pastDue } = timeAway;
-  const group = (title, type, items) =>
-    items.length
-      ? [
-          { type: 'heading', key: `${days[0]} ${title}`, item: title },
-          ...items.map((item) => ({ type, key: `${days[0]} ${title} ${item.key}`, item })),
-        ]
-      : [];
+const group = (owner, title, type, items) =>
+  items.length
+    ? [
+        { type: 'heading', key: `${owner} ${title}`, item: title },
+        ...items.map((item) => ({ type, key: `${owner} ${title} ${item.key}`, item })),
+      ]
+    : [];
+
+const urgentRows = ({ MISSED }, owner, { stillDue, tests }) => [
+  ...group(owner, MISSED.stillDue, 'homework', stillDue),
+  ...group(owner, MISSED.tests, 'test', tests),
+];
+
+function timeAwayRows(labels, { timeAway, ...left }) {
+  const { MISSED } = labels;
+  const { days, lessons, pastDue } = timeAway;
   return [
     { type: 'timeAway', key: days[0], item: timeAway },
-    ...group(MISSED.stillDue, 'homework', stillDue),
-    ...group(MISSED.tests, 'test', tests),
+    ...urgentRows(labels, days[0], left),
     ...[...groupBy(lessons, (lesson) => lesson.date)].flatMap(([day, own]) =>
-      group(days.length > 1 ? MISSED.lessonsOf(day) : MISSED.lessons, 'lesson', own),
+      group(days[0], days.length > 1 ? MISSED.lessonsOf(day) : MISSED.lessons, 'lesson', own),
     ),
-    ...group(MISSED.pastDue, 'homework', pastDue),
+    ...group(days[0], MISSED.pastDue, 'homework', pastDue),
+  ];
+}
+
+function rowsOf(labels, timesAway, today) {
+  const { rest, ...urgent } = urgentFirst(timesAway, today);
+  return [
+    ...urgentRows(labels, 'all', urgent),
+    ...rest.flatMap((each) => timeAwayRows(labels, each)),
   ];
 }
 
@@ -67,7 +81,7 @@ export function MissedPage({ date }) {
   return (
     <StudentPage title={useMissedTitle()} section="topics">
       <List
-        rows={missed?.timesAway.flatMap((timeAway) => rowsOf(labels, timeAway))}
+        rows={missed && rowsOf(labels, missed.timesAway, params.today)}
         showing={date ?? 'all'}
         renderRow={renderRow}
         onEndReached={loadMore}

@@ -1,4 +1,4 @@
-import { catchUpOf, timesAwayOf } from '../../utils/catchUp';
+import { catchUpOf, isRecent, timesAwayOf } from '../../utils/catchUp';
 import { groupBy } from '../../utils/lists';
 import { selectEvents } from './attendance';
 import { HOMEWORK_TABLES, loadHomework } from './homework';
@@ -20,17 +20,19 @@ async function withWhatWasMissed(sql, profileId, timesAway, today) {
 }
 
 /**
- * The newest `limit` times away, or the one that holds `date`, with what they missed.
+ * The recent times away and at least `limit` in all, or the one that holds `date`, with what they missed.
  * `today` is null in a year that is over.
  */
 export const missedWork = {
   tables: [...LESSON_TABLES, ...HOMEWORK_TABLES],
   async load(sql, profileId, { date, limit, today }) {
     const all = timesAwayOf(await selectEvents(sql, profileId));
-    const chosen = date ? all.filter(({ days }) => days.includes(date)) : all.slice(0, limit);
+    const chosen = all.filter((timeAway, place) =>
+      date ? timeAway.days.includes(date) : place < limit || isRecent(timeAway, today),
+    );
     return {
       timesAway: await withWhatWasMissed(sql, profileId, chosen, today),
-      hasMore: !date && all.length > limit,
+      hasMore: !date && all.length > chosen.length,
     };
   },
 };

@@ -100,7 +100,7 @@ appTest(
     ]);
     await app.shows(
       'Fri 13 Nov Absence · 2 hours The register does not say which hours were missed.',
-      'Draw a chapel',
+      /Homework still due .*Draw a chapel.*Fri 13 Nov Absence/,
     );
     await app.lacks('Translate a letter');
     await app.press('Lessons of that day');

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { catchUpOf, progressOf, timesAwayOf } from '../../utils/catchUp.js';
+import { catchUpOf, progressOf, timesAwayOf, urgentFirst } from '../../utils/catchUp.js';
 import { eventOn, FRI, lessonOn, march, MON, NO_HOURS } from './attendanceDays.js';
 import { SAT, THU, TODAY, TUE, WED } from './attendanceDays.js';
 
@@ -116,4 +116,25 @@ test('a list that may lack lessons says why', () => {
   ];
   for (const [events, lessons, remark] of cases)
     assert.equal(catchUp(events, lessons).remark, remark);
+});
+
+test('what is urgent in the last month’s times away comes together, and each item once', () => {
+  const item = (key, dueOn) => ({ key, dueOn });
+  const timesAway = [
+    { days: ['2026-03-12'], stillDue: [item('b', '2026-03-20')], tests: [] },
+    {
+      days: ['2026-03-09'],
+      stillDue: [item('a', '2026-03-16'), item('b', '2026-03-20')],
+      tests: [item('c')],
+    },
+    { days: ['2026-01-12'], stillDue: [], tests: [item('d')] },
+  ];
+  const keysOf = ({ stillDue, tests }) => [...stillDue, ...tests].map(({ key }) => key).join('');
+  const layout = (...given) => {
+    const { rest, ...urgent } = urgentFirst(...given);
+    return [urgent, ...rest].map(keysOf);
+  };
+  assert.deepEqual(layout(timesAway, '2026-03-13'), ['abc', '', '', 'd']);
+  assert.deepEqual(layout(timesAway, null), ['', 'b', 'abc', 'd']);
+  assert.deepEqual(layout(timesAway.slice(0, 1), '2026-03-13'), ['', 'b']);
 });
