@@ -16,6 +16,11 @@ import { LinkedText } from '../ui/RichText';
 import { Meta } from '../ui/Text';
 
 const NOTES_PER_PAGE = 30;
+/** So many are in view as the tab opens, and are read with no help from the notice. */
+const FIRST_NOTES = 3;
+
+const mayHideUnread = ({ items, hasMore }) =>
+  hasMore || items.slice(FIRST_NOTES).some((note) => note.isNew);
 
 export function NoteCard({ note, isUnread }) {
   const { NOTES, shortDay } = useLabels();
@@ -50,7 +55,11 @@ export function NotesScreen() {
       header={
         <>
           <SectionNotices section="notes" />
-          <UnreadNotice section="notes" describe={NOTES.unreadCount} />
+          <UnreadNotice
+            section="notes"
+            describe={NOTES.unreadCount}
+            isNeeded={Boolean(page) && mayHideUnread(page)}
+          />
         </>
       }
       empty={

@@ -96,10 +96,10 @@ appTest(
       'Strike, Mon 9 Nov, Unread',
       'Canteen menu, Thu 5 Nov, Unread',
     ]);
-    // The second tap of a double one finds the same button there, and no row.
+    // The second tap of a double one finds the notice still there, and no row.
     await app.button('Mark all as read').dblclick({ delay: 200 });
     await app.lists('button', /Unread/, []);
-    await app.shows('Nothing else is unread');
+    await app.shows('Nothing is left unread');
     await app.back();
     await app.lists('tab', 'More', ['More']);
   },

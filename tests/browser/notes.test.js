@@ -32,6 +32,7 @@ appTest('a note is bold until the tab is left', async (app) => {
   await app.has('img', 'Unread');
   await readForAMoment(app);
   assert.equal(await isBold(app, 'Forgot the lab coat'), true);
+  await app.lacks('unread', 'Mark all as read');
   await app.choose('Grades');
   await app.lists('tab', 'Notes', ['Notes']);
   await app.choose('Notes');
@@ -62,7 +63,7 @@ appTest(
     await app.choose('Notes, 1 unread');
     await app.shows('Forgot the lab coat');
     await app.switchTo('Marco');
-    await app.shows('Ran in the corridor', '1 unread note');
+    await app.shows('Ran in the corridor');
     await eventually(async () => {
       await app.choose('Notes', 'Grades');
       assert.deepEqual(await app.names('tab', 'Notes'), ['Notes']);

@@ -9,7 +9,7 @@ appTest('"Sign in again" waits for a password, and keeps everything', async (app
   await app.choose('Agenda');
   await tick(app, 'Read chapter 3');
   await app.choose('Notes');
-  await app.press('Mark all as read');
+  await app.lists('tab', 'Notes', ['Notes']);
   await app.openFromMore('Profile');
   await app.press('Personalise');
   await app.field('Nickname').fill('Giuly');

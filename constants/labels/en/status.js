@@ -57,7 +57,7 @@ export const STATUS = {
   unusedHint: 'If the school starts to, it will show after a refresh.',
   unusedWithRecords: (section) =>
     `${SECTION_TITLES[section]}: the school no longer shares this. What is here stays readable.`,
-  nothingElseUnread: 'Nothing else is unread',
+  allRead: 'Nothing is left unread',
   notDownloaded: 'Nothing downloaded yet',
   downloadHint: 'Once downloaded, it opens without a connection.',
   neverDownloadedHint: 'This was not downloaded while the register still served it.',

@@ -58,7 +58,7 @@ export const STATUS = {
   unusedHint: 'Se inizierà a farlo, lo vedrai dopo un aggiornamento.',
   unusedWithRecords: (section) =>
     `${SECTION_TITLES[section]}: la scuola non pubblica più questa sezione. Ciò che c’è resta leggibile.`,
-  nothingElseUnread: 'Non c’è altro da leggere',
+  allRead: 'Non resta nulla da leggere',
   notDownloaded: 'Ancora nessun dato scaricato',
   downloadHint: 'Una volta scaricati, i dati si aprono anche senza connessione.',
   neverDownloadedHint: 'Questi dati non sono stati scaricati quando erano ancora nel registro.',
