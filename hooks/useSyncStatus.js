@@ -22,6 +22,9 @@ export function useIsSyncing(section) {
   return hasJob && !isOffline;
 }
 
+/** The header and the tab bar use these reads, and must stay up when one fails. */
+const FOR_THE_FRAME = { throwOnError: false };
+
 /** When a section last synced, or the oldest of all when none is named. Null for never. */
 export function useLastSynced(section) {
   const select = (states) =>
@@ -29,7 +32,7 @@ export function useLastSynced(section) {
       .filter((state) => state.lastSyncedAt && namesOf(section).includes(state.section))
       .map((state) => state.lastSyncedAt)
       .sort()[0] ?? null;
-  return useRead(sectionStates, undefined, { select });
+  return useRead(sectionStates, undefined, { select, ...FOR_THE_FRAME });
 }
 
 /** What a screen must say about each section. It does not change when a sync finds nothing new. */
@@ -61,7 +64,7 @@ export function useSectionHealth() {
 const NO_NEWS = Object.fromEntries(NEWS_SECTIONS.map((name) => [name, 0]));
 
 export function useNewsCounts() {
-  return useRead(newsCounts) ?? NO_NEWS;
+  return useRead(newsCounts, undefined, FOR_THE_FRAME) ?? NO_NEWS;
 }
 
 /** Syncs the profile in scope, or with `everyone` all of them, or says why it cannot. */
