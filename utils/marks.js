@@ -63,3 +63,6 @@ export function quarterText(value) {
   const fraction = ['', '¼', '½', '¾'][(value % 1) * 4];
   return `${Math.floor(value) || (fraction ? '' : 0)}${fraction}`;
 }
+
+/** Whether a mark is written briefly enough for a square, as `7.25` and `NC` are and `good` is not. */
+export const isShortMark = (valueText) => /^(.{0,2}|\P{L}{3,4})$/u.test(valueText.trim());

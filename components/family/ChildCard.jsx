@@ -1,24 +1,21 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { PATHS } from '../../constants/routes';
 import { useLabels } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { useChildOverview, useOpenChild } from '../../hooks/useFamily';
 import { useIsSyncing, useRefresh } from '../../hooks/useSyncStatus';
-import { RADIUS, SPACE } from '../../theme/metrics';
+import { SPACE } from '../../theme/metrics';
 import { isAllClear, isSerious } from '../../utils/family';
-import { accessibleName } from '../../utils/phrases';
 import { displayName } from '../../utils/profiles';
+import { BelowSixLink } from '../grades/BelowSixLink';
 import { StandingNotice } from '../status/Banners';
 import { useRetryAction } from '../status/StaleNotice';
-import { Pill, useTintFills } from '../ui/Accented';
+import { Pill } from '../ui/Accented';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { Tap } from '../ui/Tap';
-import { Text } from '../ui/Text';
 import { ChildHeading } from './ChildHeading';
 import { ChildLine } from './ChildLine';
 import { concernLine } from './lines';
@@ -29,41 +26,10 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm + SPACE.hair,
     gap: SPACE.xs + SPACE.hair,
   },
-  belowSix: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.sm,
-    paddingLeft: SPACE.md,
-    paddingRight: SPACE.xs,
-    paddingVertical: SPACE.hair,
-    borderRadius: RADIUS.chip,
-  },
   lines: { gap: 0 },
   fills: { flex: 1 },
   more: { alignItems: 'flex-end', justifyContent: 'center' },
 });
-
-function BelowSix({ subjects }) {
-  const { FAMILY } = useLabels();
-  const child = useProfile();
-  const open = useOpenChild();
-  const text = FAMILY.belowSix(subjects.map(({ subject }) => subject));
-  const [{ subjectKey, standing }] = subjects;
-  const page =
-    subjects.length > 1 ? PATHS.attention('belowSix') : PATHS.subject(subjectKey, standing.period);
-  return (
-    <Tap
-      label={accessibleName(text, displayName(child))}
-      onPress={() => open(child, page)}
-      style={[styles.belowSix, useTintFills().warning]}
-    >
-      <Text fills variant="strong" tone="warning">
-        {text}
-      </Text>
-      <Icon name="chevron-right" size="medium" tone="warning" />
-    </Tap>
-  );
-}
 
 /** Why the card may not tell everything, with what could mend that. */
 function GapNotice({ gap }) {
@@ -74,6 +40,7 @@ function GapNotice({ gap }) {
   const look = {
     failed: { accent: 'bad', icon: 'error-outline', action: retry },
     skipped: { accent: 'gold' },
+    withdrawn: { accent: 'gold', icon: 'history' },
     old: { icon: 'history', action: update },
   }[gap] ?? { icon: 'cloud-download', action: update };
   return (
@@ -129,6 +96,7 @@ function Concerns({ concerns, room }) {
 export function ChildCard({ room }) {
   const { FAMILY } = useLabels();
   const child = useProfile();
+  const open = useOpenChild();
   const overview = useChildOverview();
   const { gap, belowSix = [], concerns = [] } = overview ?? {};
   const isClear = Boolean(overview) && isAllClear(overview);
@@ -143,7 +111,13 @@ export function ChildCard({ room }) {
         </Notice>
       )}
       {concerns.length > 0 && <Concerns concerns={concerns} room={Math.max(1, room - taken)} />}
-      {belowSix.length > 0 && <BelowSix subjects={belowSix} />}
+      {belowSix.length > 0 && (
+        <BelowSixLink
+          subjects={belowSix}
+          whose={displayName(child)}
+          onOpen={(page) => open(child, page)}
+        />
+      )}
     </Card>
   );
 }

@@ -3,7 +3,7 @@ import { useLabels } from '../../context/language';
 import { useOpenChild } from '../../hooks/useFamily';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { hasLargeText } from '../../theme/typography';
-import { levelOf } from '../../utils/marks';
+import { isShortMark, levelOf } from '../../utils/marks';
 import { accessibleName } from '../../utils/phrases';
 import { displayName } from '../../utils/profiles';
 import { MarkChip } from '../grades/MarkChip';
@@ -23,17 +23,21 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  chip: { minWidth: 40, maxWidth: '40%', paddingVertical: SPACE.sm },
+  chip: { minWidth: 40, paddingHorizontal: SPACE.hair, paddingVertical: SPACE.sm },
   chipAbove: { alignSelf: 'flex-start' },
   words: { gap: 0 },
 });
 
-function Sign({ line: { mark, icon, accent } }) {
+const Chip = ({ mark, style }) => (
+  <MarkChip valueText={mark.valueText} value={mark.value} style={style} />
+);
+
+/** A mark in words goes above the text, which so stays in line. */
+const isAbove = (mark) => Boolean(mark) && (hasLargeText() || !isShortMark(mark.valueText));
+
+function Sign({ line: { mark, icon = 'grade', accent = 'violet' } }) {
   const fills = useTintFills();
-  if (mark) {
-    const style = hasLargeText() ? styles.chipAbove : styles.chip;
-    return <MarkChip valueText={mark.valueText} value={mark.value} style={style} />;
-  }
+  if (mark && !isAbove(mark)) return <Chip mark={mark} style={styles.chip} />;
   if (hasLargeText()) return null;
   return (
     <View style={[styles.square, fills[accent]]}>
@@ -61,6 +65,7 @@ export function ChildLine(props) {
     >
       <Sign line={line} />
       <Column fills={!isStacked} style={styles.words}>
+        {isAbove(line.mark) && <Chip mark={line.mark} style={styles.chipAbove} />}
         <Text variant={isBold ? 'strong' : 'body'} numberOfLines={isStacked ? 4 : 2}>
           {line.title}
         </Text>

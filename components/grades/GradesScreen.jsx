@@ -1,5 +1,6 @@
 import { useLabels } from '../../context/language';
 import { subjectNames, subjectTargets } from '../../data/reads/grades';
+import { openPage } from '../../hooks/navigation';
 import { useChosenPeriod } from '../../hooks/useChosenPeriod';
 import { useGradeSummary } from '../../hooks/useGrades';
 import { useReadAhead } from '../../hooks/useRead';
@@ -9,6 +10,7 @@ import { SectionNotices } from '../status/SectionNotices';
 import { UnreadNotice } from '../status/UnreadNotice';
 import { GroupHeading } from '../ui/GroupHeading';
 import { List, Spaced } from '../ui/List';
+import { BelowSixLink } from './BelowSixLink';
 import { LatestMarks } from './LatestMarks';
 import { NoMarks } from './NoMarks';
 import { OverallCard } from './OverallCard';
@@ -17,13 +19,14 @@ import { SubjectRow } from './SubjectRow';
 
 function Overview({ summary, onChoosePeriod }) {
   const { GRADES } = useLabels();
-  const { yearMarks, marks, period, method } = summary;
+  const { yearMarks, marks, period, method, belowSix } = summary;
   const hasMarks = yearMarks.length > 0;
   return (
     <>
       <Spaced>
         <PeriodFilter yearMarks={yearMarks} value={period} onChange={onChoosePeriod} />
         {hasMarks ? <OverallCard summary={summary} /> : <LastYear />}
+        {belowSix.length > 0 && <BelowSixLink subjects={belowSix} onOpen={openPage} />}
         <SectionNotices isInline section="grades" />
         <OutsidePeriod marks={yearMarks} period={period} onChange={onChoosePeriod} />
       </Spaced>

@@ -5,7 +5,6 @@ import { useLabels } from '../../context/language';
 import { openPage } from '../../hooks/navigation';
 import { useToday } from '../../hooks/useToday';
 import { SPACE } from '../../theme/metrics';
-import { hasLargeText } from '../../theme/typography';
 import { exclusionOf } from '../../utils/averages';
 import { latestMarks } from '../../utils/latestMarks';
 import { levelOf } from '../../utils/marks';
@@ -17,16 +16,12 @@ import { GroupHeading } from '../ui/GroupHeading';
 import { Column, Row } from '../ui/Layout';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
+import { BesideMark } from './BesideMark';
 import { changeText, newsText } from './MarkCard';
-import { MarkChip } from './MarkChip';
 
 const styles = StyleSheet.create({
   section: { paddingTop: SPACE.sm },
   card: { padding: SPACE.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  stacked: { gap: SPACE.xs },
-  chip: { maxWidth: '40%' },
-  chipAbove: { alignSelf: 'flex-start' },
   line: { justifyContent: 'space-between', rowGap: 0 },
   subject: { flexShrink: 1, maxWidth: '100%' },
 });
@@ -40,20 +35,12 @@ function LatestMark({ mark, before, after, period, method }) {
   const hasNoEffect = exclusionOf(mark, method) && before === after;
   const effect = hasNoEffect ? GRADES.notAveraged : GRADES.effect(before, after);
   const name = accessibleName(GRADES.markText(mark.valueText), mark.subject, news, when, effect);
-  const isStacked = hasLargeText();
   return (
     <Tap
       label={GRADES.withLevel(name, levelOf(mark.value))}
       onPress={() => openPage(PATHS.subject(mark.subjectKey, period))}
-      style={isStacked ? styles.stacked : styles.row}
     >
-      <MarkChip
-        valueText={mark.valueText}
-        value={mark.value}
-        size="large"
-        style={isStacked ? styles.chipAbove : styles.chip}
-      />
-      <Column fills={!isStacked}>
+      <BesideMark mark={mark}>
         <Row wraps gap="sm" style={styles.line}>
           <Text variant="strong" style={styles.subject}>
             {mark.subject}
@@ -66,7 +53,7 @@ function LatestMark({ mark, before, after, period, method }) {
           </Text>
           <Text>{effect}</Text>
         </Row>
-      </Column>
+      </BesideMark>
     </Tap>
   );
 }

@@ -2,21 +2,18 @@ import { StyleSheet } from 'react-native';
 import { useLabels } from '../../context/language';
 import { useSetting } from '../../hooks/useStore';
 import { SPACE } from '../../theme/metrics';
-import { hasLargeText } from '../../theme/typography';
 import { countedWeight, exclusionOf } from '../../utils/averages';
 import { isPlainNumber } from '../../utils/marks';
 import { metaLine } from '../../utils/phrases';
 import { Pill } from '../ui/Accented';
 import { Card } from '../ui/Card';
-import { Column, Row } from '../ui/Layout';
+import { Row } from '../ui/Layout';
 import { LinkedText } from '../ui/RichText';
 import { Text } from '../ui/Text';
-import { MarkChip } from './MarkChip';
+import { BesideMark } from './BesideMark';
 
 const styles = StyleSheet.create({
-  card: { padding: SPACE.md, alignItems: 'flex-start' },
-  chip: { maxWidth: '40%' },
-  stacked: { alignSelf: 'stretch' },
+  card: { padding: SPACE.md },
   headline: { justifyContent: 'space-between', rowGap: 0 },
   title: { flexShrink: 1, maxWidth: '100%' },
 });
@@ -44,16 +41,9 @@ export function MarkCard({ mark, isNew, withSubject }) {
   const { GRADES, shortDay } = labels;
   const counting = countingText(labels, mark, useSetting('averageMethod'));
   const kind = GRADES.kinds[mark.kind];
-  const isStacked = hasLargeText();
   return (
-    <Card row={!isStacked} style={styles.card}>
-      <MarkChip
-        valueText={mark.valueText}
-        value={mark.value}
-        size="large"
-        style={!isStacked && styles.chip}
-      />
-      <Column fills={!isStacked} style={isStacked && styles.stacked}>
+    <Card style={styles.card}>
+      <BesideMark mark={mark}>
         <Row wraps gap="sm" style={styles.headline}>
           <Text variant="strong" style={styles.title}>
             {metaLine(withSubject && mark.subject, kind, changeText(labels, mark))}
@@ -63,7 +53,7 @@ export function MarkCard({ mark, isNew, withSubject }) {
         {mark.comment && <LinkedText>{mark.comment}</LinkedText>}
         <Text tone="secondary">{metaLine(shortDay(mark.date), mark.teacher)}</Text>
         {counting !== '' && <Text tone="secondary">{counting}</Text>}
-      </Column>
+      </BesideMark>
     </Card>
   );
 }

@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { range } from '../../utils/lists.js';
 import { isInReach } from './support/actions.js';
 import { eventually } from './support/eventually.js';
+import { PARENT } from './support/App.js';
 import { GIULIA, homework, lesson, mark, TODAY } from './support/records.js';
+import { breakQueries } from './support/storage.js';
 import { appTest } from './support/suite.js';
 
 appTest('Grades opens on the whole year, and each period has its average', async (app) => {
@@ -72,6 +74,42 @@ appTest(
     await app.open();
     await isInReach(app.root.getByText('Overall average'));
     await isInReach(app.button('9, Astronomy, New, Today').getByText('— → 9.00'));
+  },
+);
+
+const FAILING = ['4', 'sufficient', '7.25', 'good', '5', '8/9'].map((valueText, place) =>
+  mark(`Subject ${place}`, `2026-11-1${7 - place}`, valueText),
+);
+
+appTest(
+  'a launch names the subjects below 6 without scrolling, and marks in words keep rows in line',
+  { giulia: { grades: FAILING } },
+  async (app) => {
+    await isInReach(app.root.getByText('Below 6: Subject 0, Subject 4'));
+    const rows = app.button(/, New, /).getByText(/^Subject/);
+    const lefts = await rows.evaluateAll((all) =>
+      all.map((each) => each.getBoundingClientRect().x),
+    );
+    assert.deepEqual(lefts, Array(5).fill(lefts[0]));
+    await app.press('Below 6');
+    await app.lists('button', /average/, [
+      'Subject 0, average 4.00, Below 6, 1 new, 1 mark, latest 4',
+      'Subject 4, average 5.00, Below 6, 1 new, 1 mark, latest 5',
+    ]);
+  },
+);
+
+appTest(
+  'a failed read of the badges or the times leaves the tabs up',
+  { accounts: [PARENT] },
+  async (app) => {
+    await breakQueries(app, ') AS reportCards');
+    await app.has('button', 'Maths, average 7.50');
+    await app.lists('tab', 'Notes', ['Notes']);
+    await breakQueries(app, 'SELECT * FROM syncStates');
+    await app.shows('ran into a problem');
+    await app.openFromMore('Settings');
+    await app.has('button', 'Clear cache');
   },
 );
 

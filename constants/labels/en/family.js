@@ -34,6 +34,7 @@ export const FAMILY = {
     notDownloaded: 'Nothing downloaded yet',
     partlyDownloaded: 'Not everything is downloaded yet',
     skipped: 'Some records could not be read.',
+    withdrawn: 'The register has removed records.',
     old: `Not updated in the last ${FRESH_HOURS} hours.`,
   },
   refresh: 'Update',

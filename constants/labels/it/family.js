@@ -31,6 +31,7 @@ export const FAMILY = {
     notDownloaded: 'Ancora nessun dato scaricato',
     partlyDownloaded: 'Non è ancora stato scaricato tutto',
     skipped: 'Alcune voci non sono leggibili.',
+    withdrawn: 'Il registro ha rimosso delle voci.',
     old: `Nessun aggiornamento nelle ultime ${FRESH_HOURS} ore.`,
   },
   refresh: 'Aggiorna',
