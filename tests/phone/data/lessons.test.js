@@ -1,5 +1,6 @@
 // What the lesson screens read, from real SQLite. 2 March 2026 is a Monday.
 import { annotate } from '../../../data/db/annotations';
+import { saveTask } from '../../../data/db/homework';
 import { oneLesson, savedLessons } from '../../../data/reads/lessons';
 import { lessonWeek } from '../../../data/reads/lessonWeek';
 import { lessonSearch } from '../../../data/reads/search';
@@ -188,6 +189,15 @@ describe('search', () => {
     expect(await found('limits')).toEqual(['City limits', ...ofMaths]);
     expect(await found('limits', { subjectKey: 'maths' })).toEqual(ofMaths);
     expect(await found('hill ricci')).toEqual(['Limits']);
+  });
+
+  test('finds the student’s own tasks, by their text or subject', async () => {
+    await synced({ topics: [taught(3, 1, 'Città ideali', 'Art')] });
+    const task = { subjectKey: 'maths', subject: 'Maths', dueOn: march(9), isTest: false };
+    await diary.write(saveTask, { ...task, key: 'own', text: 'Map of the città' });
+    expect(await found('citta')).toEqual(['Map of the città', 'Città ideali']);
+    expect(await found('maths map')).toEqual(['Map of the città']);
+    expect(await found('citta', { subjectKey: 'art' })).toEqual(['Città ideali']);
   });
 
   test('gives pages that are each the start of the whole result', async () => {
