@@ -14,6 +14,7 @@ import { useRead, useReadOfEach } from './useRead';
 import { useHousehold } from './useStore';
 import { useNewsCounts, useSectionHealth } from './useSyncStatus';
 import { useClock, useToday } from './useToday';
+import { useSectionsInDoubt } from './useWithdrawals';
 
 const HOUR_MS = 3_600_000;
 const NONE = [];
@@ -60,12 +61,13 @@ export function useChildOverview() {
   const newHomework = useNewHomework(today);
   const health = useSectionHealth();
   const isOld = useIsOld();
-  if (!digest || !grades || !homework || !health) return undefined;
+  const inDoubt = useSectionsInDoubt();
+  if (!digest || !grades || !homework || !health || !inDoubt) return undefined;
   return {
     average: grades.average,
     trend: grades.trend,
     belowSix: grades.belowSix,
     concerns: concernsOf(digest, { today, homework, newHomework }),
-    gap: gapOf(profile, Object.values(health), isOld),
+    gap: gapOf(profile, Object.values(health), { isOld, hasLostRecords: inDoubt.length > 0 }),
   };
 }

@@ -6,12 +6,15 @@ import { highlightsOf, termAverages, withProgress } from '../utils/progress';
 import { useGradeSummary } from './useGrades';
 import { useRead } from './useRead';
 import { useSectionHealth } from './useSyncStatus';
+import { useSectionsInDoubt } from './useWithdrawals';
 
 /** Whether a count of nothing in these sections would be true. Undefined until that is read. */
 export function useIsKnown(...sections) {
   const health = useSectionHealth();
-  const isKnown = ({ isDownloaded, isUnused, wasUsed }) => isDownloaded && (!isUnused || wasUsed);
-  return health && sections.every((section) => isKnown(health[section]));
+  const inDoubt = useSectionsInDoubt();
+  const isRead = ({ isDownloaded, isUnused, wasUsed }) => isDownloaded && (!isUnused || wasUsed);
+  const isKnown = (section) => isRead(health[section]) && !inDoubt.includes(section);
+  return health && inDoubt && sections.every(isKnown);
 }
 
 /** The year's grade summary, with its `terms`, each subject's progress, and the `highlights`. */

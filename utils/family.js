@@ -66,13 +66,14 @@ export function concernsOf({ records, events }, { today, homework = [], newHomew
  * Why a child's card may not tell everything, or null when all that the school offers is fresh and
  * was read whole. `sections` are the values of `useSectionHealth`.
  */
-export function gapOf(profile, sections, isOld) {
+export function gapOf(profile, sections, { isOld, hasLostRecords }) {
   const offered = sections.filter((section) => !section.isUnused);
   if (!profile.isListed || profile.account.lastAuthError || profile.isClosed) return 'standing';
   if (offered.some((section) => section.errorCode)) return 'failed';
   if (!sections.some((section) => section.isDownloaded)) return 'notDownloaded';
   if (!offered.every((section) => section.isDownloaded)) return 'partlyDownloaded';
   if (offered.some((section) => section.skippedCount > 0)) return 'skipped';
+  if (hasLostRecords) return 'withdrawn';
   return isOld ? 'old' : null;
 }
 

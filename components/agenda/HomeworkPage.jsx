@@ -3,6 +3,7 @@ import { useProfile } from '../../context/profile';
 import { pickSubject, setIsTest } from '../../data/db/homework';
 import { oneHomework } from '../../data/reads/homework';
 import { useRead } from '../../hooks/useRead';
+import { useSeenOnPage } from '../../hooks/useSeen';
 import { useTodayInYear } from '../../hooks/useTodayInYear';
 import { useInstantToggle, useWrite } from '../../hooks/useWrite';
 import { StudentPage } from '../shell/Page';
@@ -41,6 +42,7 @@ export function HomeworkPage({ recordKey = '' }) {
   const { HOMEWORK, SECTION_TITLES } = useLabels();
   const { isPast } = useProfile();
   const homework = useRead(oneHomework, { today: useTodayInYear(), key: recordKey });
+  const isNew = useSeenOnPage('homework', homework);
   return (
     <StudentPage title={SECTION_TITLES.homework} section="homework">
       <Scroll>
@@ -53,7 +55,7 @@ export function HomeworkPage({ recordKey = '' }) {
           />
         )}
         {homework && (
-          <HomeworkCard homework={homework} showsDueDay isOnOwnPage>
+          <HomeworkCard homework={homework} isNew={isNew} showsDueDay isOnOwnPage>
             <StudyListButton homework={homework} />
           </HomeworkCard>
         )}

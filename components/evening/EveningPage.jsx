@@ -6,6 +6,7 @@ import { useTermLabels } from '../../hooks/useGrades';
 import { useEvening, useIsKnown } from '../../hooks/useOverview';
 import { useRead } from '../../hooks/useRead';
 import { useSectionHealth } from '../../hooks/useSyncStatus';
+import { useSectionsInDoubt } from '../../hooks/useWithdrawals';
 import { eveningText } from '../../utils/eveningText';
 import { ShareButton } from '../lessons/ShareButton';
 import { StudentPage } from '../shell/Page';
@@ -84,6 +85,8 @@ export function EveningPage() {
   const evening = useEvening();
   const hasBriefs = evening?.briefs.length > 0;
   const knowsMarks = useIsKnown('grades');
+  // Marks that were withdrawn have their notice already.
+  const isInDoubt = useSectionsInDoubt()?.includes('grades');
   return (
     <StudentPage
       title={EVENING.title}
@@ -91,7 +94,7 @@ export function EveningPage() {
     >
       <FormScroll refreshes>
         <SectionNotices isInline section="grades" alsoNeeds={ALSO_NEEDED} />
-        {hasBriefs && !knowsMarks && <SectionGap section="grades" />}
+        {hasBriefs && !knowsMarks && !isInDoubt && <SectionGap section="grades" />}
         {evening ? <Briefs {...evening} /> : <Skeleton />}
       </FormScroll>
     </StudentPage>

@@ -56,10 +56,10 @@ function SubjectLine({ summary, periods, hasReport }) {
   const averageIn = (period) =>
     (period === WHOLE_YEAR ? summary : terms.find((term) => term.period === period))?.average ??
     null;
-  const spoken = periods
+  const figureTexts = periods
     .filter((period) => averageIn(period) !== null)
     .map((period) => OVERVIEW.figure(TERMS.names[period], averageText(averageIn(period))));
-  const spokenReport = reportMark && OVERVIEW.figure(OVERVIEW.reportCard, reportMark.mark);
+  const reportFigure = reportMark && OVERVIEW.figure(OVERVIEW.reportCard, reportMark.mark);
   const isStacked = hasLargeText();
   const fitsCell = !isStacked && reportMark?.mark.length <= LONGEST_IN_CELL;
   const chip = reportMark && (
@@ -70,9 +70,9 @@ function SubjectLine({ summary, periods, hasReport }) {
     />
   );
   // Then there are no averages to show, and it stands in their place.
-  const isJudgedOnly = chip && !fitsCell && spoken.length === 0;
+  const isJudgedOnly = chip && !fitsCell && figureTexts.length === 0;
   const Surface = subjectKey ? Tap : View;
-  const name = accessibleName(subject, ...spoken, spokenReport);
+  const name = accessibleName(subject, ...figureTexts, reportFigure);
   const behaviour = subjectKey
     ? { label: name, onPress: () => openPage(PATHS.subject(subjectKey, WHOLE_YEAR)) }
     : { role: 'group', accessible: true, 'aria-label': name };
@@ -81,7 +81,9 @@ function SubjectLine({ summary, periods, hasReport }) {
       <Text variant="strong" style={isStacked ? styles.line : styles.subject}>
         {subject}
       </Text>
-      {isStacked && spoken.length > 0 && <Text style={styles.line}>{spoken.join('\n')}</Text>}
+      {isStacked && figureTexts.length > 0 && (
+        <Text style={styles.line}>{figureTexts.join('\n')}</Text>
+      )}
       {!isStacked && !isJudgedOnly && (
         <Row gap="hair">
           {periods.map((period) => (

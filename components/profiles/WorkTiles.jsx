@@ -1,8 +1,9 @@
 import { PATHS } from '../../constants/routes';
 import { useLabels } from '../../context/language';
 import { useProfile } from '../../context/profile';
-import { workInHand } from '../../data/reads/overview';
+import { missedLately } from '../../data/reads/overview';
 import { openPage, openTab } from '../../hooks/navigation';
+import { useHomeworkAhead } from '../../hooks/useHomework';
 import { useIsKnown } from '../../hooks/useOverview';
 import { useRead } from '../../hooks/useRead';
 import { useToday } from '../../hooks/useToday';
@@ -13,25 +14,27 @@ export function WorkTiles() {
   const { OVERVIEW } = useLabels();
   const today = useToday();
   const { colour, account } = useProfile();
-  const work = useRead(workInHand, { today });
+  const ahead = useHomeworkAhead();
+  const homework = ahead?.items.filter((item) => !item.isTest);
+  const missed = useRead(missedLately, { today });
   const knowsHomework = useIsKnown('homework');
   const knowsMissed = useIsKnown('attendance', 'topics');
   // On a parent's device, a tick is not the child's doing.
-  const hasTicks = account.role === 'student' && work?.homeworkTicked > 0;
+  const ticked = account.role === 'student' ? homework?.filter((item) => item.isDone).length : 0;
   return (
     <Group title={OVERVIEW.now}>
       <TileGrid>
         <FigureTile
           title={OVERVIEW.homeworkDue}
-          figure={work && knowsHomework ? work.homeworkDue : OVERVIEW.unknown}
+          figure={homework && knowsHomework ? homework.length : OVERVIEW.unknown}
           tone={colour}
-          detail={hasTicks && OVERVIEW.done(work.homeworkTicked)}
+          detail={ticked > 0 && OVERVIEW.done(ticked)}
           detailAccent="good"
-          onPress={() => openTab(PATHS.agenda('homework', today))}
+          onPress={() => openTab(PATHS.agenda('homework', ahead?.day ?? today))}
         />
         <FigureTile
           title={OVERVIEW.missedLately}
-          figure={work && knowsMissed ? work.missedLately : OVERVIEW.unknown}
+          figure={missed && knowsMissed ? missed.length : OVERVIEW.unknown}
           tone={colour}
           onPress={() => openPage(PATHS.missed())}
         />

@@ -64,8 +64,8 @@ function YearTile({ isShown }) {
   const figures = useYearFigures();
   if (!figures) return null;
   const status = isShown ? PROFILES.active : year.isPast ? PROFILES.past : PROFILES.current;
-  const spoken = labelled(labels, figures).map(([label, figure]) => `${label} ${figure}`);
-  const label = accessibleName(titleOf(labels, year), status, ...spoken);
+  const figureTexts = labelled(labels, figures).map(([label, figure]) => `${label} ${figure}`);
+  const label = accessibleName(titleOf(labels, year), status, ...figureTexts);
   const behaviour = isShown
     ? { role: 'group', accessible: true, 'aria-label': label }
     : { label, onPress: () => household.activate(year.id) };

@@ -1,36 +1,12 @@
-import { RECENT_DAYS } from '../../config/limits';
-import { PATHS } from '../../constants/routes';
 import { useLabels } from '../../context/language';
 import { useProfile } from '../../context/profile';
-import { withdrawals } from '../../data/reads/withdrawn';
-import { openPage } from '../../hooks/navigation';
-import { useRead } from '../../hooks/useRead';
 import { useIsOffline } from '../../hooks/useStore';
 import { useSectionHealth } from '../../hooks/useSyncStatus';
-import { useToday } from '../../hooks/useToday';
-import { shiftDay } from '../../utils/days';
+import { useWithdrawals } from '../../hooks/useWithdrawals';
 import { Spaced } from '../ui/List';
 import { Notice } from '../ui/Notice';
 import { StaleNotice } from './StaleNotice';
-
-/** What left the section wholesale: for a while or, if it emptied the section or a term, for good. */
-function useWithdrawalNotice(section) {
-  const { WITHDRAWN } = useLabels();
-  const since = shiftDay(useToday(), -RECENT_DAYS);
-  const select = (all) =>
-    all.find(
-      (each) => each.section === section && (each.hasEmptied || each.withdrawnAt >= since),
-    ) ?? null;
-  const withdrawal = useRead(withdrawals, undefined, { select });
-  const action = { title: WITHDRAWN.show, onPress: () => openPage(PATHS.withdrawn(section)) };
-  return (
-    withdrawal && (
-      <Notice key="withdrawn" icon="history" accent="gold" action={action}>
-        {WITHDRAWN.notice(section, withdrawal.count, withdrawal.withdrawnAt)}
-      </Notice>
-    )
-  );
-}
+import { WithdrawalNotice } from './WithdrawalNotice';
 
 /**
  * What the `section` on screen lacks: after a failed sync, or with records left out or withdrawn. A
@@ -39,12 +15,13 @@ function useWithdrawalNotice(section) {
 export function SectionNotices({ section, alsoNeeds = [], isInline }) {
   const { STATUS } = useLabels();
   const health = useSectionHealth();
-  const withdrawn = useWithdrawalNotice(section);
+  const withdrawals = useWithdrawals() ?? [];
   // Then a banner says why nothing is updated, and Retry could not help.
   const isHeldUp = [useProfile().account.lastAuthError, useIsOffline()].some(Boolean);
   if (!health) return null;
   const noticesOf = (name) => {
     const { errorCode, errorField, skippedCount, skippedField, isDownloaded } = health[name];
+    const withdrawal = withdrawals.find((each) => each.section === name);
     const isStale = errorCode && !isHeldUp;
     return [
       isStale && (
@@ -53,6 +30,7 @@ export function SectionNotices({ section, alsoNeeds = [], isInline }) {
       !isDownloaded && !isStale && health[section].isDownloaded && (
         <Notice key={`${name} missing`}>{STATUS.sectionMissing(name)}</Notice>
       ),
+      withdrawal && <WithdrawalNotice key={`${name} withdrawn`} withdrawal={withdrawal} />,
       skippedCount > 0 && (
         <Notice key={`${name} skipped`} accent="gold">
           {STATUS.skipped(name, skippedCount, skippedField)}
@@ -64,7 +42,6 @@ export function SectionNotices({ section, alsoNeeds = [], isInline }) {
   const notices = [
     ...[section, ...alsoNeeds].flatMap(noticesOf),
     isFrozen && <Notice key="unused">{STATUS.unusedWithRecords(section)}</Notice>,
-    withdrawn,
   ].filter(Boolean);
   return isInline || !notices.length ? notices : <Spaced>{notices}</Spaced>;
 }

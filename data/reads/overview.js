@@ -3,27 +3,19 @@ import { daysWithEvents } from '../../utils/attendance';
 import { shiftDay } from '../../utils/days';
 import { groupBy } from '../../utils/lists';
 import { subjectsMissed } from './attendance';
-import { HOMEWORK_TABLES, loadHomework } from './homework';
 import { LESSON_TABLES, loadLessonDays } from './lessonDays';
 import { taughtSubjects, teacherList } from './subjectLessons';
 
-/** The homework still due, and the lessons missed lately. */
-export const workInHand = {
-  tables: [...LESSON_TABLES, ...HOMEWORK_TABLES],
+/** The lessons missed lately. */
+export const missedLately = {
+  tables: LESSON_TABLES,
   async load(sql, profileId, { today }) {
-    const [events, due] = await Promise.all([
-      sql.all('SELECT date FROM attendance WHERE profileId = $profileId AND date >= $since', {
-        profileId,
-        since: shiftDay(today, 1 - RECENT_DAYS),
-      }),
-      loadHomework(sql, profileId, { today, due: [today, null] }),
-    ]);
+    const events = await sql.all(
+      'SELECT date FROM attendance WHERE profileId = $profileId AND date >= $since',
+      { profileId, since: shiftDay(today, 1 - RECENT_DAYS) },
+    );
     const { lessons } = await loadLessonDays(sql, profileId, daysWithEvents(events));
-    return {
-      homeworkDue: due.length,
-      homeworkTicked: due.filter((item) => item.isDone).length,
-      missedLately: lessons.filter((lesson) => lesson.away).length,
-    };
+    return lessons.filter((lesson) => lesson.away);
   },
 };
 

@@ -79,14 +79,15 @@ const child = (id, { role = 'parent', schoolCode = 'A', lastAuthError = null } =
 const WHOLE = { isDownloaded: true, isUnused: false, errorCode: null, skippedCount: 0 };
 
 test('a card has a gap unless all that the school offers is fresh and whole', () => {
-  const gap = (section, profile = child('ada'), isOld = false) =>
-    gapOf(profile, [WHOLE, { ...WHOLE, ...section }], isOld);
+  const gap = (section, profile = child('ada'), doubts = {}) =>
+    gapOf(profile, [WHOLE, { ...WHOLE, ...section }], doubts);
   assert.equal(gap({}), null);
   assert.equal(gap({ isUnused: true, errorCode: 'timeout' }), null);
   assert.equal(gap({ errorCode: 'timeout' }), 'failed');
   assert.equal(gap({ skippedCount: 1 }), 'skipped');
   assert.equal(gap({ isDownloaded: false }), 'partlyDownloaded');
-  assert.equal(gap({}, child('ada'), true), 'old');
+  assert.equal(gap({}, child('ada'), { isOld: true }), 'old');
+  assert.equal(gap({}, child('ada'), { hasLostRecords: true }), 'withdrawn');
   assert.equal(gap({}, child('ada', { lastAuthError: 'rejected' })), 'standing');
   assert.equal(gap({}, { ...child('ada'), isListed: false }), 'standing');
   assert.equal(gap({}, { ...child('ada'), isClosed: true }), 'standing');

@@ -102,6 +102,29 @@ test('the all-clear lapses after a day, until the next update', async () => {
   await cardSays('Marco Conti', ALL_CLEAR);
 });
 
+test('marks that the register removed wholesale hold up the all-clear, and a lone note does not', async () => {
+  await launchAfter(async (diary) => {
+    await serve('s-1', { grades: [grade(1), grade(2)], homework: [homework(1)] });
+    await serve('s-2', { notes: [note(1)], homework: [homework(1)] });
+    await diary.sync.syncEveryone();
+    await Promise.all([serve('s-1', { grades: [] }), serve('s-2', { notes: [] })]);
+  });
+  await cardSays('Giulia Conti', 'The register has removed records.');
+  await cardSays('Marco Conti', ALL_CLEAR);
+  expect(screen.getAllByText(ALL_CLEAR)).toHaveLength(1);
+});
+
+test('a test that is opened from Family is no longer new', async () => {
+  await launchAfter(() =>
+    serve('s-1', { homework: [homework(1, { dueOn: daysAgo(-2), text: 'Written test' })] }),
+  );
+  await cardSays('Giulia Conti', '1 new homework item');
+  await press('Maths test');
+  await see('This is a test');
+  await press('Back');
+  await seeNo('1 new homework item');
+});
+
 test('a section that the school does not use does not hold up the all-clear', async () => {
   await launchAfter(() => controls.leaveUnused('notes'));
   await cardSays('Giulia Conti', ALL_CLEAR);

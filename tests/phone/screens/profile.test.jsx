@@ -4,7 +4,15 @@ import { PATHS } from '../../../constants/routes';
 import { shiftDay } from '../../../utils/days';
 import { find, go, labelled, press, see, seeNo, startSynced, type } from '../harness/app';
 import { phone } from '../harness/phone';
-import { controls, fillRegisters, grade, PARENT, reportCard } from '../harness/register';
+import {
+  absence,
+  controls,
+  fillRegisters,
+  grade,
+  homework,
+  PARENT,
+  reportCard,
+} from '../harness/register';
 import { serve, TODAY } from '../harness/register';
 import { eventually } from '../harness/waiting';
 
@@ -58,6 +66,34 @@ test('three terms stand beside the report card that is chosen', async () => {
   const [winter] = column(`SELECT key FROM reportCards WHERE period = 'Winter'`);
   fireEvent(await labelled('Report card to compare'), 'valueChange', winter);
   await find('button', `${averages}, Report card: 6`);
+});
+
+test('a section that the register emptied gives no zero, and says what went', async () => {
+  await serve('s-1', { attendance: [absence(1), absence(2, { date: shiftDay(TODAY, -7) })] });
+  await startSynced(PARENT);
+  await serve('s-1', { attendance: [] });
+  await press('Refresh');
+  go(PATHS.profile);
+  await see(/^The register removed 2 attendance events/);
+  await find('button', 'Lessons missed in the last 14 days: —');
+  await seeNo('Days absent');
+  await press("Parents' evening");
+  await find('button', 'Add a question, Maths');
+  await seeNo('None missed');
+});
+
+test('the homework due leaves out tests, as Agenda does, and opens on its first day', async () => {
+  const dueOn = shiftDay(TODAY, 10);
+  await serve('s-1', {
+    homework: [
+      homework(1, { dueOn, text: 'Page 9' }),
+      homework(2, { dueOn, text: 'Written test' }),
+    ],
+  });
+  await startSynced(PARENT);
+  go(PATHS.profile);
+  await press('Homework due: 1');
+  await find('checkbox', 'Page 9');
 });
 
 test('a section that is unused or not downloaded gives no zero', async () => {
