@@ -52,9 +52,7 @@ export function createDocuments(parts) {
     const profile = household.find(profileId);
     if (!section.fetchesUnasked || !profile) return;
     const listed = await db.read((sql) => readDocuments(sql, profileId, section));
-    // A closed year's files are its last copies, whatever their addresses lead to now.
-    const wanted = listed.filter(({ path }) => !path || !profile.isClosed);
-    await Promise.all(wanted.map((document) => cacheIfSmall(profile, document)));
+    await Promise.all(listed.map((document) => cacheIfSmall(profile, document)));
   }
 
   /** Downloads a document at the user's wish, whatever its size. */
@@ -84,6 +82,7 @@ export function createDocuments(parts) {
     const profile = household.find(profileId);
     const stored = await findCopy(profile, document);
     if (!stored.path) return download(profileId, document);
+    // A closed year's files are its last copies, whatever their addresses lead to now.
     if (!isServed(profile) || profile.isClosed || connection.isOffline.get()) return stored;
     const remote = await describeQuickly(profile, document);
     const copy = await compare(profile, document, stored, remote?.version);

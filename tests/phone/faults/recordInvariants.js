@@ -127,7 +127,7 @@ function cleanSyncCatchesUp(world) {
       ensure(agrees(now, truth), 'A clean sync left a section behind', section, now, truth);
     }
     const texts = profile.documents.map(({ path }) => after.files.get(`files/${path}`));
-    const truth = profile.isClosed ? [] : truthOf('reportCards').map(documentOf);
+    const truth = truthOf('reportCards').map(documentOf);
     ensure(holdsAll(texts, truth), 'A clean sync left a document behind', texts, truth);
   }
 }
