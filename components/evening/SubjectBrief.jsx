@@ -42,7 +42,7 @@ function Averages({ terms, average }) {
     <Row wraps gap="sm" style={useStyles().averages}>
       {shown.map((each) => (
         <Column key={each.period} accessible centred style={[styles.grows, width]}>
-          <Meta centred>{TERMS.names[each.period]}</Meta>
+          <Meta centred>{TERMS.shortNames[each.period]}</Meta>
           <Text variant="title" tone={levelOf(each.average)}>
             {averageText(each.average)}
           </Text>

@@ -15,7 +15,7 @@ export const COMMON = {
   unread: 'Da leggere',
   unreadCount: (count) => `${count} da leggere`,
   newCount: (count) => `${count} novità`,
-  markAllRead: 'Segna tutte come lette',
+  markAllRead: 'Segna tutto come letto',
   badge: (count) => (count > 9 ? '9+' : `${count}`),
 };
 
