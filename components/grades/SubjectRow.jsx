@@ -5,21 +5,27 @@ import { openPage } from '../../hooks/navigation';
 import { useTermLabels } from '../../hooks/useGrades';
 import { SPACE } from '../../theme/metrics';
 import { subjectLook } from '../../theme/subjects';
-import { hasLargeText } from '../../theme/typography';
+import { hasLargeText, textScale } from '../../theme/typography';
 import { levelOf } from '../../utils/marks';
 import { accessibleName } from '../../utils/phrases';
 import { agreesWithStanding } from '../../utils/subjects';
 import { IconSquare, Pill } from '../ui/Accented';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
-import { Text } from '../ui/Text';
+import { Meta, Text } from '../ui/Text';
 import { AverageBar } from './AverageBar';
 import { MarkChip } from './MarkChip';
+
+const FIGURE_WIDTH = 64;
+const FIGURE_HEIGHT = 52;
 
 const styles = StyleSheet.create({
   card: { padding: SPACE.md },
   stacked: { flexDirection: 'column', alignItems: 'stretch' },
-  figure: { minWidth: 60, alignItems: 'flex-end', paddingRight: SPACE.xs },
+  words: { justifyContent: 'center' },
+  // It is drawn at the side and read second, as in the row's name.
+  figureBeside: { position: 'absolute', top: 0, right: SPACE.xs },
+  figure: { alignItems: 'flex-end', gap: 0 },
 });
 
 /** Says where a subject stands, with the term's own figure if the `average` beside it differs. */
@@ -37,6 +43,8 @@ export function SubjectRow({ summary, period }) {
   const news = newCount > 0 && COMMON.newCount(newCount);
   const status = useStandingText(summary);
   const isStacked = hasLargeText();
+  const width = FIGURE_WIDTH * textScale();
+  const marks = lastMarks.map((mark) => GRADES.markText(mark.valueText));
   return (
     <Card
       row
@@ -45,33 +53,42 @@ export function SubjectRow({ summary, period }) {
         GRADES.averageName(average),
         status,
         news,
-        GRADES.markCount(markCount),
-        markCount > 0 && GRADES.lastMarks(lastMarks.map((mark) => GRADES.markText(mark.valueText))),
+        markCount ? GRADES.lastMarks(marks, markCount) : GRADES.noMarks,
       )}
       onPress={() => openPage(PATHS.subject(subjectKey, period))}
       style={[styles.card, isStacked && styles.stacked]}
     >
       {!isStacked && <IconSquare {...subjectLook(subjectKey)} />}
-      <Column fills={!isStacked} gap="xs">
+      <Column
+        fills={!isStacked}
+        gap="xs"
+        style={
+          !isStacked && [
+            styles.words,
+            { paddingRight: width + SPACE.md, minHeight: FIGURE_HEIGHT * textScale() },
+          ]
+        }
+      >
         <Text variant="heading">{subject}</Text>
-        <Row wraps gap="xs">
-          {lastMarks.map(({ valueText, value }, place) => (
-            <MarkChip key={place} valueText={valueText} value={value} />
-          ))}
-          {markCount === 0 && <Text tone="secondary">{GRADES.markCount(0)}</Text>}
-          {news && <Pill accent="violet">{news}</Pill>}
-        </Row>
+        <Column style={[styles.figure, !isStacked && [styles.figureBeside, { width }]]}>
+          <Meta>{GRADES.averageCaption}</Meta>
+          <Text variant="title" tone={levelOf(average)}>
+            {averageText(average)}
+          </Text>
+          <AverageBar average={average} />
+        </Column>
         {status && (
           <Text variant="strong" tone={levelOf(standing.average)}>
             {status}
           </Text>
         )}
-      </Column>
-      <Column gap="xs" style={styles.figure}>
-        <Text variant="title" tone={levelOf(average)}>
-          {averageText(average)}
-        </Text>
-        <AverageBar average={average} />
+        <Row wraps gap="xs">
+          {news && <Pill accent="violet">{news}</Pill>}
+          {lastMarks.map(({ valueText, value }, place) => (
+            <MarkChip key={place} valueText={valueText} value={value} />
+          ))}
+          {markCount === 0 && <Text tone="secondary">{GRADES.noMarks}</Text>}
+        </Row>
       </Column>
     </Card>
   );

@@ -58,7 +58,7 @@ const SPELLINGS = {
 };
 
 appTest('three spellings are one subject', { giulia: SPELLINGS }, async (app) => {
-  await app.lists('button', /average/, ['Matematica, average 7.00, 1 new, 2 marks, latest 8; 6']);
+  await app.lists('button', /average/, ['Matematica, average 7.00, 1 new, 8; 6 (2 marks)']);
   await app.press('Matematica', 'Lesson topics');
   await app.shows('2 hours taught', 'Limiti', 'Derivate');
   await app.press('Hour 1, Mon 16 Nov');
@@ -93,8 +93,8 @@ appTest(
     assert.deepEqual(lefts, Array(5).fill(lefts[0]));
     await app.press('Below 6');
     await app.lists('button', /average/, [
-      'Subject 0, average 4.00, Below 6, 1 new, 1 mark, latest 4',
-      'Subject 4, average 5.00, Below 6, 1 new, 1 mark, latest 5',
+      'Subject 0, average 4.00, Below 6, 1 new, 4 (1 mark)',
+      'Subject 4, average 5.00, Below 6, 1 new, 5 (1 mark)',
     ]);
   },
 );

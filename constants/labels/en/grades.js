@@ -40,9 +40,11 @@ export const GRADES = {
 
   subjects: 'Subjects',
   averageName: (average) => `average ${averageText(average)}`,
-  markCount: (count) => (count ? counted(count, 'mark') : 'No marks'),
+  averageCaption: 'average',
+  noMarks: 'No marks',
   // A mark may hold a comma or a slash itself.
-  lastMarks: (marks) => `latest ${marks.join('; ')}`,
+  lastMarks: (marks, count) =>
+    `${marks.join('; ')} (${count > marks.length ? 'latest of ' : ''}${counted(count, 'mark')})`,
   belowSix: 'Below 6',
 
   methods: { weighted: 'Weighted average', simple: 'Simple average' },

@@ -43,9 +43,11 @@ export const GRADES = {
 
   subjects: 'Materie',
   averageName: (average) => `media ${averageText(average)}`,
-  markCount: (count) => (count ? marksText(count) : 'Nessun voto'),
+  averageCaption: 'media',
+  noMarks: 'Nessun voto',
   // A mark may hold a comma or a slash itself.
-  lastMarks: (marks) => `${plural(marks.length, 'ultimo', 'ultimi')} ${marks.join('; ')}`,
+  lastMarks: (marks, count) =>
+    `${marks.join('; ')} (${count > marks.length ? 'gli ultimi di ' : ''}${marksText(count)})`,
   belowSix: 'Sotto il 6',
 
   methods: { weighted: 'Media ponderata', simple: 'Media aritmetica' },

@@ -5,9 +5,19 @@ export async function axeFaults() {
   const { violations } = await window.axe.run(document, options);
   const describe = ({ ariaLabel, innerText = '' }) =>
     `named "${ariaLabel}", showing "${innerText.replace(/\s+/g, ' ')}"`;
+  // axe reads only the words in view, so in a row that the list's edge cuts it can skip one.
+  const isCut = (element, frame = element.parentElement) =>
+    getComputedStyle(frame).overflowY === 'auto'
+      ? element.getBoundingClientRect().bottom > frame.getBoundingClientRect().bottom
+      : frame !== document.body && isCut(element, frame.parentElement);
+  const isSure = (id, element) => id !== 'label-content-name-mismatch' || !isCut(element);
   return violations
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-    .flatMap(({ id, nodes }) => nodes.map(({ element }) => `${id}: ${describe(element)}`));
+    .flatMap(({ id, nodes }) =>
+      nodes
+        .filter(({ element }) => isSure(id, element))
+        .map(({ element }) => `${id}: ${describe(element)}`),
+    );
 }
 
 export function controlFaults() {

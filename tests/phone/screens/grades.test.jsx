@@ -189,7 +189,7 @@ test.each([
   await press('Refresh');
   await see(/ · changed from 8$/);
   await see('8.00 → 3.00');
-  await find('button', 'Maths, average 3.00, Below 6, 1 new, 1 mark');
+  await find('button', 'Maths, average 3.00, Below 6, 1 new, 3 (1 mark)');
   await press('Mark all as read');
   await hasNoNews();
 });
