@@ -1,7 +1,9 @@
 import 'expo';
 import { openEarly } from './hooks/opening';
+import { loadTypefaces } from './hooks/useTypefaces';
 
-// SQLite works on another thread, so the diary opens while the screens load.
+// The database and the fonts load on other threads, so they start before the screens.
 openEarly();
+loadTypefaces();
 
 require('expo-router/entry');

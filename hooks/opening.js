@@ -30,8 +30,8 @@ async function openWithFirstScreen() {
 export function startOpening({ erasesFirst = false } = {}) {
   loadLanguageChoice();
   const state = createStore({});
-  const settled = previousClosed
-    .then(() => claimStorage(() => state.set({ isInOtherTab: true })))
+  const claimed = claimStorage(() => state.set({ isInOtherTab: true }));
+  const settled = Promise.all([previousClosed, claimed])
     .then(() => erasesFirst && eraseDatabase())
     .then(() => withSecondChance(openWithFirstScreen()))
     .then(state.set, (error) => state.set({ errorCode: failureCode(error) }));

@@ -1,13 +1,13 @@
 // A day is a `YYYY-MM-DD` string, so that no time zone can move it.
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
 import { isExists } from 'date-fns/isExists';
-import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 /** The day on which a moment falls on this device. */
-export const dayOf = (moment) => lightFormat(moment, 'yyyy-MM-dd');
+export const dayOf = (moment) => formatISO(moment, { representation: 'date' });
 
 export const shiftDay = (day, count) => dayOf(addDays(parseISO(day), count));
 

@@ -50,6 +50,7 @@ export function GradesScreen() {
   return (
     <List
       rows={summary?.subjects}
+      firstRows={3}
       renderRow={(row) => <SubjectRow summary={row} period={period} />}
       header={summary && <Overview summary={summary} onChoosePeriod={choosePeriod} />}
       empty={<NoMarks />}

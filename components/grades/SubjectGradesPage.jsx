@@ -5,7 +5,6 @@ import { useProfile } from '../../context/profile';
 import { allMarks } from '../../data/reads/grades';
 import { openPage } from '../../hooks/navigation';
 import { useSubjectName } from '../../hooks/useGrades';
-import { useIsPageUp } from '../../hooks/useIsPageUp';
 import { useRead } from '../../hooks/useRead';
 import { marksOfPeriod, offeredPeriod } from '../../utils/subjects';
 import { StudentPage } from '../shell/Page';
@@ -49,11 +48,10 @@ function SubjectMarks({ yearMarks, subjectKey, linkedPeriod }) {
     [yearMarks, subjectKey],
   );
   const marks = useMemo(() => marksOfPeriod(own, period), [own, period]);
-  // The cards fill the screen, so the marks under them can follow.
-  const isPageUp = useIsPageUp();
   return (
     <MarkList
-      marks={isPageUp ? marks : undefined}
+      marks={marks}
+      firstRows={0}
       header={
         <Spaced>
           <PeriodFilter yearMarks={yearMarks} value={period} onChange={setPeriod} />
@@ -67,7 +65,7 @@ function SubjectMarks({ yearMarks, subjectKey, linkedPeriod }) {
         </Spaced>
       }
       empty={<NoMarks hasOthers={own.length > 0} />}
-      footer={isPageUp && <LessonLinks subjectKey={subjectKey} />}
+      footer={<LessonLinks subjectKey={subjectKey} />}
     />
   );
 }

@@ -1,8 +1,9 @@
 import { parseISO } from 'date-fns/parseISO';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 import { useLabels } from '../../context/language';
+import { useIsPageUp } from '../../hooks/useIsPageUp';
 import { ON_SOLID, solidFill } from '../../theme/colors';
 import { COLUMN_WIDTH, SPACE } from '../../theme/metrics';
 import { TYPEFACE } from '../../theme/typography';
@@ -57,6 +58,6 @@ function Plot({ marks, method, accent }) {
 /** How the overall average moved through the year, drawn on a `SummaryCard` of that `accent`. */
 export const CourseChart = memo(function CourseChart(props) {
   // The plot is the dearest part of the page, so it follows once the rest is up.
-  const isPageUp = useDeferredValue(true, false);
+  const isPageUp = useIsPageUp();
   return <View style={styles.room}>{isPageUp && <Plot {...props} />}</View>;
 });

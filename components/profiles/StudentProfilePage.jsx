@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { PATHS } from '../../constants/routes';
 import { useLabels } from '../../context/language';
 import { useProfile } from '../../context/profile';
@@ -19,9 +18,6 @@ import { SubjectTable } from './SubjectTable';
 import { TermTiles } from './TermTiles';
 import { WorkTiles } from './WorkTiles';
 import { LastYear, useYears, YearTiles } from './Years';
-
-/** As many as show under the opening. The others follow once the page is up. */
-const FIRST_PARTS = 1;
 
 function YearCard({ progress }) {
   const { colour } = useProfile();
@@ -57,7 +53,6 @@ function Opening({ progress }) {
 function useParts(progress) {
   const { isPast } = useProfile();
   const years = useYears();
-  const shownCount = useDeferredValue(Infinity, FIRST_PARTS);
   if (!progress) return undefined;
   const { terms, highlights, subjects } = progress;
   const highlighted = (kind) =>
@@ -75,7 +70,6 @@ function useParts(progress) {
   };
   return Object.entries(parts)
     .filter(([, view]) => view)
-    .slice(0, shownCount)
     .map(([key, view]) => ({ key, type: key, view }));
 }
 
@@ -86,6 +80,7 @@ export function StudentProfilePage() {
     <StudentPage title={PROFILES.title}>
       <List
         rows={useParts(progress)}
+        firstRows={1}
         renderRow={(part) => part.view}
         header={
           <Spaced>

@@ -20,24 +20,26 @@ const styles = StyleSheet.create({
 const ChosenTab = createContext(null);
 
 /** Draws a tab when it is chosen or, so that the first visit is quick, when its turn comes. */
-function InTurn({ turn, isChosen, children }) {
+function InTurn({ name, chosen, children }) {
+  const isChosen = name === chosen;
   const [wasChosen, setWasChosen] = useState(isChosen);
   if (isChosen && !wasChosen) setWasChosen(true);
   const [hasTurnCome, setTurnCome] = useState(false);
   useEffect(() => {
-    // A transition gives way to a touch.
-    const timer = setTimeout(startTransition, turn * TURN_MS, () => setTurnCome(true));
+    // The wait starts again for each chosen tab, and a transition gives way to a touch.
+    const wait = (TAB_NAMES.indexOf(name) + 1) * TURN_MS;
+    const timer = setTimeout(startTransition, wait, () => setTurnCome(true));
     return () => clearTimeout(timer);
-  }, [turn]);
+  }, [name, chosen]);
   return <DrawnAhead value={!wasChosen}>{(wasChosen || hasTurnCome) && children}</DrawnAhead>;
 }
 
 function TabFrame({ name, children }) {
-  const isChosen = useContext(ChosenTab) === name;
+  const chosen = useContext(ChosenTab);
   return (
-    <View style={[styles.fills, !isChosen && styles.behind]}>
+    <View style={[styles.fills, name !== chosen && styles.behind]}>
       <KeyedByProfile>
-        <InTurn turn={TAB_NAMES.indexOf(name) + 1} isChosen={isChosen}>
+        <InTurn name={name} chosen={chosen}>
           {children}
         </InTurn>
       </KeyedByProfile>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/appearance';
 import { useItemsInView } from '../../hooks/useItemsInView';
@@ -37,22 +37,30 @@ function PullToRefresh({ everyone, ...props }) {
   );
 }
 
+/** A component, so that a row is drawn again only when it or the way to draw it changes. */
+function ListRow({ row, renderRow }) {
+  return <View style={styles.row}>{renderRow(row)}</View>;
+}
+
 /**
  * A list that draws only the rows near the view. `rows` is undefined while it is being read, and a
  * row is known by its `key`, or else by its index. `showing` names the rows as a whole, such as a
  * week or a search: the list scrolls to `startRow` when it opens, and whenever that name changes.
+ * Under a tall header, `firstRows` says how many show. The others follow once the page is up.
  */
 export function List(props) {
   const { rows, renderRow, header, empty, footer, showing, startRow = 0 } = props;
   const onRangeInView = useItemsInView(rows ?? NO_ROWS, props.onItemsInView);
+  const drawnCount = useDeferredValue(Infinity, props.firstRows);
+  const hasRowsToCome = rows?.length > drawnCount;
   return (
     <VirtualList
-      data={rows ?? NO_ROWS}
+      data={hasRowsToCome ? rows.slice(0, drawnCount) : (rows ?? NO_ROWS)}
       keyExtractor={keyOf}
-      renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+      renderItem={({ item }) => <ListRow row={item} renderRow={renderRow} />}
       ListHeaderComponent={<>{header}</>}
-      ListEmptyComponent={rows ? <View>{empty}</View> : <Skeleton />}
-      ListFooterComponent={<>{footer}</>}
+      ListEmptyComponent={rows ? <View>{!hasRowsToCome && empty}</View> : <Skeleton />}
+      ListFooterComponent={<>{!hasRowsToCome && footer}</>}
       showing={showing}
       startRow={startRow}
       onRangeInView={onRangeInView}

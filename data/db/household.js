@@ -5,11 +5,13 @@ const STUDENT_FIELDS = ['nickname', 'colour', 'photoPath'];
 
 /** Every account and every profile, in the user's order. */
 export async function readHousehold(sql) {
-  const accounts = await sql.all('SELECT * FROM accounts ORDER BY rowid');
-  const profiles = await sql.all(
-    `SELECT profiles.*, remoteStudentId, ${STUDENT_FIELDS}
+  const [accounts, profiles] = await Promise.all([
+    sql.all('SELECT * FROM accounts ORDER BY rowid'),
+    sql.all(
+      `SELECT profiles.*, remoteStudentId, ${STUDENT_FIELDS}
      FROM profiles JOIN students ON students.id = studentId ORDER BY position, profiles.rowid`,
-  );
+    ),
+  ]);
   const accountOf = (profile) => accounts.find((account) => account.id === profile.accountId);
   return { accounts, profiles: profiles.map((each) => ({ ...each, account: accountOf(each) })) };
 }
