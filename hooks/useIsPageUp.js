@@ -1,4 +1,11 @@
-import { useDeferredValue } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
-/** False for the first drawing and true right after, for parts that the page should not wait for. */
-export const useIsPageUp = () => useDeferredValue(true, false);
+/** False until the first frame is drawn, for the parts that a page should not wait for. */
+export function useIsPageUp({ hasNothingToFollow = false } = {}) {
+  const [isUp, setUp] = useState(hasNothingToFollow);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => startTransition(() => setUp(true)));
+    return () => cancelAnimationFrame(frame);
+  }, []);
+  return isUp;
+}

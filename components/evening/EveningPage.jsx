@@ -1,8 +1,8 @@
-import { useDeferredValue } from 'react';
 import { useLabels } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { allQuestions } from '../../data/reads/overview';
 import { useTermLabels } from '../../hooks/useGrades';
+import { useIsPageUp } from '../../hooks/useIsPageUp';
 import { useEvening, useIsKnown } from '../../hooks/useOverview';
 import { useRead } from '../../hooks/useRead';
 import { useSectionHealth } from '../../hooks/useSyncStatus';
@@ -28,7 +28,7 @@ const FIRST_BRIEFS = 2;
 // A list that reuses its rows would hand one subject's typed text to another, so all are drawn.
 function Briefs({ briefs, otherNotes }) {
   const { EVENING } = useLabels();
-  const shownCount = useDeferredValue(Infinity, FIRST_BRIEFS);
+  const shownCount = useIsPageUp() ? Infinity : FIRST_BRIEFS;
   const knowsMarks = useIsKnown('grades');
   return (
     <>

@@ -1,6 +1,7 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/appearance';
+import { useIsPageUp } from '../../hooks/useIsPageUp';
 import { useItemsInView } from '../../hooks/useItemsInView';
 import { useRefresh } from '../../hooks/useSyncStatus';
 import { SPACE } from '../../theme/metrics';
@@ -49,13 +50,13 @@ function ListRow({ row, renderRow }) {
  * Under a tall header, `firstRows` says how many show. The others follow once the page is up.
  */
 export function List(props) {
-  const { rows, renderRow, header, empty, footer, showing, startRow = 0 } = props;
+  const { rows, renderRow, header, empty, footer, showing, startRow = 0, firstRows } = props;
   const onRangeInView = useItemsInView(rows ?? NO_ROWS, props.onItemsInView);
-  const drawnCount = useDeferredValue(Infinity, props.firstRows);
-  const hasRowsToCome = rows?.length > drawnCount;
+  const isPageUp = useIsPageUp({ hasNothingToFollow: firstRows === undefined });
+  const hasRowsToCome = !isPageUp && rows?.length > firstRows;
   return (
     <VirtualList
-      data={hasRowsToCome ? rows.slice(0, drawnCount) : (rows ?? NO_ROWS)}
+      data={hasRowsToCome ? rows.slice(0, firstRows) : (rows ?? NO_ROWS)}
       keyExtractor={keyOf}
       renderItem={({ item }) => <ListRow row={item} renderRow={renderRow} />}
       ListHeaderComponent={<>{header}</>}
