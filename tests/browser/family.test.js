@@ -82,7 +82,7 @@ appTest(
       ['Latin test', 'Written test on Caesar', 'Exercises'],
       ['1 unread communication', 'We leave at seven.', 'Search'],
       ['1 homework item for Thu 19 Nov', 'Exercises 4 to 9', 'Read chapter'],
-      ['Below 6: History, Latin', /History .* 5\.00 Latin .* 4\.00/, 'Maths'],
+      ['Below 6: History, Latin', /History average 5\.00 .* Latin average 4\.00/, 'Maths'],
     ]) {
       await card.press(line);
       await app.shows('Giulia Conti · Last updated', shown);

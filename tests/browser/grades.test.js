@@ -61,7 +61,7 @@ appTest('three spellings are one subject', { giulia: SPELLINGS }, async (app) =>
   await app.lists('button', /average/, ['Matematica, average 7.00, 1 new, 8; 6 (2 marks)']);
   await app.press('Matematica', 'Lesson topics');
   await app.shows('2 hours taught', 'Limiti', 'Derivate');
-  await app.press('Hour 1, Mon 16 Nov');
+  await app.press('Mon 16 Nov, Limiti');
   await app.shows('Homework set that day Matematica Pagina 12', 'Marks of that day 8 Written');
 });
 

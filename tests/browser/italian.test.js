@@ -140,7 +140,7 @@ appTest(
     await app.shows('1° trimestre', '3° trimestre', '7,50');
     await app.lacks('quadrimestre');
     // A mark stays as its teacher wrote it.
-    await app.has('button', /ultimo 7\.5$/);
+    await app.has('button', /, 7\.5 \(1 voto\)$/);
   },
 );
 
