@@ -119,7 +119,7 @@ const wordsInLabels = {
 
 const ONE_LANGUAGE = {
   regex: 'constants/labels/[^/]+/',
-  message: 'Take labels from useLabels(), which follows the language.',
+  message: 'Take labels from useWording(), which follows the language.',
 };
 
 export default [

@@ -18,4 +18,4 @@ export function LanguageProvider({ children }) {
 export const useLanguage = () => useContext(LanguageContext);
 
 /** Every word, date and number format of the language in use. */
-export const useLabels = () => labelsOf(useLanguage());
+export const useWording = () => labelsOf(useLanguage());

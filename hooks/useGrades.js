@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useLabels } from '../context/language';
+import { useWording } from '../context/language';
 import { allMarks, subjectNames } from '../data/reads/grades';
 import { overallAverage, overallTrend } from '../utils/overall';
 import {
@@ -35,7 +35,8 @@ export function useGradeSummary(wantedPeriod = WHOLE_YEAR) {
 }
 
 /** The labels that name a term, which depend on how many the profile's year has. */
-export const useTermLabels = () => useLabels().TERMS_BY_COUNT[termCountOf(useRead(allMarks) ?? [])];
+export const useTermLabels = () =>
+  useWording().TERMS_BY_COUNT[termCountOf(useRead(allMarks) ?? [])];
 
 export const useSubjectName = (subjectKey) =>
   useRead(subjectNames)?.find((each) => each.subjectKey === subjectKey)?.subject;

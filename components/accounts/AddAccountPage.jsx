@@ -3,7 +3,7 @@ import { useNavigationState, usePreventRemove } from 'expo-router/react-navigati
 import { useEffect, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useDiary } from '../../context/diary';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { credentialsSchema } from '../../contract/signIn';
 import { useCredentialsForm } from '../../hooks/useCredentialsForm';
 import { Page } from '../shell/Page';
@@ -20,7 +20,7 @@ const EMPTY_FORM = { schoolCode: '', userCode: '', password: '', role: 'student'
 const HOME = { index: 0, routes: [{ name: '(tabs)' }] };
 
 function RoleChoice({ form }) {
-  const { ACCOUNTS, ROLE_NAMES } = useLabels();
+  const { ACCOUNTS, ROLE_NAMES } = useWording();
   const { value, onChange } = useController({ control: form.control, name: 'role' }).field;
   return (
     <Labelled label={ACCOUNTS.role}>
@@ -37,7 +37,7 @@ function RoleChoice({ form }) {
 
 /** A register refuses the wrong role just as it does a wrong password. */
 function Refusal({ form }) {
-  const { ACCOUNTS, FAILURES } = useLabels();
+  const { ACCOUNTS, FAILURES } = useWording();
   const role = useWatch({ control: form.control, name: 'role' });
   const [triedRole] = useState(role);
   const mayBeRole = form.failure === 'rejected' && role === triedRole;
@@ -47,7 +47,7 @@ function Refusal({ form }) {
 }
 
 export function AddAccountPage() {
-  const { ACCOUNTS } = useLabels();
+  const { ACCOUNTS } = useWording();
   const { accounts } = useDiary();
   const navigation = useNavigation();
   const [isAdded, setAdded] = useState(false);

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { GlyphButton } from '../ui/Button';
 import { Field } from '../ui/Field';
 
 export function CredentialField({ form, name, ...props }) {
-  const { ACCOUNTS } = useLabels();
+  const { ACCOUNTS } = useWording();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -28,7 +28,7 @@ export function CredentialField({ form, name, ...props }) {
 }
 
 export function PasswordField({ form, ...props }) {
-  const { ACCOUNTS } = useLabels();
+  const { ACCOUNTS } = useWording();
   const [isShown, setShown] = useState(false);
   return (
     <CredentialField

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { PATHS } from '../../constants/routes';
 import { useDiary } from '../../context/diary';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { openPage } from '../../hooks/navigation';
 import { useHousehold } from '../../hooks/useStore';
 import { hasLargeText } from '../../theme/typography';
@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
 });
 
 function StudentLine({ profile, profiles }) {
-  const labels = useLabels();
+  const labels = useWording();
   const { ACCOUNTS } = labels;
   const { accounts } = useDiary();
   const pastYears = yearsOf(profiles, profile).length - 1;
@@ -71,7 +71,7 @@ function Detail({ label, value }) {
 }
 
 function AccountCard({ account, profiles }) {
-  const labels = useLabels();
+  const labels = useWording();
   const { ACCOUNTS, ROLE_NAMES } = labels;
   const { accounts } = useDiary();
   const own = profilesOfAccount(profiles, account);
@@ -123,7 +123,7 @@ function AccountCard({ account, profiles }) {
 }
 
 export function ManageAccountsPage() {
-  const { ACCOUNTS } = useLabels();
+  const { ACCOUNTS } = useWording();
   const { accounts, profiles } = useHousehold();
   return (
     <Page title={ACCOUNTS.manage}>

@@ -1,5 +1,5 @@
 import { useDiary } from '../../context/diary';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { credentialsSchema } from '../../contract/signIn';
 import { goBack } from '../../hooks/navigation';
 import { useCredentialsForm } from '../../hooks/useCredentialsForm';
@@ -18,7 +18,7 @@ const describe = ({ ACCOUNTS, FAILURES }, code) =>
   code === 'offline' ? ACCOUNTS.offlineSignIn : FAILURES[code];
 
 export function SignInAgainPage({ accountId }) {
-  const labels = useLabels();
+  const labels = useWording();
   const { ACCOUNTS, STATUS } = labels;
   const { accounts } = useDiary();
   const account = useHousehold().accounts.find(({ id }) => id === accountId);

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { PATHS } from '../../constants/routes';
 import { themedStyles } from '../../context/appearance';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { openPage } from '../../hooks/navigation';
 import { useAbout } from '../../hooks/useAbout';
 import { RADIUS } from '../../theme/metrics';
@@ -25,7 +25,7 @@ const useStyles = themedStyles((palette) => ({
 }));
 
 export function WelcomeScreen() {
-  const { ACCOUNTS, COMMON, PRIVACY } = useLabels();
+  const { ACCOUNTS, COMMON, PRIVACY } = useWording();
   const { platform } = useAbout();
   return (
     <Centred>

@@ -1,4 +1,4 @@
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { isServed } from '../../utils/profiles';
 import { scopeOfRemoval } from '../../utils/removals';
 import { Column } from '../ui/Layout';
@@ -6,7 +6,7 @@ import { Notice } from '../ui/Notice';
 import { Meta, Text } from '../ui/Text';
 
 function StudentYears({ years, staysOnDevice }) {
-  const { ACCOUNTS, PROFILES } = useLabels();
+  const { ACCOUNTS, PROFILES } = useWording();
   const names = years.map(({ schoolYear }) => schoolYear ?? PROFILES.unnamedYear);
   return (
     <Column>

@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { lessonWeek } from '../../data/reads/lessonWeek';
 import { useAgendaWeek } from '../../hooks/useAgendaWeek';
 import { useHomeworkAhead } from '../../hooks/useHomework';
@@ -23,7 +23,7 @@ const styles = StyleSheet.create({
 
 /** A link may name the `view` and the `day` to show, and an `item` of that day. */
 export function AgendaScreen({ view: linkedView, day: linkedDay, item: linkedItem }) {
-  const { AGENDA, SECTION_TITLES } = useLabels();
+  const { AGENDA, SECTION_TITLES } = useWording();
   const [view, setView] = useState('homework');
   const [query, setQuery] = useState('');
   const ahead = useHomeworkAhead();

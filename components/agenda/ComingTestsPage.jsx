@@ -1,4 +1,4 @@
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useHomeworkAhead } from '../../hooks/useHomework';
 import { StudentPage } from '../shell/Page';
 import { SectionEmpty } from '../status/SectionEmpty';
@@ -9,7 +9,7 @@ import { TestCard } from './TestCard';
 const renderRow = (test) => <TestCard test={test} />;
 
 export function ComingTestsPage() {
-  const { TESTS } = useLabels();
+  const { TESTS } = useWording();
   return (
     <StudentPage title={TESTS.coming} section="homework">
       <List

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { PATHS } from '../../constants/routes';
 import { themedStyles } from '../../context/appearance';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { openPage } from '../../hooks/navigation';
 import { useFirstDayAhead } from '../../hooks/useToday';
@@ -35,7 +35,7 @@ export function RoomForActions() {
 
 /** What floats over the week: the way to new homework that it does not show, and to a new task. */
 export function HomeworkActions({ day, newCount }) {
-  const { HOMEWORK, TASKS } = useLabels();
+  const { HOMEWORK, TASKS } = useWording();
   const styles = useStyles();
   const { isPast } = useProfile();
   const firstDay = useFirstDayAhead();

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { PATHS } from '../../constants/routes';
 import { themedStyles } from '../../context/appearance';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { setDone } from '../../data/db/homework';
 import { openPage } from '../../hooks/navigation';
@@ -37,7 +37,7 @@ const useStyles = themedStyles((palette) => ({
 }));
 
 function DetailsButton({ homework: { key, text, isOwn } }) {
-  const { HOMEWORK } = useLabels();
+  const { HOMEWORK } = useWording();
   return (
     <GlyphButton
       icon={isOwn ? 'edit' : 'more-horiz'}
@@ -54,7 +54,7 @@ function DetailsButton({ homework: { key, text, isOwn } }) {
  * A search passes the `words` to mark.
  */
 export function HomeworkCard(props) {
-  const { AGENDA, HOMEWORK } = useLabels();
+  const { AGENDA, HOMEWORK } = useWording();
   const { homework, showsDueDay, remark, words, isSought, isOnOwnPage, children } = props;
   const isNew = props.isNew ?? homework.isNew;
   const { key, subject, subjectKey, text, assignedOn, isOwn, isTest, isInferred } = homework;

@@ -1,4 +1,4 @@
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { pickSubject, setIsTest } from '../../data/db/homework';
 import { oneHomework } from '../../data/reads/homework';
@@ -16,7 +16,7 @@ import { StudyListButton } from './StudyListButton';
 import { SubjectSelect } from './SubjectSelect';
 
 function Corrections({ homework }) {
-  const { HOMEWORK } = useLabels();
+  const { HOMEWORK } = useWording();
   const { key, canPickSubject, isSubjectGuessed } = homework;
   const saveIsTest = useWrite(setIsTest);
   const saveSubject = useWrite(pickSubject);
@@ -39,7 +39,7 @@ function Corrections({ homework }) {
 
 /** One of the school's entries, with what the user can correct about it. */
 export function HomeworkPage({ recordKey = '' }) {
-  const { HOMEWORK, SECTION_TITLES } = useLabels();
+  const { HOMEWORK, SECTION_TITLES } = useWording();
   const { isPast } = useProfile();
   const homework = useRead(oneHomework, { today: useTodayInYear(), key: recordKey });
   const isNew = useSeenOnPage('homework', homework);

@@ -1,4 +1,4 @@
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { homeworkWeek } from '../../data/reads/homework';
 import { useWeekRead } from '../../hooks/useAgendaWeek';
@@ -22,14 +22,14 @@ const dotsOf = (items) =>
 
 /** The user's own tasks must not pass for all the work that there is. */
 function NotDownloadedNotice() {
-  const { STATUS } = useLabels();
+  const { STATUS } = useWording();
   const health = useSectionHealth()?.homework;
   if (!health || health.isDownloaded || health.isUnused) return null;
   return <Notice>{STATUS.sectionMissing('homework')}</Notice>;
 }
 
 function WeekFooter({ week, loaded }) {
-  const { AGENDA } = useLabels();
+  const { AGENDA } = useWording();
   const isParent = useProfile().account.role === 'parent';
   return (
     <Spaced>
@@ -47,7 +47,7 @@ function WeekFooter({ week, loaded }) {
 }
 
 export function HomeworkWeek({ week, tests }) {
-  const { HOMEWORK } = useLabels();
+  const { HOMEWORK } = useWording();
   const loaded = useWeekRead(homeworkWeek, week.monday);
   const { items, nextDay } = loaded ?? {};
   return (

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { setAllSeen } from '../../data/db/flags';
 import { homeworkNews } from '../../data/reads/homework';
 import { useRead } from '../../hooks/useRead';
@@ -14,7 +14,7 @@ import { useHomeworkRows } from './homeworkRows';
 
 /** New and changed homework of every week. What is seen here stays listed until the page closes. */
 export function NewHomeworkPage() {
-  const { HOMEWORK } = useLabels();
+  const { HOMEWORK } = useWording();
   const [keys, setKeys] = useState([]);
   const items = useRead(homeworkNews, { today: useTodayInYear(), keys }, { keepsPrevious: true });
   const arrived = items?.map((item) => item.key).filter((key) => !keys.includes(key));

@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { PATHS } from '../../constants/routes';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { openPage } from '../../hooks/navigation';
 import { SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import { textScale } from '../../theme/typography';
@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
 
 /** The first of the coming `tests`, and the way to the others. */
 export function NextTest({ tests: [next, ...later] }) {
-  const { TESTS } = useLabels();
+  const { TESTS } = useWording();
   const isCompact = useWindowDimensions().height / textScale() < ROOM_FOR_WHOLE_CARD;
   return (
     <Row gap="xs" style={styles.row}>

@@ -1,6 +1,6 @@
 import { Platform, View } from 'react-native';
 import { themedStyles, usePalette } from '../../context/appearance';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { RADIUS } from '../../theme/metrics';
 import { accessibleName } from '../../utils/phrases';
 import { Tap } from '../ui/Tap';
@@ -39,7 +39,7 @@ const useStyles = themedStyles((palette) => ({
 }));
 
 export function StripDay({ marking: { day, dot, isToday, isChosen }, onPress }) {
-  const { AGENDA, shortDay, weekdayOf } = useLabels();
+  const { AGENDA, shortDay, weekdayOf } = useWording();
   const styles = useStyles();
   const { accents, onPrimary } = usePalette();
   const ink = dot && (isChosen ? onPrimary : accents[DOTS[dot].accent].ink);

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { PATHS } from '../../constants/routes';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { openPage } from '../../hooks/navigation';
 import { useTodayInYear } from '../../hooks/useTodayInYear';
 import { SPACE } from '../../theme/metrics';
@@ -12,7 +12,7 @@ const styles = StyleSheet.create({
 
 /** Shows only for a test that is still to come: the list is of what has been taught lately. */
 export function StudyListButton({ homework: { isTest, dueOn, subjectKey, subject } }) {
-  const { TESTS } = useLabels();
+  const { TESTS } = useWording();
   const today = useTodayInYear();
   if (!isTest || !subjectKey || !today || (dueOn && dueOn < today)) return null;
   return (

@@ -5,7 +5,7 @@ import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 import { MAX_TASK_LENGTH } from '../../config/limits';
 import { PATHS } from '../../constants/routes';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { deleteTask, saveTask } from '../../data/db/homework';
 import { openTab } from '../../hooks/navigation';
 import { useWrite } from '../../hooks/useWrite';
@@ -21,7 +21,7 @@ import { SubjectSelect } from './SubjectSelect';
 const TASK_SCHEMA = z.object({ text: z.string().trim().min(1).max(MAX_TASK_LENGTH) }).passthrough();
 
 function TaskFields({ control }) {
-  const { HOMEWORK, TASKS } = useLabels();
+  const { HOMEWORK, TASKS } = useWording();
   const kind = useController({ control, name: 'kind' }).field;
   const subject = useController({ control, name: 'subject' }).field;
   const day = useController({ control, name: 'dueOn' }).field;
@@ -55,7 +55,7 @@ function TaskFields({ control }) {
 
 /** Saving or deleting ends on the task's day in Agenda. Leaving with changes asks first. */
 export function TaskForm({ task }) {
-  const { TASKS } = useLabels();
+  const { TASKS } = useWording();
   const [key] = useState(() => task.key ?? randomUUID());
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(TASK_SCHEMA),

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { oneHomework } from '../../data/reads/homework';
 import { useRead } from '../../hooks/useRead';
@@ -15,7 +15,7 @@ const NEW_TASK = { subjectKey: null, subject: null, text: '', isTest: false };
 
 /** Edits the user's task with this `taskKey` or, without one, adds a task for a `day`. */
 export function TaskPage({ taskKey, day }) {
-  const { HOMEWORK, STATUS, TASKS } = useLabels();
+  const { HOMEWORK, STATUS, TASKS } = useWording();
   const profile = useProfile();
   const firstDay = useFirstDayAhead();
   const stored = useRead(oneHomework, { key: taskKey }, { enabled: Boolean(taskKey) });

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import Week from 'react-native-calendars/src/expandableCalendar/week';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { SPACE } from '../../theme/metrics';
 import { hasLargeText } from '../../theme/typography';
 import { daysOfWeek, shiftDay } from '../../utils/days';
@@ -20,7 +20,7 @@ const styles = StyleSheet.create({
 
 /** The week's days and the ways to another week. `dots` maps a day to a kind of dot. */
 export function WeekBar({ week, dots }) {
-  const { AGENDA, COMMON, weekSpan } = useLabels();
+  const { AGENDA, COMMON, weekSpan } = useWording();
   const { monday, today } = week;
   const markedDates = Object.fromEntries(
     daysOfWeek(monday).map((day) => [

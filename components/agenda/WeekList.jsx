@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { SPACE } from '../../theme/metrics';
 import { hasLargeText } from '../../theme/typography';
 import { SectionEmpty } from '../status/SectionEmpty';
@@ -27,7 +27,7 @@ function soughtRow(rows, { day, itemKey }) {
  * the week before. What is `above` the strip stays in place with it.
  */
 export function WeekList(props) {
-  const { AGENDA } = useLabels();
+  const { AGENDA } = useWording();
   const { section, week, dots, rows, shownMonday, above, header, emptyAction, ...rest } = props;
   const isPinned = useWindowDimensions().height >= ROOM_TO_PIN || !hasLargeText();
 

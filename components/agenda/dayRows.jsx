@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useToday } from '../../hooks/useToday';
 import { groupBy } from '../../utils/lists';
 import { Pill } from '../ui/Accented';
@@ -16,12 +16,12 @@ const WIDTH_FOR_LONG_DAY = 360;
 
 /** How to write a day in a heading, so that its tags stay on the same line. */
 export const useDayTitle = () => {
-  const { longDay, shortDay } = useLabels();
+  const { longDay, shortDay } = useWording();
   return useWindowDimensions().width < WIDTH_FOR_LONG_DAY ? shortDay : longDay;
 };
 
 export function DayHeading({ day, tag, ...props }) {
-  const { AGENDA } = useLabels();
+  const { AGENDA } = useWording();
   const today = useToday();
   const titleOf = useDayTitle();
   const nearName = AGENDA.nearDay(day, today);

@@ -1,4 +1,4 @@
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { useSeen } from '../../hooks/useSeen';
 import { useToday } from '../../hooks/useToday';
@@ -10,7 +10,7 @@ import { HomeworkCard } from './HomeworkCard';
 import { StudyListButton } from './StudyListButton';
 
 function DueDayHeading({ day, items }) {
-  const { AGENDA, HOMEWORK, shortDay } = useLabels();
+  const { AGENDA, HOMEWORK, shortDay } = useWording();
   const today = useToday();
   const { isPast } = useProfile();
   const nearName = day && AGENDA.nearDay(day, today);

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { PATHS } from '../../constants/routes';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { openPage } from '../../hooks/navigation';
 import { SPACE } from '../../theme/metrics';
 import { hasLargeText } from '../../theme/typography';
@@ -21,7 +21,7 @@ const styles = StyleSheet.create({
 
 /** An entry, which opens its own page. `news` is its pill while it is new or changed. */
 export function AttendanceRow({ entry, news }) {
-  const labels = useLabels();
+  const labels = useWording();
   const { ATTENDANCE } = labels;
   const title = ATTENDANCE.types[entry.type];
   const when = metaLine(ATTENDANCE.days(entry.days), lengthOf(labels, entry));

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { attendanceRecord } from '../../data/reads/attendance';
 import { useRead } from '../../hooks/useRead';
 import { useSeen } from '../../hooks/useSeen';
@@ -25,7 +25,7 @@ const rowsByMonth = (entries) =>
   ]);
 
 function MonthHeading({ month, entries }) {
-  const { ATTENDANCE, monthName } = useLabels();
+  const { ATTENDANCE, monthName } = useWording();
   const totals = attendanceTotals(entries.flatMap((entry) => entry.events));
   return (
     <>
@@ -36,7 +36,7 @@ function MonthHeading({ month, entries }) {
 }
 
 export function AttendanceScreen() {
-  const labels = useLabels();
+  const labels = useWording();
   const { ATTENDANCE } = labels;
   useShownSection('attendance');
   const record = useRead(attendanceRecord);

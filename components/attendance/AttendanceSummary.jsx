@@ -1,9 +1,9 @@
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { SummaryCard, SummaryText } from '../ui/SummaryCard';
 
 /** Leads with the share attended or, where no lessons are known, with the days absent. */
 export function AttendanceSummary({ totals, share }) {
-  const { ATTENDANCE_SUMMARY: SUMMARY } = useLabels();
+  const { ATTENDANCE_SUMMARY: SUMMARY } = useWording();
   const lead = share
     ? {
         title: SUMMARY.attended,

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { PATHS } from '../../constants/routes';
 import { themedStyles } from '../../context/appearance';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { openPage } from '../../hooks/navigation';
 import { RADIUS, TOUCH_TARGET } from '../../theme/metrics';
 import { isToJustify } from '../../utils/attendance';
@@ -42,7 +42,7 @@ export const useDayStyles = themedStyles((palette) => ({
 }));
 
 function EventDay({ day, number, events, isToday }) {
-  const labels = useLabels();
+  const labels = useWording();
   const { ATTENDANCE, longDay } = labels;
   const styles = useDayStyles();
   const types = distinct(events.map((event) => event.type)).sort();

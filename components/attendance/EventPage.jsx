@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { PATHS } from '../../constants/routes';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { attendanceRecord } from '../../data/reads/attendance';
 import { missedWork } from '../../data/reads/missed';
 import { openPage } from '../../hooks/navigation';
@@ -26,7 +26,7 @@ import { EVENT_LOOKS, lengthOf, newsOf, statusOf } from './eventWords';
 import { StatusPills } from './StatusPills';
 
 function EntryDetails({ entry }) {
-  const labels = useLabels();
+  const labels = useWording();
   const { ATTENDANCE_EVENT: EVENT, longDay } = labels;
   const { onItemsInView, isShownAsNew } = useSeen('attendance');
   useEffect(() => {
@@ -64,7 +64,7 @@ function EntryDetails({ entry }) {
 }
 
 function MissedLink({ date }) {
-  const { MISSED } = useLabels();
+  const { MISSED } = useWording();
   const [timeAway] = useRead(missedWork, { date, today: useToday() })?.timesAway ?? [];
   const { lessons = [], tests = [], stillDue = [], pastDue = [] } = timeAway ?? {};
   return (
@@ -79,7 +79,7 @@ function MissedLink({ date }) {
 
 /** The entry that holds the event with this key, and the way to what it missed. */
 export function EventPage({ recordKey }) {
-  const { ATTENDANCE, ATTENDANCE_EVENT: EVENT } = useLabels();
+  const { ATTENDANCE, ATTENDANCE_EVENT: EVENT } = useWording();
   const entries = useRead(attendanceRecord)?.entries;
   const entry = entries?.find(({ events }) => events.some((event) => event.key === recordKey));
   const sharesDay = (other) =>

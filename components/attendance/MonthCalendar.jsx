@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 // The library's own month view speaks English to screen readers, so its weeks are stacked here.
 import Week from 'react-native-calendars/src/expandableCalendar/week';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { useToday } from '../../hooks/useToday';
 import { SPACE } from '../../theme/metrics';
@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
 
 /** Explains the signs that this month uses. */
 function Legend({ events }) {
-  const { ATTENDANCE } = useLabels();
+  const { ATTENDANCE } = useWording();
   const { toJustify } = useDayStyles();
   if (!events.length) return null;
   return (
@@ -53,7 +53,7 @@ function Legend({ events }) {
 }
 
 function MonthGrid({ month, events, today }) {
-  const { weekdayOf } = useLabels();
+  const { weekdayOf } = useWording();
   const days = Object.fromEntries(
     [...groupBy(events, (event) => event.date)].map(([day, own]) => [day, { events: own }]),
   );
@@ -86,7 +86,7 @@ function MonthGrid({ month, events, today }) {
 
 /** The `events` a month at a time. `recordedDays` are the first and last with a lesson or event. */
 export function MonthCalendar({ events, recordedDays }) {
-  const { ATTENDANCE_CALENDAR, monthName } = useLabels();
+  const { ATTENDANCE_CALENDAR, monthName } = useWording();
   const today = useToday();
   const { first, opening, last } = calendarMonths(recordedDays, today, useProfile().isPast);
   const [chosen, setChosen] = useState(null);

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import { useDiary } from '../../context/diary';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { showToast } from '../../context/toasts';
 import { Card } from '../ui/Card';
 import { GuardedButton } from '../ui/GuardedButton';
@@ -9,7 +9,7 @@ import { Heading, Meta } from '../ui/Text';
 import { RestoreButton } from './RestoreButton';
 
 export function BackupCard() {
-  const { BACKUP } = useLabels();
+  const { BACKUP } = useWording();
   const { backup } = useDiary();
 
   async function save() {

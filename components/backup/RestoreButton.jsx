@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useDiary } from '../../context/diary';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { showToast } from '../../context/toasts';
 import { failureCode } from '../../data/Failure';
 import { Button } from '../ui/Button';
@@ -8,7 +8,7 @@ import { Notice } from '../ui/Notice';
 
 /** Picks a backup and restores it. A refusal stays under the button, to be read in full. */
 export function RestoreButton() {
-  const { BACKUP, FAILURES } = useLabels();
+  const { BACKUP, FAILURES } = useWording();
   const { backup, preferences, sync } = useDiary();
   const [{ isBusy = false, isRestoring, failure }, setProgress] = useState({});
 

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { setSeen } from '../../data/db/flags';
 import { oneCommunication } from '../../data/reads/messages';
 import { useRead } from '../../hooks/useRead';
@@ -27,7 +27,7 @@ function useOpenedOnce({ key, revision }) {
 }
 
 function Letter({ communication }) {
-  const { COMMUNICATIONS, DOCUMENTS } = useLabels();
+  const { COMMUNICATIONS, DOCUMENTS } = useWording();
   const { title, date, sender, body, attachments, changedAt } = communication;
   const isNew = useSeenOnPage('communications', communication);
   useOpenedOnce(communication);
@@ -57,7 +57,7 @@ function Letter({ communication }) {
 }
 
 export function CommunicationPage({ recordKey = '' }) {
-  const { COMMUNICATIONS } = useLabels();
+  const { COMMUNICATIONS } = useWording();
   const communication = useRead(oneCommunication, { key: recordKey });
   return (
     <StudentPage title={COMMUNICATIONS.one} section="communications">

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { PATHS } from '../../constants/routes';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { communicationsPage } from '../../data/reads/messages';
 import { openPage } from '../../hooks/navigation';
 import { usePagedRead } from '../../hooks/useRead';
@@ -17,7 +17,7 @@ import { SearchField } from '../ui/SearchField';
 const COMMUNICATIONS_PER_PAGE = 40;
 
 function CommunicationRow({ communication }) {
-  const { COMMON, COMMUNICATIONS, NEWS, shortDay } = useLabels();
+  const { COMMON, COMMUNICATIONS, NEWS, shortDay } = useWording();
   const { key, title, date, sender, isNew, changedAt, hasAttachments } = communication;
   const shownTitle = title || COMMUNICATIONS.untitled;
   const meta = metaLine(
@@ -43,7 +43,7 @@ function CommunicationRow({ communication }) {
 const renderRow = (communication) => <CommunicationRow communication={communication} />;
 
 export function CommunicationsPage() {
-  const { COMMON, COMMUNICATIONS, SECTION_TITLES } = useLabels();
+  const { COMMON, COMMUNICATIONS, SECTION_TITLES } = useWording();
   const [typed, setTyped] = useState('');
   const query = typed.trim();
   const [page, loadMore] = usePagedRead(communicationsPage, { query }, COMMUNICATIONS_PER_PAGE);

@@ -1,4 +1,4 @@
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useDocument } from '../../hooks/useDocument';
 import { accessibleName } from '../../utils/phrases';
 import { ThinBar } from '../ui/Accented';
@@ -16,7 +16,7 @@ function stateText({ DOCUMENTS }, { progress, isStored, isOutdated, isOversized 
 
 /** Opens or shares a report card's document or an attachment, and shows how its download goes. */
 export function DocumentControls({ document, openTitle }) {
-  const labels = useLabels();
+  const labels = useWording();
   const { COMMON, DOCUMENTS, FAILURES, STATUS } = labels;
   const file = useDocument(document);
   const { progress, errorCode } = file;

@@ -1,7 +1,7 @@
 import { Modal } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { usePalette } from '../../context/appearance';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { showFailure } from '../../context/toasts';
 import { shareFile } from '../../data/device/sharing';
 import { previewedFile } from '../../data/device/viewer';
@@ -13,7 +13,7 @@ import { GlyphButton } from '../ui/Button';
 const close = () => previewedFile.set(null);
 
 export function FilePreview() {
-  const { COMMON } = useLabels();
+  const { COMMON } = useWording();
   const file = useStore(previewedFile);
   const { page } = usePalette();
   if (!file) return null;

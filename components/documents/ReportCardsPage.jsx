@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { allReportCards } from '../../data/reads/documents';
 import { useRead } from '../../hooks/useRead';
 import { useSeen } from '../../hooks/useSeen';
@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
 });
 
 export function PeriodCard({ card, isNew }) {
-  const { REPORT_CARDS } = useLabels();
+  const { REPORT_CARDS } = useWording();
   return (
     <Card>
       <Row top>
@@ -52,7 +52,7 @@ export function PeriodCard({ card, isNew }) {
 }
 
 export function ReportCardsPage() {
-  const { REPORT_CARDS, SECTION_TITLES } = useLabels();
+  const { REPORT_CARDS, SECTION_TITLES } = useWording();
   const { onItemsInView, isShownAsNew } = useSeen('reportCards');
   return (
     <StudentPage title={SECTION_TITLES.reportCards} section="reportCards">

@@ -1,4 +1,4 @@
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { allQuestions } from '../../data/reads/overview';
 import { useTermLabels } from '../../hooks/useGrades';
@@ -27,7 +27,7 @@ const FIRST_BRIEFS = 2;
 
 // A list that reuses its rows would hand one subject's typed text to another, so all are drawn.
 function Briefs({ briefs, otherNotes }) {
-  const { EVENING } = useLabels();
+  const { EVENING } = useWording();
   const shownCount = useIsPageUp() ? Infinity : FIRST_BRIEFS;
   const knowsMarks = useIsKnown('grades');
   return (
@@ -59,7 +59,7 @@ function Briefs({ briefs, otherNotes }) {
 /** The text owns up to what the page does: how old it is, and what it lacks. */
 function ShareEvening({ evening }) {
   const TERMS = useTermLabels();
-  const labels = useLabels();
+  const labels = useWording();
   const { STATUS } = labels;
   const profile = useProfile();
   const health = useSectionHealth();
@@ -81,7 +81,7 @@ function ShareEvening({ evening }) {
 }
 
 export function EveningPage() {
-  const { EVENING } = useLabels();
+  const { EVENING } = useWording();
   const evening = useEvening();
   const hasBriefs = evening?.briefs.length > 0;
   const knowsMarks = useIsKnown('grades');

@@ -1,4 +1,4 @@
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { metaLine } from '../../utils/phrases';
 import { Pill } from '../ui/Accented';
 import { Column, Row } from '../ui/Layout';
@@ -6,7 +6,7 @@ import { Meta, Text } from '../ui/Text';
 
 /** Each note says first whom it is for, so that a class's never reads as the student's. */
 export function NoteLines({ notes: { shown, moreCount } }) {
-  const { EVENING, NOTES, shortDay } = useLabels();
+  const { EVENING, NOTES, shortDay } = useWording();
   return (
     <>
       {shown.map(({ key, kind, text, date, teacher }) => (

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { MAX_NOTE_LENGTH } from '../../config/limits';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { saveQuestion } from '../../data/db/questions';
 import { allQuestions } from '../../data/reads/overview';
@@ -13,7 +13,7 @@ import { SavingField } from '../ui/SavingField';
 
 /** A button until there is a question, since a dozen empty fields would bury the marks. */
 export function QuestionEditor({ subjectKey, subject }) {
-  const { EVENING } = useLabels();
+  const { EVENING } = useWording();
   const { isPast } = useProfile();
   const select = (questions) => questionOf(questions, subjectKey);
   const question = useRead(allQuestions, undefined, { select });

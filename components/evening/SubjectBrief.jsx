@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { themedStyles } from '../../context/appearance';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useTermLabels } from '../../hooks/useGrades';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { subjectLook } from '../../theme/subjects';
@@ -33,7 +33,7 @@ const useStyles = themedStyles((palette) => ({
 
 function Averages({ terms, average }) {
   const TERMS = useTermLabels();
-  const { averageText } = useLabels();
+  const { averageText } = useWording();
   const width = { flexBasis: AVERAGE_WIDTH * textScale() };
   // One term is the whole year so far, unless some marks have no term.
   const isYearNews = terms.length !== 1 || terms[0].average !== average;
@@ -53,7 +53,7 @@ function Averages({ terms, average }) {
 }
 
 function MarkLine({ mark: { valueText, value, date, kind, comment } }) {
-  const { GRADES, shortDay } = useLabels();
+  const { GRADES, shortDay } = useWording();
   return (
     <Row top wraps style={styles.mark}>
       <MarkChip valueText={valueText} value={value} style={styles.chip} />
@@ -68,7 +68,7 @@ function MarkLine({ mark: { valueText, value, date, kind, comment } }) {
 /** All that there is to talk about with one subject's teacher. `brief` is from `eveningOf`. */
 export function SubjectBrief({ brief, knowsMarks }) {
   const TERMS = useTermLabels();
-  const { ATTENDANCE, EVENING, GRADES } = useLabels();
+  const { ATTENDANCE, EVENING, GRADES } = useWording();
   const { subjectKey, subject, teachers, standing, average, missed, lastMarks, notes } = brief;
   const pills = [
     standing.isBelowSix && [levelOf(standing.average), GRADES.belowSix],

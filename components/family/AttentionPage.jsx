@@ -1,6 +1,6 @@
 // A child's page for one line of Family: the `item` that the line names, or all that it counts.
 import { useMemo, useState } from 'react';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { attendanceRecord } from '../../data/reads/attendance';
 import { allReportCards } from '../../data/reads/documents';
 import { notesPage } from '../../data/reads/messages';
@@ -35,7 +35,7 @@ function useKept(records, isWanted) {
 const namedOrNew = (item) => (record) => (item ? record.key === item : record.isNew);
 
 function ListPage({ title, section, as: Rows = List, ...props }) {
-  const { ATTENTION } = useLabels();
+  const { ATTENTION } = useWording();
   const empty = { icon: 'done-all', title: ATTENTION.gone, hint: ATTENTION.goneHint };
   return (
     <StudentPage title={title} section={section}>
@@ -49,7 +49,7 @@ function ListPage({ title, section, as: Rows = List, ...props }) {
 }
 
 function Marks({ item }) {
-  const { ATTENTION, CONCERNS } = useLabels();
+  const { ATTENTION, CONCERNS } = useWording();
   const summary = useGradeSummary();
   const marks = useKept(summary?.yearMarks, namedOrNew(item));
   const subject = item && summary?.subjects.find(({ key }) => key === marks[0]?.subjectKey);
@@ -66,7 +66,7 @@ function Marks({ item }) {
 }
 
 function BelowSix() {
-  const { ATTENTION } = useLabels();
+  const { ATTENTION } = useWording();
   return (
     <ListPage
       title={ATTENTION.belowSix}
@@ -78,7 +78,7 @@ function BelowSix() {
 }
 
 function Notes({ item }) {
-  const { ATTENTION, CONCERNS } = useLabels();
+  const { ATTENTION, CONCERNS } = useWording();
   const { onItemsInView, isShownAsNew } = useSeen('notes');
   return (
     <ListPage
@@ -92,7 +92,7 @@ function Notes({ item }) {
 }
 
 function ReportCard({ item }) {
-  const { CONCERNS } = useLabels();
+  const { CONCERNS } = useWording();
   const { onItemsInView, isShownAsNew } = useSeen('reportCards');
   return (
     <ListPage
@@ -106,7 +106,7 @@ function ReportCard({ item }) {
 }
 
 function Events({ kind, isWanted }) {
-  const labels = useLabels();
+  const labels = useWording();
   const { ATTENTION } = labels;
   const { onItemsInView, isShownAsNew } = useSeen('attendance');
   return (
@@ -124,7 +124,7 @@ function Events({ kind, isWanted }) {
 
 /** Here the `item` is a due day. Without one it is the work for the next lesson. */
 function HomeworkDay({ item = null }) {
-  const { SECTION_TITLES } = useLabels();
+  const { SECTION_TITLES } = useWording();
   const items = useHomeworkAhead()?.items.filter(({ dueOn }) => dueOn === item);
   return (
     <ListPage title={SECTION_TITLES.homework} section="homework" {...useHomeworkRows(items)} />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { useChildOverview, useOpenChild } from '../../hooks/useFamily';
 import { useIsSyncing, useRefresh } from '../../hooks/useSyncStatus';
@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
 
 /** Why the card may not tell everything, with what could mend that. */
 function GapNotice({ gap }) {
-  const { FAMILY } = useLabels();
+  const { FAMILY } = useWording();
   const retry = useRetryAction();
   const update = { title: FAMILY.refresh, isBusy: useIsSyncing(), onPress: useRefresh() };
   if (gap === 'standing') return <StandingNotice />;
@@ -52,7 +52,7 @@ function GapNotice({ gap }) {
 
 /** The first `room` of the concerns, with the rest behind a button that says how serious they are. */
 function Concerns({ concerns, room }) {
-  const labels = useLabels();
+  const labels = useWording();
   const { FAMILY } = labels;
   const child = useProfile();
   const [isOpen, setOpen] = useState(false);
@@ -94,7 +94,7 @@ function Concerns({ concerns, room }) {
 
 /** The child in scope. It has `room` for so many rows under its heading, and shows at least one. */
 export function ChildCard({ room }) {
-  const { FAMILY } = useLabels();
+  const { FAMILY } = useWording();
   const child = useProfile();
   const open = useOpenChild();
   const overview = useChildOverview();

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { PATHS } from '../../constants/routes';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { useOpenChild } from '../../hooks/useFamily';
 import { SPACE } from '../../theme/metrics';
@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
 });
 
 function Trend({ change }) {
-  const { GRADES } = useLabels();
+  const { GRADES } = useWording();
   const direction = Math.sign(change) + 1;
   const tone = ['bad', 'secondary', 'good'][direction];
   return (
@@ -43,7 +43,7 @@ function Trend({ change }) {
 
 /** Who a card is about, with the overall average once the `overview` is read. Opens the profile. */
 export function ChildHeading({ overview }) {
-  const { ACCOUNTS, FAMILY, averageText } = useLabels();
+  const { ACCOUNTS, FAMILY, averageText } = useWording();
   const child = useProfile();
   const open = useOpenChild();
   const age = useAgeText();

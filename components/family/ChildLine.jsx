@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useOpenChild } from '../../hooks/useFamily';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { hasLargeText } from '../../theme/typography';
@@ -53,7 +53,7 @@ function nameOf({ GRADES }, { mark, title, meta }, whose) {
 
 /** One of `lines`, which opens that page of the `child`. `whose` ends its accessible name. */
 export function ChildLine(props) {
-  const labels = useLabels();
+  const labels = useWording();
   const { child, line, whose = displayName(child), isBold = true, trailing, style } = props;
   const open = useOpenChild();
   const isStacked = hasLargeText();

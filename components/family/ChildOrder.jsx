@@ -1,5 +1,5 @@
 import { useDiary } from '../../context/diary';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { showFailure } from '../../context/toasts';
 import { hasLargeText } from '../../theme/typography';
 import { displayName } from '../../utils/profiles';
@@ -10,7 +10,7 @@ import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 
 export function ChildOrder({ family }) {
-  const { PARENT } = useLabels();
+  const { PARENT } = useWording();
   const { students } = useDiary();
   function move(from, to) {
     const order = family.map((child) => child.studentId);

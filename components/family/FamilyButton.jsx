@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { PATHS } from '../../constants/routes';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { childDigest } from '../../data/reads/family';
 import { openPage } from '../../hooks/navigation';
@@ -37,7 +37,7 @@ function useOthersInNeed() {
 
 /** Opens Family from a parent's header, and counts the other children who need attention. */
 export function FamilyButton() {
-  const { FAMILY } = useLabels();
+  const { FAMILY } = useWording();
   const names = useOthersInNeed().map(displayName);
   return (
     <Tap

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useDiary } from '../../context/diary';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { ProfileScope } from '../../context/profile';
 import { childDigest } from '../../data/reads/family';
 import { useFamily } from '../../hooks/useFamily';
@@ -58,7 +58,7 @@ const ROWS = {
 const renderRow = (row) => ROWS[row.type](row);
 
 function RefreshAll() {
-  const { FAMILY } = useLabels();
+  const { FAMILY } = useWording();
   const refresh = useRefresh({ everyone: true });
   const hasJobs = useStore(useDiary().sync.jobs, (jobs) => Object.values(jobs).some(Boolean));
   const isBusy = !useIsOffline() && hasJobs;
@@ -66,7 +66,7 @@ function RefreshAll() {
 }
 
 export function FamilyPage() {
-  const { FAMILY } = useLabels();
+  const { FAMILY } = useWording();
   const family = useFamily();
   const digests = useReadOfEach(childDigest, family, { today: useToday() });
   const hasPainted = useHasPainted();

@@ -1,5 +1,5 @@
 import { themedStyles } from '../../context/appearance';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { accessibleName } from '../../utils/phrases';
 import { displayName } from '../../utils/profiles';
@@ -20,7 +20,7 @@ const useStyles = themedStyles((palette) => ({
 
 /** A row of `feedOf`. A parent of one needs no name on it. */
 export function FeedRow({ row: { child, item, children }, showsNames }) {
-  const labels = useLabels();
+  const labels = useWording();
   const { COMMON } = labels;
   const styles = useStyles();
   return (

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { PATHS } from '../../constants/routes';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { openPage } from '../../hooks/navigation';
 import { useFamily, useParent } from '../../hooks/useFamily';
 import { SPACE } from '../../theme/metrics';
@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
 
 /** Heads Family with the parent's own name and photo, and opens the page that sets them. */
 export function ParentHeading() {
-  const { PARENT } = useLabels();
+  const { PARENT } = useWording();
   const family = useFamily();
   const name = useParent()?.name;
   const meta = (hasParent(family) ? PARENT.children : PARENT.students)(family.length);

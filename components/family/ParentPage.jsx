@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { MAX_NICKNAME_LENGTH } from '../../config/limits';
 import { useDiary } from '../../context/diary';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { showFailure } from '../../context/toasts';
 import { useFamily, useParent } from '../../hooks/useFamily';
 import { hasParent } from '../../utils/profiles';
@@ -19,7 +19,7 @@ import { ParentAvatar } from './ParentAvatar';
 import { StartPageChoice } from './StartPage';
 
 function Details({ details: { name, photoPath } }) {
-  const { PARENT } = useLabels();
+  const { PARENT } = useWording();
   const { parent } = useDiary();
   const [typed, setTyped] = useState(name ?? '');
   function rename(text) {
@@ -64,7 +64,7 @@ function Details({ details: { name, photoPath } }) {
 }
 
 export function ParentPage() {
-  const { PARENT } = useLabels();
+  const { PARENT } = useWording();
   const family = useFamily();
   const details = useParent();
   return (

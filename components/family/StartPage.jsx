@@ -2,7 +2,7 @@ import { Redirect, usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { PATHS } from '../../constants/routes';
 import { useDiary } from '../../context/diary';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { showFailure } from '../../context/toasts';
 import { useHousehold, useSetting } from '../../hooks/useStore';
 import { hasFamily } from '../../utils/profiles';
@@ -36,7 +36,7 @@ export function StartPage({ children }) {
 }
 
 export function StartPageChoice() {
-  const { PARENT } = useLabels();
+  const { PARENT } = useWording();
   const { preferences } = useDiary();
   const isOn = useSetting('opensOnFamily');
   const isOffered = useHousehold(({ profiles }) => hasFamily(profiles));

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { PATHS } from '../../constants/routes';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { accessibleName } from '../../utils/phrases';
 import { useTintFills } from '../ui/Accented';
@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
 
 /** Names the `subjects` below 6, and gives `onOpen` their page. `whose` ends its accessible name. */
 export function BelowSixLink({ subjects, whose, onOpen }) {
-  const { FAMILY } = useLabels();
+  const { FAMILY } = useWording();
   const text = FAMILY.belowSix(subjects.map(({ subject }) => subject));
   const [{ subjectKey, standing }] = subjects;
   const page =

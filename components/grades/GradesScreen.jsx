@@ -1,4 +1,4 @@
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { subjectNames, subjectTargets } from '../../data/reads/grades';
 import { openPage } from '../../hooks/navigation';
 import { useChosenPeriod } from '../../hooks/useChosenPeriod';
@@ -18,7 +18,7 @@ import { OutsidePeriod, PeriodFilter } from './PeriodFilter';
 import { SubjectRow } from './SubjectRow';
 
 function Overview({ summary, onChoosePeriod }) {
-  const { GRADES } = useLabels();
+  const { GRADES } = useWording();
   const { yearMarks, marks, period, method, belowSix } = summary;
   const hasMarks = yearMarks.length > 0;
   return (

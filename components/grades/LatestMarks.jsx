@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { PATHS } from '../../constants/routes';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { openPage } from '../../hooks/navigation';
 import { useToday } from '../../hooks/useToday';
 import { SPACE } from '../../theme/metrics';
@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
 });
 
 function LatestMark({ mark, before, after, period, method }) {
-  const labels = useLabels();
+  const labels = useWording();
   const { COMMON, GRADES, shortDay } = labels;
   const day = mark.date === useToday() ? COMMON.today : shortDay(mark.date);
   const when = metaLine(day, changeText(labels, mark));
@@ -60,7 +60,7 @@ function LatestMark({ mark, before, after, period, method }) {
 
 /** The latest of a period's marks, each with what it did to its subject's average. */
 export function LatestMarks({ marks, period, method }) {
-  const { GRADES } = useLabels();
+  const { GRADES } = useWording();
   const latest = useMemo(() => latestMarks(marks, method), [marks, method]);
   return (
     <Column style={styles.section}>

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useSetting } from '../../hooks/useStore';
 import { SPACE } from '../../theme/metrics';
 import { countedWeight, exclusionOf } from '../../utils/averages';
@@ -37,7 +37,7 @@ function countingText({ GRADES }, mark, method) {
 
 /** A mark with all that the teacher wrote. `withSubject` is for a list of several subjects. */
 export function MarkCard({ mark, isNew, withSubject }) {
-  const labels = useLabels();
+  const labels = useWording();
   const { GRADES, shortDay } = labels;
   const counting = countingText(labels, mark, useSetting('averageMethod'));
   const kind = GRADES.kinds[mark.kind];

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { levelOf } from '../../utils/marks';
 import { useTintFills } from '../ui/Accented';
@@ -16,7 +16,7 @@ const VARIANTS = { small: 'strong', large: 'heading' };
 
 /** A mark (`valueText` and `value`) or a rounded average (`value` alone), coloured by its value. */
 export function MarkChip({ valueText, value, size = 'small', style }) {
-  const { GRADES, averageText } = useLabels();
+  const { GRADES, averageText } = useWording();
   const level = levelOf(value);
   const text = valueText === undefined ? averageText(value) : GRADES.markText(valueText);
   return (

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { allMarks } from '../../data/reads/grades';
 import { useRead } from '../../hooks/useRead';
 import { marksOfPeriod, offeredPeriod } from '../../utils/subjects';
@@ -31,7 +31,7 @@ function MarksByDate({ yearMarks, linkedPeriod }) {
 }
 
 export function MarksByDatePage({ period }) {
-  const { GRADES } = useLabels();
+  const { GRADES } = useWording();
   const yearMarks = useRead(allMarks);
   return (
     <StudentPage title={GRADES.byDate} section="grades">

@@ -1,9 +1,9 @@
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { SectionEmpty } from '../status/SectionEmpty';
 
 /** An empty list of marks. With `hasOthers`, it is only the period that has none. */
 export function NoMarks({ hasOthers }) {
-  const { GRADES } = useLabels();
+  const { GRADES } = useWording();
   return (
     <SectionEmpty
       section="grades"

@@ -1,10 +1,10 @@
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { agreesWithStanding } from '../../utils/subjects';
 import { SummaryCard } from '../ui/SummaryCard';
 
 /** The overall average of a `summary` from `useGradeSummary`, its trend, and who is below 6. */
 export function OverallCard({ summary, ...props }) {
-  const { GRADES, averageText } = useLabels();
+  const { GRADES, averageText } = useWording();
   const { average, trend, belowSix, subjects, marks } = summary;
   // Where the averages on screen would give another count, the label says what it goes by.
   const belowSixLabel = subjects.every(agreesWithStanding)

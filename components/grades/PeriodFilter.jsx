@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useTermLabels } from '../../hooks/useGrades';
 import { textScale } from '../../theme/typography';
 import { periodsOf, WHOLE_YEAR } from '../../utils/subjects';
@@ -11,7 +11,7 @@ const WIDTH_FOR_NAMES = 360;
 /** `yearMarks` are all of the student's, so that every page offers the same periods. */
 export function PeriodFilter({ yearMarks, ...props }) {
   const TERMS = useTermLabels();
-  const { GRADES } = useLabels();
+  const { GRADES } = useWording();
   const hasRoom = useWindowDimensions().width >= WIDTH_FOR_NAMES * textScale();
   const names = hasRoom ? TERMS.names : TERMS.shortNames;
   const options = periodsOf(yearMarks).map((period) => [period, names[period]]);
@@ -20,7 +20,7 @@ export function PeriodFilter({ yearMarks, ...props }) {
 
 /** What a term leaves out of `marks` that the user would miss: new marks, and those of no term. */
 export function OutsidePeriod({ marks, period, onChange }) {
-  const { GRADES } = useLabels();
+  const { GRADES } = useWording();
   if (period === WHOLE_YEAR) return null;
   const newCount = marks.filter((mark) => mark.isNew && mark.period !== period).length;
   const termlessCount = marks.filter((mark) => !mark.period).length;

@@ -1,4 +1,4 @@
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useSetting } from '../../hooks/useStore';
 import { exclusionOf, roundedAverageOf } from '../../utils/averages';
 import { marksOfPeriod, standingOf } from '../../utils/subjects';
@@ -7,7 +7,7 @@ import { useStandingText } from './SubjectRow';
 
 /** A subject's average in a period, and its written and oral ones. `marks` are the whole year's. */
 export function SubjectCard({ marks, period }) {
-  const { GRADES, averageText } = useLabels();
+  const { GRADES, averageText } = useWording();
   const method = useSetting('averageMethod');
   const shown = marksOfPeriod(marks, period);
   const average = roundedAverageOf(shown, method);

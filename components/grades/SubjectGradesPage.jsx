@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { PATHS } from '../../constants/routes';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { allMarks } from '../../data/reads/grades';
 import { openPage } from '../../hooks/navigation';
@@ -20,7 +20,7 @@ import { TrendChart } from './TrendChart';
 import { WhatINeed } from './WhatINeed';
 
 function LessonLinks({ subjectKey }) {
-  const { REVISION, SECTION_TITLES } = useLabels();
+  const { REVISION, SECTION_TITLES } = useWording();
   return (
     <Spaced>
       <Row wraps gap="sm">
@@ -72,7 +72,7 @@ function SubjectMarks({ yearMarks, subjectKey, linkedPeriod }) {
 
 /** It works from the marks that Grades has read already, so it opens without the database. */
 export function SubjectGradesPage({ subjectKey = '', period }) {
-  const { SECTION_TITLES } = useLabels();
+  const { SECTION_TITLES } = useWording();
   const yearMarks = useRead(allMarks);
   return (
     <StudentPage title={useSubjectName(subjectKey) ?? SECTION_TITLES.grades} section="grades">

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { PATHS } from '../../constants/routes';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { openPage } from '../../hooks/navigation';
 import { useTermLabels } from '../../hooks/useGrades';
 import { SPACE } from '../../theme/metrics';
@@ -31,14 +31,14 @@ const styles = StyleSheet.create({
 /** Says where a subject stands, with the term's own figure if the `average` beside it differs. */
 export function useStandingText({ average, standing }) {
   const TERMS = useTermLabels();
-  const { GRADES } = useLabels();
+  const { GRADES } = useWording();
   if (!agreesWithStanding({ average, standing })) return TERMS.standing(standing);
   return standing.isBelowSix && GRADES.belowSix;
 }
 
 /** A subject from `summariseSubjects`, with its last marks. */
 export function SubjectRow({ summary, period }) {
-  const { COMMON, GRADES, averageText } = useLabels();
+  const { COMMON, GRADES, averageText } = useWording();
   const { subjectKey, subject, average, standing, markCount, newCount, lastMarks } = summary;
   const news = newCount > 0 && COMMON.newCount(newCount);
   const status = useStandingText(summary);

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 import { Circle } from 'react-native-svg';
 import { themedStyles, usePalette } from '../../context/appearance';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useIsPageUp } from '../../hooks/useIsPageUp';
 import { useSetting } from '../../hooks/useStore';
 import { COLUMN_WIDTH, SPACE } from '../../theme/metrics';
@@ -31,7 +31,7 @@ const useStyles = themedStyles((palette) => ({
 const axisStart = (values) => Math.min(4, Math.floor(Math.min(...values) / 2) * 2);
 
 function Plot({ marks }) {
-  const { GRADES, dayAndMonth, decimal } = useLabels();
+  const { GRADES, dayAndMonth, decimal } = useWording();
   const palette = usePalette();
   const screenWidth = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
   const averages = runningAverages(marks, useSetting('averageMethod'));
@@ -80,7 +80,7 @@ function Plot({ marks }) {
 
 /** Marks as coloured points, their running average, and the line at 6. They come newest first. */
 export const TrendChart = memo(function TrendChart({ marks }) {
-  const { GRADES } = useLabels();
+  const { GRADES } = useWording();
   const styles = useStyles();
   // The plot is the dearest part of the page, so it follows once the rest is up.
   const isPageUp = useIsPageUp();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useTermLabels } from '../../hooks/useGrades';
 import { roundedAverageOf } from '../../utils/averages';
 import { quarterText } from '../../utils/marks';
@@ -20,7 +20,7 @@ const styles = StyleSheet.create({ key: { flexGrow: 1, flexBasis: '20%', padding
 /** Tried marks live in this component's state alone, so no real figure can take them in. */
 export function TryMarks({ marks, periods, method, weight }) {
   const TERMS = useTermLabels();
-  const { NEEDS } = useLabels();
+  const { NEEDS } = useWording();
   const [values, setValues] = useState([]);
   const tried = values.map((value) => ({ value, weight }));
   const change = (place, next) =>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useTermLabels } from '../../hooks/useGrades';
 import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import { useSetting } from '../../hooks/useStore';
@@ -37,7 +37,7 @@ function answerText({ NEEDS }, { average, isReached, count, value }) {
 
 function Answer({ marks, period, method, goal, isBeingChanged }) {
   const TERMS = useTermLabels();
-  const labels = useLabels();
+  const labels = useWording();
   const { NEEDS } = labels;
   const need = whatIsNeeded(marksOfPeriod(marks, period), method, goal);
   const answer = answerText(labels, need);
@@ -59,7 +59,7 @@ function Answer({ marks, period, method, goal, isBeingChanged }) {
 
 /** The next mark that reaches or keeps the subject's target. `marks` are the whole year's. */
 export function WhatINeed({ subjectKey, marks, period }) {
-  const { NEEDS, decimal } = useLabels();
+  const { NEEDS, decimal } = useWording();
   const method = useSetting('averageMethod');
   const [goal, changeGoal] = useTarget(subjectKey);
   const [isOpen, setOpen] = useState(false);

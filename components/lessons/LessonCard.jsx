@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { PATHS } from '../../constants/routes';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { openPage } from '../../hooks/navigation';
 import { SPACE } from '../../theme/metrics';
 import { subjectLook } from '../../theme/subjects';
@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
 
 /** The card's first column: the day, the hours or, with neither, the subject's icon. */
 function Lead({ lesson: { date, hours, subjectKey }, leadsWithDate }) {
-  const { LESSONS, shortMonth, weekdayOf } = useLabels();
+  const { LESSONS, shortMonth, weekdayOf } = useWording();
   if (!leadsWithDate && !hours.length) {
     const { icon, accent } = subjectLook(subjectKey);
     return <Icon name={icon} tone={accent} />;
@@ -54,7 +54,7 @@ const tagsOf = (labels, lesson, showsNote) => {
 };
 
 function LessonFace({ lesson, leadsWithDate, showsDate, showsNote, words, orphanTag }) {
-  const labels = useLabels();
+  const labels = useWording();
   const { LESSONS, listOf, shortDay } = labels;
   const isStacked = hasLargeText();
   const hours = LESSONS.hours(lesson.hours);

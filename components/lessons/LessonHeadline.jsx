@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { annotate } from '../../data/db/annotations';
 import { setCaughtUp } from '../../data/db/caughtUp';
@@ -23,7 +23,7 @@ const LONGEST_TITLE = 120;
 const styles = StyleSheet.create({ bookmark: { marginRight: -SPACE.sm } });
 
 function Bookmark({ lesson: { key, keys, isBookmarked } }) {
-  const { LESSONS } = useLabels();
+  const { LESSONS } = useWording();
   const save = useWrite(annotate);
   const [isOn, toggle] = useInstantToggle(key, isBookmarked, (value) =>
     save({ keys, isBookmarked: value }),
@@ -45,7 +45,7 @@ function Bookmark({ lesson: { key, keys, isBookmarked } }) {
 
 /** The top of a lesson's page: its topic as the title, when it was, and the bookmark. */
 export function LessonHeadline({ lesson }) {
-  const labels = useLabels();
+  const labels = useWording();
   const { LESSONS, listOf, longDay } = labels;
   const orphanTag = useOrphanTag();
   const topic = lesson.topic ?? LESSONS.noTopic;

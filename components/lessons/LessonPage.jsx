@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { PATHS } from '../../constants/routes';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { oneLesson } from '../../data/reads/lessons';
 import { openPage } from '../../hooks/navigation';
 import { useRead } from '../../hooks/useRead';
@@ -25,7 +25,7 @@ import { NoteEditor } from './NoteEditor';
 
 /** The lesson before or after, which takes this one's place. Without one it says why: `absence`. */
 function Neighbour({ name, icon, lesson, absence }) {
-  const { LESSONS, shortDay } = useLabels();
+  const { LESSONS, shortDay } = useWording();
   const day = lesson && shortDay(lesson.date);
   const text = lesson ? excerptOf(lesson.topic ?? LESSONS.noTopic) : absence;
   const link = lesson && {
@@ -61,7 +61,7 @@ function HomeworkGroup({ title, items, showsDueDay }) {
 }
 
 function LessonDetails({ lesson, homeworkSet, homeworkDue, marks, previous, next, usualNextDay }) {
-  const { LESSONS, TIMETABLE } = useLabels();
+  const { LESSONS, TIMETABLE } = useWording();
   return (
     <>
       <LessonHeadline lesson={lesson} />
@@ -108,7 +108,7 @@ function useLessonDetails(recordKey) {
 }
 
 export function LessonPage({ recordKey = '' }) {
-  const { LESSONS } = useLabels();
+  const { LESSONS } = useWording();
   const details = useLessonDetails(recordKey);
   return (
     <StudentPage title={details?.lesson.subject || LESSONS.lesson} section="topics">

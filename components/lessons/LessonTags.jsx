@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useSectionHealth } from '../../hooks/useSyncStatus';
 import { SPACE } from '../../theme/metrics';
 import { Pill } from '../ui/Accented';
@@ -12,7 +12,7 @@ export const awayTag = ({ LESSONS }, lesson) =>
 
 /** The tag of a note without its lesson. After "Clear cache" the lesson may well still exist. */
 export function useOrphanTag() {
-  const { LESSONS } = useLabels();
+  const { LESSONS } = useWording();
   const health = useSectionHealth()?.topics;
   return health && [health.isDownloaded ? LESSONS.deleted : LESSONS.notDownloaded, 'neutral'];
 }

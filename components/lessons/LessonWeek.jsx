@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { lessonWeek } from '../../data/reads/lessonWeek';
 import { useWeekRead } from '../../hooks/useAgendaWeek';
 import { ROOMY_WIDTH, SPACE } from '../../theme/metrics';
@@ -34,7 +34,7 @@ const dotsOfWeek = ({ lessons, coming, absentDays }) =>
   ]);
 
 function LessonDayHeading({ day, recorded }) {
-  const labels = useLabels();
+  const labels = useWording();
   const { LESSONS, longDay, shortDay } = labels;
   // A long name would take three lines on a narrow screen, and push the first lesson out of view.
   const title = useWindowDimensions().width < ROOMY_WIDTH ? shortDay(day) : longDay(day);

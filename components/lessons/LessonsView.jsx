@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { ROOMY_WIDTH, SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import { searchWords } from '../../utils/search';
 import { SearchField } from '../ui/SearchField';
@@ -21,7 +21,7 @@ const styles = StyleSheet.create({
 
 /** Agenda's lessons: the week, or the whole year's matches once something is typed. */
 export function LessonsView({ week, query, onSearch }) {
-  const { LESSONS } = useLabels();
+  const { LESSONS } = useWording();
   const words = searchWords(query);
   // On a narrow screen the shortcuts leave an empty field room for its lens alone.
   const isRoomy = useWindowDimensions().width >= ROOMY_WIDTH;

@@ -1,8 +1,8 @@
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { SectionEmpty } from '../status/SectionEmpty';
 
 export function NoLessons({ title, hint }) {
-  const { LESSONS } = useLabels();
+  const { LESSONS } = useWording();
   return (
     <SectionEmpty
       section="topics"

@@ -1,12 +1,12 @@
 import { MAX_NOTE_LENGTH } from '../../config/limits';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { annotate } from '../../data/db/annotations';
 import { useWrite } from '../../hooks/useWrite';
 import { SavingField } from '../ui/SavingField';
 
 export function NoteEditor({ lesson: { keys, note } }) {
-  const { LESSONS } = useLabels();
+  const { LESSONS } = useWording();
   const { isPast } = useProfile();
   const save = useWrite(annotate);
   if (isPast && !note) return null;

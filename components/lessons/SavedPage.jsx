@@ -1,4 +1,4 @@
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { savedLessons } from '../../data/reads/lessons';
 import { useRead } from '../../hooks/useRead';
 import { savedText } from '../../utils/sharedText';
@@ -12,7 +12,7 @@ import { ShareButton } from './ShareButton';
 const renderRow = (lesson) => <LessonCard lesson={lesson} showsDate showsNote />;
 
 export function SavedPage() {
-  const labels = useLabels();
+  const labels = useWording();
   const { LESSONS } = labels;
   const lessons = useRead(savedLessons);
   return (

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { subjectNames } from '../../data/reads/grades';
 import { lessonSearch } from '../../data/reads/search';
 import { usePagedRead, useRead } from '../../hooks/useRead';
@@ -31,7 +31,7 @@ const renderMatch = ({ lesson, homework }, { words, subjectKey }) =>
   );
 
 function SubjectFilter({ subjects, value, onChange }) {
-  const { LESSONS } = useLabels();
+  const { LESSONS } = useWording();
   return (
     <Pinned>
       <ScrollView
@@ -58,7 +58,7 @@ function SubjectFilter({ subjects, value, onChange }) {
 
 /** A line at the top, where an open keyboard leaves it in view. */
 function NoMatches() {
-  const { LESSONS } = useLabels();
+  const { LESSONS } = useWording();
   if (!useSectionHealth()?.topics.isDownloaded) return <NoLessons />;
   return (
     <Spaced>

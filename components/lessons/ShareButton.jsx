@@ -1,10 +1,10 @@
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { shareList } from '../../hooks/sharing';
 import { GlyphButton } from '../ui/Button';
 
 /** `compose` gives the text, or a promise of it, when it is asked for. */
 export function ShareButton({ label, compose }) {
-  const { COMMON } = useLabels();
+  const { COMMON } = useWording();
   return (
     <GlyphButton
       icon="share"

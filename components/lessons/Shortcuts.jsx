@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { PATHS } from '../../constants/routes';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { openPage } from '../../hooks/navigation';
 import { useMissedTitle } from '../../hooks/useMissedTitle';
 import { SPACE } from '../../theme/metrics';
@@ -26,7 +26,7 @@ function Shortcut({ icon, title, path, style }) {
 }
 
 export function Shortcuts() {
-  const { LESSONS, TIMETABLE } = useLabels();
+  const { LESSONS, TIMETABLE } = useWording();
   return (
     <View style={styles.row}>
       <Shortcut icon="calendar-view-week" title={TIMETABLE.title} path={PATHS.timetable} />

@@ -1,5 +1,5 @@
 import { PATHS } from '../../constants/routes';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { NO_LIMIT } from '../../data/reads/lessonDays';
 import { subjectYear } from '../../data/reads/subjectLessons';
 import { openPage } from '../../hooks/navigation';
@@ -26,7 +26,7 @@ const rowsByMonth = ({ lessons, totalsByMonth }) =>
   ]);
 
 function MonthHeading({ month, total }) {
-  const { LESSONS, monthName } = useLabels();
+  const { LESSONS, monthName } = useWording();
   return <GroupHeading title={monthName(month)} meta={LESSONS.total(total)} />;
 }
 
@@ -38,7 +38,7 @@ const renderRow = (row) =>
   );
 
 function YearSummary({ subjectKey, year }) {
-  const { LESSONS, REVISION, listOf } = useLabels();
+  const { LESSONS, REVISION, listOf } = useWording();
   return (
     <Spaced>
       <SummaryCard
@@ -59,7 +59,7 @@ function YearSummary({ subjectKey, year }) {
 }
 
 export function SubjectYearPage({ subjectKey = '' }) {
-  const labels = useLabels();
+  const labels = useWording();
   const { LESSONS, SECTION_TITLES } = labels;
   const name = useSubjectName(subjectKey);
   const subject = subjectKey ? name : LESSONS.noSubject;

@@ -1,5 +1,5 @@
 import { PATHS } from '../../constants/routes';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { taughtSubjects } from '../../data/reads/subjectLessons';
 import { openPage } from '../../hooks/navigation';
 import { useRead } from '../../hooks/useRead';
@@ -12,7 +12,7 @@ import { List } from '../ui/List';
 import { NoLessons } from './NoLessons';
 
 function TaughtSubject({ taught }) {
-  const { LESSONS, listOf } = useLabels();
+  const { LESSONS, listOf } = useWording();
   return (
     <LinkRow
       {...subjectLook(taught.subjectKey)}
@@ -26,7 +26,7 @@ function TaughtSubject({ taught }) {
 const renderRow = (taught) => <TaughtSubject taught={taught} />;
 
 export function TaughtSubjectsPage() {
-  const { LESSONS } = useLabels();
+  const { LESSONS } = useWording();
   return (
     <StudentPage title={LESSONS.bySubject} section="topics">
       <List

@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PATHS } from '../../constants/routes';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { openPage } from '../../hooks/navigation';
 import { COLUMN_WIDTH, RADIUS, SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import { subjectLook } from '../../theme/subjects';
@@ -41,7 +41,7 @@ export function useCellLetters(dayCount) {
 }
 
 function Cell({ day, lesson: { subjectKey, subject, hours }, freeHoursBefore, letters }) {
-  const { LESSONS, weekdayName } = useLabels();
+  const { LESSONS, weekdayName } = useWording();
   const { icon, accent } = subjectLook(subjectKey);
   const lines = shortName(subject, letters);
   const shown = lines.join(' ');
@@ -71,7 +71,7 @@ function Cell({ day, lesson: { subjectKey, subject, hours }, freeHoursBefore, le
 }
 
 function DayColumn({ day, lessons, isToday, hours, letters }) {
-  const { COMMON, weekdayName, weekdayOf } = useLabels();
+  const { COMMON, weekdayName, weekdayOf } = useWording();
   const fills = useInkFills();
   // Lessons without an hour stand under the last hour of the week.
   const firstHourOf = (lesson) => lesson.hours[0] ?? hours.at(-1) + 1;

@@ -1,5 +1,5 @@
 import { PATHS } from '../../constants/routes';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { usualWeek } from '../../data/reads/timetable';
 import { openPage } from '../../hooks/navigation';
 import { useRead } from '../../hooks/useRead';
@@ -32,7 +32,7 @@ function SubjectRow({ subjectKey, subject, meta }) {
 
 /** In place of the grid, where its cells could not be read. */
 function DayList({ day, lessons, isToday }) {
-  const { COMMON, LESSONS, weekdayName } = useLabels();
+  const { COMMON, LESSONS, weekdayName } = useWording();
   return (
     <>
       <GroupHeading
@@ -54,7 +54,7 @@ function DayList({ day, lessons, isToday }) {
 }
 
 function Week({ timetable, today }) {
-  const { TIMETABLE, listOf, weekdayOf } = useLabels();
+  const { TIMETABLE, listOf, weekdayOf } = useWording();
   const days = usualDaysOfWeek(timetable, today);
   const letters = useCellLetters(days.length);
   const hasHours = timetable.some((lesson) => lesson.hours.length);
@@ -82,7 +82,7 @@ function Week({ timetable, today }) {
 }
 
 export function TimetablePage() {
-  const { TIMETABLE } = useLabels();
+  const { TIMETABLE } = useWording();
   const today = useTodayInYear();
   const timetable = useRead(usualWeek, { today });
   return (

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { PATHS } from '../../constants/routes';
 import { themedStyles } from '../../context/appearance';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { openPage } from '../../hooks/navigation';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { subjectLook } from '../../theme/subjects';
@@ -48,7 +48,7 @@ const dueText = ({ TIMETABLE }, item) => TIMETABLE.dueItem({ ...item, text: exce
 const isToRevise = (item) => item.isTest && item.subjectKey;
 
 function DueLine({ item, subject }) {
-  const labels = useLabels();
+  const labels = useWording();
   return (
     <Text tone={item.isDone ? 'secondary' : 'primary'} numberOfLines={linesFor(3)}>
       {metaLine(subject, dueText(labels, item))}
@@ -57,7 +57,7 @@ function DueLine({ item, subject }) {
 }
 
 function TestLink({ test, subject }) {
-  const { REVISION, TIMETABLE } = useLabels();
+  const { REVISION, TIMETABLE } = useWording();
   const styles = useStyles();
   const kind = metaLine(TIMETABLE.test(test), subject);
   const text = excerptOf(test.text);
@@ -82,7 +82,7 @@ function TestLink({ test, subject }) {
 
 /** It opens the subject's last lesson, which is where the class left off. */
 function UsualLesson({ lesson: { subjectKey, subject, hours, last, isRepeat, due } }) {
-  const labels = useLabels();
+  const labels = useWording();
   const { LESSONS, TIMETABLE } = labels;
   const styles = useStyles();
   const { icon, accent } = subjectLook(subjectKey);
@@ -133,7 +133,7 @@ function UsualLesson({ lesson: { subjectKey, subject, hours, last, isRepeat, due
 }
 
 function AlsoDue({ items }) {
-  const { TIMETABLE } = useLabels();
+  const { TIMETABLE } = useWording();
   const styles = useStyles();
   return (
     <>
@@ -154,7 +154,7 @@ function AlsoDue({ items }) {
 
 /** What a day usually holds, with where each subject left off and what is due. */
 export function UsualDay({ lessons, alsoDue }) {
-  const { TIMETABLE } = useLabels();
+  const { TIMETABLE } = useWording();
   const styles = useStyles();
   return (
     <View style={styles.frame}>

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { PATHS } from '../../constants/routes';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { setCaughtUp } from '../../data/db/caughtUp';
 import { openPage } from '../../hooks/navigation';
 import { SPACE } from '../../theme/metrics';
@@ -23,7 +23,7 @@ const styles = StyleSheet.create({
 
 /** A lesson to tick off or to open. */
 export function MissedLessonRow({ lesson }) {
-  const { LESSONS, shortDay } = useLabels();
+  const { LESSONS, shortDay } = useWording();
   const subject = LESSONS.subjectName(lesson);
   const [day, hours] = [shortDay(lesson.date), LESSONS.hours(lesson.hours)];
   const topic = lesson.topic ?? LESSONS.noTopic;

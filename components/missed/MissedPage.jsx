@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { missedWork } from '../../data/reads/missed';
 import { useMissedTitle } from '../../hooks/useMissedTitle';
@@ -55,7 +55,7 @@ function rowsOf(labels, timesAway, today) {
 }
 
 function MissedHomework({ homework }) {
-  const { MISSED } = useLabels();
+  const { MISSED } = useWording();
   const remark = !homework.assignedOn && MISSED.undated;
   return <HomeworkCard homework={homework} showsDueDay remark={remark} />;
 }
@@ -72,7 +72,7 @@ const renderRow = (row) => ROWS[row.type](row.item);
 
 /** Every time away or, coming from an event in Attendance, the one that holds its `date`. */
 export function MissedPage({ date }) {
-  const labels = useLabels();
+  const labels = useWording();
   const { MISSED } = labels;
   const { isPast } = useProfile();
   const today = useToday();

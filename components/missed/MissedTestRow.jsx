@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { SPACE } from '../../theme/metrics';
 import { hasLargeText } from '../../theme/typography';
 import { metaLine } from '../../utils/phrases';
@@ -11,7 +11,7 @@ import { Text } from '../ui/Text';
 const styles = StyleSheet.create({ card: { padding: SPACE.md } });
 
 export function MissedTestRow({ test: { text, subject, date, guessed } }) {
-  const { MISSED, shortDay } = useLabels();
+  const { MISSED, shortDay } = useWording();
   return (
     <Card row accessible style={styles.card}>
       {!hasLargeText() && <IconSquare icon="assignment-late" accent="bad" />}

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { PATHS } from '../../constants/routes';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { setAllCaughtUp } from '../../data/db/caughtUp';
 import { openTab } from '../../hooks/navigation';
 import { useMissedTitle } from '../../hooks/useMissedTitle';
@@ -29,7 +29,7 @@ const styles = StyleSheet.create({
 const isKnown = ({ isDownloaded, isUnused }) => isDownloaded || isUnused;
 
 function Progress({ timeAway, isComplete }) {
-  const { MISSED } = useLabels();
+  const { MISSED } = useWording();
   const progress = progressOf(timeAway);
   const { lessons, homework } = progress;
   const [left, total] = [lessons.left + homework.left, lessons.total + homework.total];
@@ -45,7 +45,7 @@ function Progress({ timeAway, isComplete }) {
 
 /** The head of one time away: when it was, and how much of it is left to catch up. */
 export function TimeAwayCard({ timeAway }) {
-  const labels = useLabels();
+  const labels = useWording();
   const { ATTENDANCE, MISSED } = labels;
   const { days, events, isWhole, lessons, tests, stillDue, pastDue } = timeAway;
   const title = useMissedTitle();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useDiary } from '../../context/diary';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { showFailure, showToast } from '../../context/toasts';
 import { useHousehold, useIsOffline } from '../../hooks/useStore';
 import { displayName } from '../../utils/profiles';
@@ -11,7 +11,7 @@ import { Notice } from '../ui/Notice';
 import { Meta, Text } from '../ui/Text';
 
 function UnconfirmedList({ unconfirmed }) {
-  const { SETTINGS } = useLabels();
+  const { SETTINGS } = useWording();
   const { profiles } = useHousehold();
   return unconfirmed.map(({ profileId, sections }) => {
     const profile = profiles.find(({ id }) => id === profileId);
@@ -28,7 +28,7 @@ function UnconfirmedList({ unconfirmed }) {
 
 /** Clears what the register confirms. Erasing the rest is a second choice. */
 export function ClearCacheCard() {
-  const { SETTINGS } = useLabels();
+  const { SETTINGS } = useWording();
   const { clearCache } = useDiary();
   const isOffline = useIsOffline();
   const [isChecking, setChecking] = useState(false);

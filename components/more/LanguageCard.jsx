@@ -1,5 +1,5 @@
 import { LANGUAGES, ownNameOf } from '../../constants/labels/languages';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { showFailure } from '../../context/toasts';
 import { chooseLanguage, DEVICE_LANGUAGE, languageChoice } from '../../data/device/languageChoice';
 import { useStore } from '../../hooks/useStore';
@@ -7,7 +7,7 @@ import { Card } from '../ui/Card';
 import { Select } from '../ui/Select';
 
 export function LanguageCard() {
-  const { SETTINGS } = useLabels();
+  const { SETTINGS } = useWording();
   return (
     <Card>
       <Select

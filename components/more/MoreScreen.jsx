@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { PATHS } from '../../constants/routes';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { openPage } from '../../hooks/navigation';
 import { useShownSection } from '../../hooks/useShownSection';
 import { useHousehold } from '../../hooks/useStore';
@@ -35,7 +35,7 @@ const destinations = ({ ACCOUNTS, FAMILY, PROFILES, SECTION_TITLES, SETTINGS }) 
 ];
 
 function MenuTile({ destination: { name, title, icon, accent }, unreadCount }) {
-  const { COMMON, MORE } = useLabels();
+  const { COMMON, MORE } = useWording();
   const room = useWindowDimensions().width - 2 * SPACE.gutter - SPACE.md;
   const isRow = hasLargeText() || room < 2 * TILE_WIDTH * textScale();
   const unread = unreadCount > 0 && COMMON.unreadCount(unreadCount);
@@ -63,7 +63,7 @@ function MenuTile({ destination: { name, title, icon, accent }, unreadCount }) {
 }
 
 export function MoreScreen() {
-  const labels = useLabels();
+  const labels = useWording();
   useShownSection(null);
   const unread = useNewsCounts();
   const showsFamily = useHousehold(({ profiles }) => hasFamily(profiles));

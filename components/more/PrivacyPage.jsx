@@ -1,4 +1,4 @@
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { Page } from '../shell/Page';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -15,7 +15,7 @@ const PARTS = [
 ];
 
 export function PrivacyPage() {
-  const { PRIVACY } = useLabels();
+  const { PRIVACY } = useWording();
   return (
     <Page title={PRIVACY.title}>
       <Scroll>

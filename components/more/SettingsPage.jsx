@@ -1,6 +1,6 @@
 import { PATHS } from '../../constants/routes';
 import { useDiary } from '../../context/diary';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { showFailure } from '../../context/toasts';
 import { appVersion } from '../../data/device/appVersion';
 import { openPage } from '../../hooks/navigation';
@@ -19,7 +19,7 @@ import { ClearCacheCard } from './ClearCacheCard';
 import { LanguageCard } from './LanguageCard';
 
 export function SettingsPage() {
-  const { PRIVACY, SETTINGS } = useLabels();
+  const { PRIVACY, SETTINGS } = useWording();
   const { preferences, notifications } = useDiary();
   const change = (setting) => preferences.changeSettings(setting).catch(showFailure);
   return (

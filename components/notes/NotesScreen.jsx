@@ -1,4 +1,4 @@
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { notesPage } from '../../data/reads/messages';
 import { usePagedRead } from '../../hooks/useRead';
 import { useSeen } from '../../hooks/useSeen';
@@ -23,7 +23,7 @@ const mayHideUnread = ({ items, hasMore }) =>
   hasMore || items.slice(FIRST_NOTES).some((note) => note.isNew);
 
 export function NoteCard({ note, isUnread }) {
-  const { NOTES, shortDay } = useLabels();
+  const { NOTES, shortDay } = useWording();
   return (
     <Card>
       <Row gap="sm">
@@ -42,7 +42,7 @@ export function NoteCard({ note, isUnread }) {
 }
 
 export function NotesScreen() {
-  const { NOTES } = useLabels();
+  const { NOTES } = useWording();
   useShownSection('notes');
   const [page, loadMore] = usePagedRead(notesPage, {}, NOTES_PER_PAGE);
   const { onItemsInView, isShownAsNew } = useSeen('notes');

@@ -1,5 +1,5 @@
 import { PATHS } from '../../constants/routes';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { attendanceRecord } from '../../data/reads/attendance';
 import { openTab } from '../../hooks/navigation';
@@ -17,7 +17,7 @@ import { Group } from './Group';
 const openAttendance = () => openTab(PATHS.attendance);
 
 function ShareCard({ share, colour }) {
-  const { ATTENDANCE_SUMMARY: SUMMARY } = useLabels();
+  const { ATTENDANCE_SUMMARY: SUMMARY } = useWording();
   const percent = SUMMARY.percent(share.percent);
   const caption = metaLine(
     SUMMARY.shareOf(share),
@@ -43,7 +43,7 @@ function ShareCard({ share, colour }) {
 }
 
 function Totals({ totals, share }) {
-  const { ATTENDANCE_SUMMARY: SUMMARY, OVERVIEW } = useLabels();
+  const { ATTENDANCE_SUMMARY: SUMMARY, OVERVIEW } = useWording();
   const { colour } = useProfile();
   const tile = { tone: colour, onPress: openAttendance };
   return (
@@ -65,7 +65,7 @@ function Totals({ totals, share }) {
 }
 
 export function AttendanceTiles() {
-  const { OVERVIEW } = useLabels();
+  const { OVERVIEW } = useWording();
   const record = useRead(attendanceRecord);
   const isKnown = useIsKnown('attendance');
   return (

@@ -2,7 +2,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useIsPageUp } from '../../hooks/useIsPageUp';
 import { ON_SOLID, solidFill } from '../../theme/colors';
 import { COLUMN_WIDTH, SPACE } from '../../theme/metrics';
@@ -20,7 +20,7 @@ const BLEED = SPACE.md;
 const styles = StyleSheet.create({ room: { height: HEIGHT, marginHorizontal: -BLEED } });
 
 function Plot({ marks, method, accent }) {
-  const { OVERVIEW, dayAndMonth, decimal } = useLabels();
+  const { OVERVIEW, dayAndMonth, decimal } = useWording();
   const screenWidth = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
   const course = overallCourse(marks, method, MOST_POINTS);
   const averages = [PASS_MARK, ...course.map((point) => point.average)];

@@ -1,4 +1,4 @@
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { useSectionHealth } from '../../hooks/useSyncStatus';
 import { canSync } from '../../utils/profiles';
@@ -14,7 +14,7 @@ const isWanting = ({ errorCode, isDownloaded, skippedCount }) =>
   Boolean(errorCode) || !isDownloaded || skippedCount > 0;
 
 function WantingSection({ section, health: { errorCode, errorField, skippedCount } }) {
-  const { OVERVIEW, SECTION_TITLES, STATUS } = useLabels();
+  const { OVERVIEW, SECTION_TITLES, STATUS } = useWording();
   const retry = useRetryAction(section);
   const canRetry = canSync(useProfile()) && Boolean(errorCode);
   return (
@@ -32,7 +32,7 @@ function WantingSection({ section, health: { errorCode, errorField, skippedCount
 
 /** One line with the age of the oldest section, unless some are stale, missing or incomplete. */
 export function Freshness() {
-  const { OVERVIEW } = useLabels();
+  const { OVERVIEW } = useWording();
   const health = useSectionHealth();
   const wanting = Object.entries(health ?? {}).filter(([, each]) => isWanting(each));
   const age = useAgeText(undefined, (at, today) => at && OVERVIEW.allUpdated(at, today));

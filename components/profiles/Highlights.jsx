@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { PATHS } from '../../constants/routes';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { openPage } from '../../hooks/navigation';
 import { useTermLabels } from '../../hooks/useGrades';
 import { SPACE } from '../../theme/metrics';
@@ -17,7 +17,7 @@ const styles = StyleSheet.create({ card: { padding: SPACE.md, gap: SPACE.xs } })
 
 function Highlight({ summary, goesByYear }) {
   const TERMS = useTermLabels();
-  const { averageText } = useLabels();
+  const { averageText } = useWording();
   const { subjectKey, subject, standing, move } = summary;
   const { period, average } = goesByYear ? { ...summary, period: WHOLE_YEAR } : standing;
   const meta = metaLine(
@@ -39,7 +39,7 @@ function Highlight({ summary, goesByYear }) {
 
 /** One of the lists of `highlightsOf`. Each shows the average by which it was chosen. */
 export function Highlights({ kind, subjects }) {
-  const { OVERVIEW } = useLabels();
+  const { OVERVIEW } = useWording();
   return (
     <Group title={OVERVIEW[kind]}>
       <Card style={styles.card}>

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { PATHS } from '../../constants/routes';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { openPage } from '../../hooks/navigation';
 import { SPACE } from '../../theme/metrics';
@@ -21,7 +21,7 @@ const styles = StyleSheet.create({
 });
 
 export function Identity() {
-  const { PROFILES, ROLE_NAMES } = useLabels();
+  const { PROFILES, ROLE_NAMES } = useWording();
   const profile = useProfile();
   const { studentName, className, schoolYear, schoolName, colour, account } = profile;
   const isStacked = hasLargeText();

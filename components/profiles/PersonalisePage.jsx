@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { MAX_NICKNAME_LENGTH } from '../../config/limits';
 import { STUDENT_COLOURS } from '../../constants/colours';
 import { useDiary } from '../../context/diary';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { showFailure } from '../../context/toasts';
 import { RADIUS } from '../../theme/metrics';
@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
 });
 
 function ColourChoice({ value, onChange }) {
-  const { PROFILES } = useLabels();
+  const { PROFILES } = useWording();
   const fills = useInkFills();
   return (
     <Labelled label={PROFILES.colour}>
@@ -54,7 +54,7 @@ function ColourChoice({ value, onChange }) {
 }
 
 function PersonaliseForm() {
-  const { PROFILES } = useLabels();
+  const { PROFILES } = useWording();
   const { students } = useDiary();
   const { studentId, studentName, nickname, colour, photoPath } = useProfile();
   const [typed, setTyped] = useState(nickname ?? '');
@@ -95,7 +95,7 @@ function PersonaliseForm() {
 }
 
 export function PersonalisePage() {
-  const { PROFILES } = useLabels();
+  const { PROFILES } = useWording();
   const profile = useProfile();
   return (
     <Page

@@ -1,5 +1,5 @@
 import { PATHS } from '../../constants/routes';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { openPage } from '../../hooks/navigation';
 import { useProgress } from '../../hooks/useOverview';
@@ -30,7 +30,7 @@ function YearCard({ progress }) {
 }
 
 function Opening({ progress }) {
-  const { EVENING } = useLabels();
+  const { EVENING } = useWording();
   const { colour } = useProfile();
   const hasMarks = progress.yearMarks.length > 0;
   return (
@@ -74,7 +74,7 @@ function useParts(progress) {
 }
 
 export function StudentProfilePage() {
-  const { PROFILES } = useLabels();
+  const { PROFILES } = useWording();
   const progress = useProgress();
   return (
     <StudentPage title={PROFILES.title}>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { PATHS } from '../../constants/routes';
 import { themedStyles } from '../../context/appearance';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { allReportCards } from '../../data/reads/documents';
 import { openPage } from '../../hooks/navigation';
 import { useTermLabels } from '../../hooks/useGrades';
@@ -50,7 +50,7 @@ const useStyles = themedStyles((palette) => ({
 
 function SubjectLine({ summary, periods, hasReport }) {
   const TERMS = useTermLabels();
-  const { OVERVIEW, averageText } = useLabels();
+  const { OVERVIEW, averageText } = useWording();
   const styles = useStyles();
   const { subjectKey, subject, terms, reportMark } = summary;
   const averageIn = (period) =>
@@ -117,7 +117,7 @@ function SubjectLine({ summary, periods, hasReport }) {
 /** Each subject's averages, beside the marks of a report card: the latest, until another is chosen. */
 export function SubjectTable({ subjects, terms }) {
   const TERMS = useTermLabels();
-  const { OVERVIEW } = useLabels();
+  const { OVERVIEW } = useWording();
   const styles = useStyles();
   const [chosenKey, setChosenKey] = useState(null);
   const cards = useRead(allReportCards)?.filter((card) => card.marks.length > 0);

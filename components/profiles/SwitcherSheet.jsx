@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { PATHS } from '../../constants/routes';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { ProfileScope, useProfile } from '../../context/profile';
 import { goBack, useChooseProfile } from '../../hooks/navigation';
 import { FIRST_SCREEN_READS } from '../../hooks/opening';
@@ -21,7 +21,7 @@ import { Meta } from '../ui/Text';
 import { Avatar } from './Avatar';
 
 function StudentChoice({ isActive, needsUserCode }) {
-  const { ACCOUNTS, COMMON, PROFILES } = useLabels();
+  const { ACCOUNTS, COMMON, PROFILES } = useWording();
   const profile = useProfile();
   useReadAhead(FIRST_SCREEN_READS);
   const newCount = sumOf(Object.values(useNewsCounts()), Number);
@@ -63,7 +63,7 @@ function StudentChoice({ isActive, needsUserCode }) {
 }
 
 export function SwitcherSheet() {
-  const { ACCOUNTS, FAMILY, MORE, SHELL } = useLabels();
+  const { ACCOUNTS, FAMILY, MORE, SHELL } = useWording();
   const { profiles, activeId } = useHousehold();
   return (
     <Sheet title={SHELL.switchProfile} onClose={goBack}>

@@ -1,5 +1,5 @@
 import { PATHS } from '../../constants/routes';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { openPage } from '../../hooks/navigation';
 import { useTermLabels } from '../../hooks/useGrades';
 import { levelOf } from '../../utils/marks';
@@ -11,7 +11,7 @@ const accentOf = (change) => ({ 1: 'good', '-1': 'warning' })[Math.sign(change)]
 /** The overall average of each of `termAverages`, and how far it moved from the term before. */
 export function TermTiles({ terms }) {
   const TERMS = useTermLabels();
-  const { GRADES, OVERVIEW, averageText } = useLabels();
+  const { GRADES, OVERVIEW, averageText } = useWording();
   return (
     <Group title={OVERVIEW.terms}>
       <TileGrid>

@@ -1,5 +1,5 @@
 import { PATHS } from '../../constants/routes';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { missedLately } from '../../data/reads/overview';
 import { openPage, openTab } from '../../hooks/navigation';
@@ -11,7 +11,7 @@ import { FigureTile, TileGrid } from '../ui/Tiles';
 import { Group } from './Group';
 
 export function WorkTiles() {
-  const { OVERVIEW } = useLabels();
+  const { OVERVIEW } = useWording();
   const today = useToday();
   const { colour, account } = useProfile();
   const ahead = useHomeworkAhead();

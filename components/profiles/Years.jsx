@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useDiary } from '../../context/diary';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { ProfileScope, useProfile } from '../../context/profile';
 import { useYearFigures } from '../../hooks/useOverview';
 import { useHousehold } from '../../hooks/useStore';
@@ -45,7 +45,7 @@ function labelled(
 }
 
 function Figures({ figures, style }) {
-  const labels = useLabels();
+  const labels = useWording();
   return labelled(labels, figures).map(([label, figure], place) => (
     <Column key={label} accessible style={style}>
       <Meta>{label}</Meta>
@@ -57,7 +57,7 @@ function Figures({ figures, style }) {
 }
 
 function YearTile({ isShown }) {
-  const labels = useLabels();
+  const labels = useWording();
   const { PROFILES } = labels;
   const { household } = useDiary();
   const year = useProfile();
@@ -82,7 +82,7 @@ function YearTile({ isShown }) {
 
 /** The `years` side by side, oldest first. A tap opens one. */
 export function YearTiles({ years }) {
-  const { OVERVIEW } = useLabels();
+  const { OVERVIEW } = useWording();
   const shown = useProfile();
   return (
     <Group title={OVERVIEW.years}>
@@ -98,7 +98,7 @@ export function YearTiles({ years }) {
 }
 
 function LastYearCard() {
-  const labels = useLabels();
+  const labels = useWording();
   const { OVERVIEW } = labels;
   const { household } = useDiary();
   const year = useProfile();

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDiary } from '../../context/diary';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { goBack, useChooseProfile } from '../../hooks/navigation';
 import { useHousehold } from '../../hooks/useStore';
@@ -23,7 +23,7 @@ const styles = StyleSheet.create({ check: { width: TOUCH_TARGET } });
 const titleOf = ({ PROFILES }, year) => year.schoolYear ?? PROFILES.unnamedYear;
 
 function YearChoice({ year, isActive, onDelete }) {
-  const labels = useLabels();
+  const labels = useWording();
   const { PROFILES } = labels;
   const title = titleOf(labels, year);
   const meta = metaLine(year.className, year.isPast ? PROFILES.past : PROFILES.current);
@@ -54,7 +54,7 @@ function YearChoice({ year, isActive, onDelete }) {
 }
 
 export function YearsSheet() {
-  const labels = useLabels();
+  const labels = useWording();
   const { ACCOUNTS, PROFILES, SHELL } = labels;
   const active = useProfile();
   const { profiles } = useHousehold();

@@ -1,4 +1,4 @@
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { rememberRevisionRange } from '../../data/db/annotations';
 import { revisionList } from '../../data/reads/revision';
 import { useSubjectName } from '../../hooks/useGrades';
@@ -23,7 +23,7 @@ const TEST_LINES = 3;
 const renderRow = (topic) => <TopicCard item={topic} />;
 
 function Progress({ progress, subjectKey }) {
-  const { REVISION, TESTS } = useLabels();
+  const { REVISION, TESTS } = useWording();
   const today = useToday();
   const test = useHomeworkAhead()?.tests.find((each) => each.subjectKey === subjectKey);
   return (
@@ -45,7 +45,7 @@ function Progress({ progress, subjectKey }) {
 
 /** A subject's study list: each topic of a range once, to tick off. */
 export function RevisionPage({ subjectKey = '' }) {
-  const labels = useLabels();
+  const labels = useWording();
   const { REVISION } = labels;
   const subject = useSubjectName(subjectKey);
   const revision = useRead(revisionList, { subjectKey });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useToday } from '../../hooks/useToday';
 import { shiftDay } from '../../utils/days';
 import { groupBy } from '../../utils/lists';
@@ -25,7 +25,7 @@ function markOptions({ GRADES, REVISION, shortDay }, marks, chosenDay) {
 }
 
 function RangeChoices({ revision, range, onChange }) {
-  const labels = useLabels();
+  const labels = useWording();
   const { REVISION } = labels;
   const { marks } = revision;
   const today = useToday();
@@ -70,7 +70,7 @@ function RangeChoices({ revision, range, onChange }) {
 
 /** Says what the list covers. The choices stay folded away, since the first is mostly right. */
 export function RevisionRange({ revision, remember }) {
-  const { COMMON, REVISION } = useLabels();
+  const { COMMON, REVISION } = useWording();
   const [isOpen, setOpen] = useState(false);
   // The stored range lags a write behind, and a second change must build on the first.
   const [range, setRange] = useState(revision.range);

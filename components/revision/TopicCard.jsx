@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { PATHS } from '../../constants/routes';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { setFlags } from '../../data/db/flags';
 import { openPage } from '../../hooks/navigation';
@@ -33,7 +33,7 @@ function Aside({ tone, children }) {
 
 /** A topic of the study list. It opens its latest lesson, from which the others are a tap away. */
 export function TopicCard({ item }) {
-  const { REVISION } = useLabels();
+  const { REVISION } = useWording();
   const { key, keys, topic, lessons } = item;
   const { isPast } = useProfile();
   const flag = useWrite(setFlags);

@@ -1,14 +1,14 @@
 import { QueryClientContext } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { Component } from 'react';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { goBack } from '../../hooks/navigation';
 import { Button } from '../ui/Button';
 import { Placeholder } from '../ui/Placeholder';
 import { Centred } from './Centred';
 
 function Crashed({ onTryAgain }) {
-  const { COMMON, SHELL } = useLabels();
+  const { COMMON, SHELL } = useWording();
   return (
     <Centred>
       <Placeholder

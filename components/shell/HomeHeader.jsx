@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { PATHS } from '../../constants/routes';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { shownSection } from '../../context/shownSection';
 import { openPage } from '../../hooks/navigation';
@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
 });
 
 export function RefreshButton() {
-  const { SHELL } = useLabels();
+  const { SHELL } = useWording();
   const refresh = useRefresh();
   return (
     <GlyphButton icon="refresh" label={SHELL.refresh} isBusy={useIsSyncing()} onPress={refresh} />
@@ -42,7 +42,7 @@ export function RefreshButton() {
 }
 
 function StudentButton({ section }) {
-  const { SHELL } = useLabels();
+  const { SHELL } = useWording();
   const profile = useProfile();
   const name = displayName(profile);
   const age = useAgeText(section);
@@ -69,7 +69,7 @@ function StudentButton({ section }) {
 }
 
 function YearButton() {
-  const { PROFILES, SHELL } = useLabels();
+  const { PROFILES, SHELL } = useWording();
   const { schoolYear, isPast, colour } = useProfile();
   const accent = isPast ? 'gold' : colour;
   const fill = useTintFills()[accent];

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../../context/appearance';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { tapFeedback } from '../../data/device/haptics';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useNewsCounts } from '../../hooks/useSyncStatus';
@@ -61,7 +61,7 @@ const useStyles = themedStyles((palette) => ({
 }));
 
 function TabButton({ name, isChosen, count, navigation }) {
-  const { COMMON, SHELL } = useLabels();
+  const { COMMON, SHELL } = useWording();
   const styles = useStyles();
   const { label, icon, saysUnread } = TABS[name];
   const describe = saysUnread ? COMMON.unreadCount : COMMON.newCount;

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { PATHS } from '../../constants/routes';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { Placeholder } from '../ui/Placeholder';
 import { Centred } from './Centred';
 
 export function NoSuchPage() {
-  const { SHELL } = useLabels();
+  const { SHELL } = useWording();
   const action = { title: SHELL.goHome, onPress: () => router.replace(PATHS.grades) };
   return (
     <Centred>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { Button } from '../ui/Button';
 import { GuardedButton } from '../ui/GuardedButton';
 import { Placeholder } from '../ui/Placeholder';
@@ -9,7 +9,7 @@ import { Centred } from './Centred';
 const PASSING_PROBLEMS = ['upgradeFailed', 'diskFull'];
 
 function StartOver({ isLastResort, onConfirm }) {
-  const { OPENING } = useLabels();
+  const { OPENING } = useWording();
   const [isWanted, setWanted] = useState(false);
   if (isLastResort && !isWanted) {
     return <Button variant="plain" title={OPENING.otherOptions} onPress={() => setWanted(true)} />;
@@ -30,7 +30,7 @@ function StartOver({ isLastResort, onConfirm }) {
 
 /** Why the diary is not open. It is never erased without asking. */
 export function OpeningProblem({ isInOtherTab, errorCode, tryAgain, startOver }) {
-  const { OPENING, SHELL } = useLabels();
+  const { OPENING, SHELL } = useWording();
   if (isInOtherTab) {
     return (
       <Centred>

@@ -1,6 +1,6 @@
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { goBack } from '../../hooks/navigation';
 import { usePageFocus } from '../../hooks/usePageFocus';
@@ -18,7 +18,7 @@ const styles = StyleSheet.create({ fills: { flex: 1 } });
 
 /** A screen above the tabs, with a way back. Its content stays clear of the keyboard. */
 export function Page({ title, subtitle, colour, actions, onBack = goBack, children }) {
-  const { COMMON } = useLabels();
+  const { COMMON } = useWording();
   const paddingBottom = useSafeAreaInsets().bottom;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fills}>

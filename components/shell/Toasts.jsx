@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../context/appearance';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { currentToast } from '../../context/toasts';
 import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import { useStore } from '../../hooks/useStore';
@@ -26,7 +26,7 @@ const useStyles = themedStyles((palette) => ({
 }));
 
 export function Toasts() {
-  const labels = useLabels();
+  const labels = useWording();
   const styles = useStyles();
   const toast = useStore(currentToast);
   const marginBottom = useSafeAreaInsets().bottom + ABOVE_TAB_BAR;

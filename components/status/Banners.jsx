@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { PATHS } from '../../constants/routes';
 import { themedStyles } from '../../context/appearance';
 import { useDiary } from '../../context/diary';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { openPage } from '../../hooks/navigation';
 import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
@@ -35,7 +35,7 @@ export const signInAction = ({ STATUS }, accountId) => ({
 
 /** The age of a section, or of the oldest one when none is named. */
 export function useAgeText(section, describe) {
-  const { STATUS } = useLabels();
+  const { STATUS } = useWording();
   const syncedAt = useLastSynced(section);
   const today = useToday();
   return syncedAt === undefined ? '' : (describe ?? STATUS.lastUpdated)(syncedAt, today);
@@ -43,7 +43,7 @@ export function useAgeText(section, describe) {
 
 /** One line from edge to edge, so that a small screen keeps its room. */
 function OfflineBanner({ section }) {
-  const { STATUS } = useLabels();
+  const { STATUS } = useWording();
   const styles = useStyles();
   const message = useAgeText(section, STATUS.offlineBanner);
   useScreenReaderMessage(message);
@@ -62,7 +62,7 @@ const hasStanding = (profile) =>
 
 /** Why the profile in scope is not being updated, if it is not. */
 export function StandingNotice() {
-  const labels = useLabels();
+  const labels = useWording();
   const { STATUS } = labels;
   const { household } = useDiary();
   const profile = useProfile();

@@ -1,4 +1,4 @@
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { useIsSyncing, useRefresh, useSectionHealth } from '../../hooks/useSyncStatus';
 import { canSync, isServed } from '../../utils/profiles';
@@ -6,7 +6,7 @@ import { Placeholder } from '../ui/Placeholder';
 
 /** An empty list. It claims that there is nothing only once the section has been downloaded. */
 export function SectionEmpty({ section, ...placeholder }) {
-  const { STATUS } = useLabels();
+  const { STATUS } = useWording();
   const profile = useProfile();
   const health = useSectionHealth()?.[section];
   const isSyncing = useIsSyncing(section);

@@ -1,4 +1,4 @@
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useSectionHealth } from '../../hooks/useSyncStatus';
 import { useWithdrawals } from '../../hooks/useWithdrawals';
 import { Notice } from '../ui/Notice';
@@ -6,7 +6,7 @@ import { WithdrawalNotice } from './WithdrawalNotice';
 
 /** Why a page that sums up several sections has nothing from one of them. */
 export function SectionGap({ section }) {
-  const { STATUS } = useLabels();
+  const { STATUS } = useWording();
   const health = useSectionHealth()?.[section];
   const withdrawals = useWithdrawals();
   if (!health || !withdrawals) return null;

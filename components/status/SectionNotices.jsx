@@ -1,4 +1,4 @@
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useProfile } from '../../context/profile';
 import { useIsOffline } from '../../hooks/useStore';
 import { useSectionHealth } from '../../hooks/useSyncStatus';
@@ -13,7 +13,7 @@ import { WithdrawalNotice } from './WithdrawalNotice';
  * section that the screen `alsoNeeds` is also named while it is not downloaded.
  */
 export function SectionNotices({ section, alsoNeeds = [], isInline }) {
-  const { STATUS } = useLabels();
+  const { STATUS } = useWording();
   const health = useSectionHealth();
   const withdrawals = useWithdrawals() ?? [];
   // Then a banner says why nothing is updated, and Retry could not help.

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { themedStyles } from '../../context/appearance';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import { useIsSyncing, useRefresh } from '../../hooks/useSyncStatus';
 import { RADIUS, SPACE } from '../../theme/metrics';
@@ -23,14 +23,14 @@ const useStyles = themedStyles(({ accents }) => ({
 }));
 
 export function useRetryAction(section) {
-  const { SECTION_TITLES, STATUS } = useLabels();
+  const { SECTION_TITLES, STATUS } = useWording();
   const label = section ? accessibleName(STATUS.retry, SECTION_TITLES[section]) : STATUS.retry;
   return { title: STATUS.retry, label, isBusy: useIsSyncing(section), onPress: useRefresh() };
 }
 
 /** A section's failed update, in one low row: the old records under it must stay in view. */
 export function StaleNotice({ section, errorCode, errorField }) {
-  const { STATUS } = useLabels();
+  const { STATUS } = useWording();
   const styles = useStyles();
   const [title, reason] = [STATUS.stale(section), STATUS.staleReason(errorCode, errorField)];
   useScreenReaderMessage(accessibleName(title, reason));

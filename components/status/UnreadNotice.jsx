@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { View } from 'react-native';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { setAllSeen } from '../../data/db/flags';
 import { useNewsCounts } from '../../hooks/useSyncStatus';
 import { useWrite } from '../../hooks/useWrite';
@@ -13,7 +13,7 @@ import { Notice } from '../ui/Notice';
  * slide under a finger that taps twice.
  */
 export function UnreadNotice({ section, describe, isNeeded = true }) {
-  const { COMMON, STATUS } = useLabels();
+  const { COMMON, STATUS } = useWording();
   const count = useNewsCounts()[section];
   const markAll = useWrite(setAllSeen);
   const [isShown, setShown] = useState(false);

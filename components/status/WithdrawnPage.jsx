@@ -1,4 +1,4 @@
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { SECTION_NAMES } from '../../contract/sections';
 import { withdrawnRecords } from '../../data/reads/withdrawn';
 import { usePagedRead } from '../../hooks/useRead';
@@ -31,7 +31,7 @@ const TEXTS = {
 };
 
 function RecordCard({ section, record }) {
-  const { WITHDRAWN, shortDay } = useLabels();
+  const { WITHDRAWN, shortDay } = useWording();
   const text = TEXTS[section](record, WITHDRAWN.events);
   return (
     <Card row>
@@ -47,7 +47,7 @@ function RecordCard({ section, record }) {
 
 /** What the register has withdrawn of a section wholesale, to read only. */
 export function WithdrawnPage({ section: linked }) {
-  const { WITHDRAWN } = useLabels();
+  const { WITHDRAWN } = useWording();
   const section = SECTION_NAMES.includes(linked) ? linked : SECTION_NAMES[0];
   const [page, loadMore] = usePagedRead(withdrawnRecords, { section }, RECORDS_PER_PAGE);
   return (

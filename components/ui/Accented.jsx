@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { themedStyles } from '../../context/appearance';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -55,13 +55,13 @@ export function IconSquare({ icon, accent = 'violet' }) {
 }
 
 export function UnreadDot() {
-  const { COMMON } = useLabels();
+  const { COMMON } = useWording();
   return <View accessible role="img" aria-label={COMMON.unread} style={useStyles().dot} />;
 }
 
 /** A count on an icon. The control that it sits on says it to screen readers. */
 export function CountBadge({ count, style }) {
-  const { COMMON } = useLabels();
+  const { COMMON } = useWording();
   const look = [useStyles().badge, useInkFills().bad, style];
   if (!count) return null;
   return (

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { themedStyles } from '../../context/appearance';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { failureCode } from '../../data/Failure';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { Button } from './Button';
@@ -45,7 +45,7 @@ export function Confirmation({
   onClose,
   children,
 }) {
-  const { COMMON, FAILURES } = useLabels();
+  const { COMMON, FAILURES } = useWording();
   const styles = useStyles();
   const [{ isBusy, failure }, setProgress] = useState({});
   const cancel = () => isBusy || onClose();

@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { parseISO } from 'date-fns/parseISO';
 import { Platform } from 'react-native';
-import { useLanguage, useLabels } from '../../context/language';
+import { useLanguage, useWording } from '../../context/language';
 import { dayOf } from '../../utils/days';
 import { accessibleName } from '../../utils/phrases';
 import { Button } from './Button';
@@ -9,7 +9,7 @@ import { Labelled } from './Field';
 
 /** The system's date picker: inline on iOS, and on Android a dialog in the phone's language. */
 export function DayField({ label, value, onChange }) {
-  const { COMMON, shortDay } = useLabels();
+  const { COMMON, shortDay } = useWording();
   const language = useLanguage();
   const picker = { value: parseISO(value), onValueChange: (_, date) => onChange(dayOf(date)) };
   return (

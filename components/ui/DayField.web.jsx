@@ -1,5 +1,5 @@
 import { unstable_createElement as createDomElement } from 'react-native';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { isCalendarDay } from '../../utils/days';
 import { Labelled, useInputStyles } from './Field';
 
@@ -9,7 +9,7 @@ function DateInput(props) {
 
 /** A browser orders the field's digits by its own language, so the day is also given in words. */
 export function DayField({ label, value, onChange }) {
-  const { longDay } = useLabels();
+  const { longDay } = useWording();
   // A date passes through year 0002 and the like while it is typed.
   const choose = ({ target }) =>
     isCalendarDay(target.value) && target.value >= '1000' && onChange(target.value);

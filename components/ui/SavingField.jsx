@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { Field } from './Field';
 import { LeaveGuard } from './LeaveGuard';
 
@@ -9,7 +9,7 @@ import { LeaveGuard } from './LeaveGuard';
  * leaving with unsaved text asks `leaveQuestion`, the props of a `Confirmation`.
  */
 export function SavingField({ owner, stored, onSave, limit, tooLong, leaveQuestion, ...props }) {
-  const { FAILURES } = useLabels();
+  const { FAILURES } = useWording();
   const [draft, setDraft] = useState(null);
   const [saveFailed, setSaveFailed] = useState(false);
   const pending = useRef(null);

@@ -1,7 +1,7 @@
 import { TextInput, View } from 'react-native';
 import { MAX_SEARCH_LENGTH } from '../../config/limits';
 import { themedStyles, usePalette } from '../../context/appearance';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import { TYPE_SCALE } from '../../theme/typography';
 import { GlyphButton } from './Button';
@@ -26,7 +26,7 @@ const useStyles = themedStyles((palette) => ({
 }));
 
 export function SearchField({ label, placeholder = label, value, onChange, style }) {
-  const { COMMON } = useLabels();
+  const { COMMON } = useWording();
   const styles = useStyles();
   return (
     <View style={[styles.box, style]}>

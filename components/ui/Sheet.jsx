@@ -3,12 +3,12 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../../context/appearance';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { SheetBody } from './SheetBody';
 
 function Backdrop(props) {
-  const { COMMON } = useLabels();
+  const { COMMON } = useWording();
   return (
     <BottomSheetBackdrop
       {...props}

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { SPACE } from '../../theme/metrics';
 import { GlyphButton } from './Button';
 import { Column, Row } from './Layout';
@@ -8,7 +8,7 @@ import { Heading } from './Text';
 const styles = StyleSheet.create({ body: { padding: SPACE.gutter, paddingTop: 0 } });
 
 export function SheetBody({ title, onClose, children }) {
-  const { COMMON } = useLabels();
+  const { COMMON } = useWording();
   return (
     <Column gap="md" style={styles.body}>
       <Row>

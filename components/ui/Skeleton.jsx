@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../../context/appearance';
-import { useLabels } from '../../context/language';
+import { useWording } from '../../context/language';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { Card } from './Card';
 import { Column } from './Layout';
@@ -19,7 +19,7 @@ const useStyles = themedStyles((palette) => ({
 
 /** The outline of `rowCount` rows, in place of those that are slow to read. */
 export function Skeleton({ rowCount = 5 }) {
-  const { COMMON } = useLabels();
+  const { COMMON } = useWording();
   const styles = useStyles();
   const [isShown, setShown] = useState(false);
   useEffect(() => {

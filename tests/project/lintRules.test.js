@@ -62,5 +62,5 @@ test('a component holds no words of its own', async () => {
 
 test('a component imports no single language', async () => {
   const code = "export { COMMON } from '../constants/labels/en/common';";
-  assert.match(await findings('components/a.js', code), /useLabels/);
+  assert.match(await findings('components/a.js', code), /useWording/);
 });
