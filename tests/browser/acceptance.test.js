@@ -44,7 +44,7 @@ appTest('3. a wrong password is refused and nothing is stored', { accounts: [] }
 });
 
 appTest('4. 6, 8+ at weight 2 and "good" average 7.50', async (app) => {
-  await app.shows(/Maths good 8\+ 6 .*7\.50/);
+  await app.shows(/Maths average 7\.50 .*good 8\+ 6/);
   await app.press('Maths, average 7.50');
   await app.shows(
     'Weighted average 7.50',

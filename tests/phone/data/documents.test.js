@@ -175,7 +175,7 @@ describe('attachments', () => {
       ['Form.pdf', 5002],
       ['Form.pdf', 5003],
       ['50- è -1-.pdf', 5004],
-      ['document.pdf', 5005],
+      ['file.pdf', 5005],
       ['Avviso prof.Rossi.pdf', 5006],
     ]);
   });

@@ -47,7 +47,7 @@ test.each(READS)('%i on a section is %s after %i tries', async (status, errorCod
   expect(await diary.stateOf('notes')).toMatchObject({ errorCode });
   expect(await diary.rows('notes')).toHaveLength(1);
   expect(await requestsTo('notes')).toHaveLength(tries);
-  expect(await requestsTo('login')).toHaveLength(status === 401 ? 1 : 0);
+  expect(await requestsTo('login')).toHaveLength([401, 403].includes(status) ? 1 : 0);
   expect((await diary.stateOf('grades')).errorCode).toBeNull();
   expect(diary.household.active().account.lastAuthError).toBeNull();
 });
