@@ -58,9 +58,11 @@ export async function storeRecords(sql, profileId, section, items) {
 /** Sets the `changed` columns of each item's record. */
 export async function updateRecords(sql, profileId, section, changed, items) {
   const columns = [...changed, 'key'];
-  const values = itemValues(columns);
-  const source = `UPDATE records SET (${changed}) = (${values.slice(0, -1)})
-    FROM json_each($items) AS item WHERE ${OF_SECTION} AND records.key = ${values.at(-1)}`;
+  // Joined as it is, `json_each` would be read whole once for each record of the section.
+  const source = `WITH changes (${columns}) AS MATERIALIZED (
+      SELECT ${itemValues(columns)} FROM json_each($items) AS item)
+    UPDATE records SET (${changed}) = (${changed.map((column) => `changes.${column}`)})
+    FROM changes WHERE ${OF_SECTION} AND records.key = changes.key`;
   if (await runInBatches(sql, source, { profileId, section, columns, items })) {
     sql.changed(profileId, 'records');
   }

@@ -24,8 +24,8 @@ async function readSectionAgain(sql, profileId, section) {
 async function foldNotesAgain(sql) {
   const notes = await sql.column('SELECT DISTINCT note FROM annotations');
   await sql.run(
-    `UPDATE annotations SET search = folded.value ->> 1
-     FROM json_each($notes) AS folded WHERE note = folded.value ->> 0`,
+    `WITH folded (note, search) AS MATERIALIZED (SELECT value ->> 0, value ->> 1 FROM json_each($notes))
+     UPDATE annotations SET search = folded.search FROM folded WHERE annotations.note = folded.note`,
     { notes: notes.map((note) => [note, searchableText([note])]) },
   );
 }

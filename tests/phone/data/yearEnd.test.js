@@ -1,6 +1,7 @@
 // What the register stops listing, and what "Clear cache" may remove.
 import { SECTION_NAMES } from '../../../contract/sections';
 import { annotate } from '../../../data/db/annotations';
+import { STANDING, updateRecords } from '../../../data/db/records';
 import { withdrawals, withdrawnRecords } from '../../../data/reads/withdrawn';
 import { shiftDay } from '../../../utils/days';
 import { range } from '../../../utils/lists';
@@ -144,6 +145,18 @@ test('a register that returns reopens its year, without what it has deleted mean
   await controls.startNewYear('s-1');
   await diary.refresh();
   expect((await counts()).grades).toBe(15);
+});
+
+test('withdrawing many records looks each up by its key', async () => {
+  await downloaded();
+  const steps = [];
+  const explain = (source, { profileId, section, items }) =>
+    phone.database
+      .prepare(`EXPLAIN QUERY PLAN ${source}`)
+      .all({ profileId, section, items: JSON.stringify(items) });
+  const sql = { run: async (...statement) => steps.push(...explain(...statement)), changed() {} };
+  await updateRecords(sql, id, 'grades', STANDING, whole.grades);
+  expect(steps.at(-1).detail).toMatch(/^SEARCH records .*key=\?/);
 });
 
 test('a section that hangs holds up no other', async () => {
