@@ -13,8 +13,6 @@ import {
   yesOrNo,
 } from './fields.js';
 
-export { SECTION_NAMES } from './sections.js';
-
 const HOURS_IN_A_DAY = 24;
 
 const instant = z

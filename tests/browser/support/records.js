@@ -1,5 +1,5 @@
 // A small register whose every value a test can name. The full demo year is `demoYear: true`.
-import { SECTION_NAMES } from '../../../contract/records.js';
+import { SECTION_NAMES } from '../../../contract/sections.js';
 
 /** A Wednesday. */
 export const TODAY = '2026-11-18';

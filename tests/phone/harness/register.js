@@ -1,5 +1,5 @@
 // The stand-in, filled with a few records that a test can name.
-import { SECTION_NAMES } from '../../../contract/records';
+import { SECTION_NAMES } from '../../../contract/sections';
 import { dayOf } from '../../../utils/days';
 
 export const { controls, url: backendUrl } = globalThis.host;
