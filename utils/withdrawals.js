@@ -18,6 +18,8 @@ export function describeWithdrawal(gone, staying) {
     : SINGLE;
 }
 
+export const isWithdrawn = (record) => record.status === 'withdrawn';
+
 export const isWholesale = (record) => record.withdrawalSize !== null;
 
 /**

@@ -3,11 +3,10 @@
 import { dayOf } from '../../utils/days';
 import { ascending } from '../../utils/lists';
 import { isPlaceholder, matchRecords } from '../../utils/matcher';
-import { describeWithdrawal, isWholesale, judgeRests } from '../../utils/withdrawals';
+import { describeWithdrawal, isWholesale, judgeRests, isWithdrawn } from '../../utils/withdrawals';
 import { STANDING } from '../db/records';
 import { pick } from './tables';
 
-const isWithdrawn = (record) => record.status === 'withdrawn';
 const isCurrent = (record) => ['listed', 'unconfirmed'].includes(record.status);
 const currentFirst = (records) => [...records].sort(ascending((record) => !isCurrent(record)));
 const later = (a, b) => (b > a ? b : a);

@@ -1,6 +1,6 @@
 import { isPlaceholder } from '../../utils/matcher';
 import { isServed } from '../../utils/profiles';
-import { isDueForErasing } from '../../utils/withdrawals';
+import { isDueForErasing, isWithdrawn } from '../../utils/withdrawals';
 import { FINGERPRINTS, readRecords, storeRecords } from '../db/records';
 import { deleteRows, storeRows } from '../db/rows';
 import { readSyncState, updateSyncState } from '../db/syncStates';
@@ -12,7 +12,6 @@ import { COLUMNS, pick } from './tables';
 const COMPARED = [...FINGERPRINTS, ...COLUMNS.records];
 const DOWNLOAD = ['lastSyncedAt', 'isUnused', 'skippedCount', 'skippedField'];
 
-const isWithdrawn = (record) => record.status === 'withdrawn';
 const isCleared = (record) => record.status === 'listed' && !record.sent && !isPlaceholder(record);
 
 /** The sync state of the joined section. Without its ETag and hash, it is downloaded again. */

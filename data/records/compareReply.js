@@ -7,11 +7,9 @@ import { RECENT_DAYS } from '../../config/limits';
 import { dayOf, shiftDay } from '../../utils/days';
 import { ascending } from '../../utils/lists';
 import { isPlaceholder, matchRecords } from '../../utils/matcher';
-import { describeWithdrawal, judgeRests, SINGLE } from '../../utils/withdrawals';
+import { describeWithdrawal, judgeRests, SINGLE, isWithdrawn } from '../../utils/withdrawals';
 
 const LISTED = { status: 'listed', isShown: true, withdrawnAt: null, ...SINGLE };
-
-const isWithdrawn = (record) => record.status === 'withdrawn';
 
 /** So that neither keys nor matches depend on the order of the reply. */
 const inSteadyOrder = ascending(

@@ -1,6 +1,6 @@
 import { groupBy } from '../../utils/lists';
 import { isServed } from '../../utils/profiles';
-import { emptyings, isDueForErasing, isWholesale } from '../../utils/withdrawals';
+import { emptyings, isDueForErasing, isWholesale, isWithdrawn } from '../../utils/withdrawals';
 import { setYearClosed } from '../db/household';
 import {
   eraseRecords,
@@ -50,7 +50,6 @@ export async function settleYear(sql, profileId) {
   const unsettled = await readUnsettledRecords(sql, profileId);
   const profile = await sql.first('SELECT * FROM profiles WHERE id = $profileId', { profileId });
   if (!profile) return false;
-  const isWithdrawn = (record) => record.status === 'withdrawn';
   const isErased = (record) =>
     isWithdrawn(record) && !record.isShown && isDueForErasing(record, Date.now());
   await inEachSection(unsettled.filter(isErased), ({ name }, keys) =>
